@@ -1,0 +1,29 @@
+const ES_MODULE_PACKAGES = [
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  testEnvironment: '<rootDir>/src/__tests__/support/environment.js',
+  testMatch: ['<rootDir>/src/__tests__/**/*.test.{ts,tsx}'],
+  testTimeout: 120_000,
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/react-native-skia/jestSetup.js',
+    '<rootDir>/src/__tests__/support/setup.js',
+  ],
+  moduleNameMapper: {
+    // The package's React Native entry point is an .mjs file, which Jest does not transform.
+    '^lucide-react-native$': require.resolve('lucide-react-native'),
+  },
+  modulePathIgnorePatterns: ['<rootDir>/.cache'],
+  transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+};
