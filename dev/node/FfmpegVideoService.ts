@@ -1,0 +1,167 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import {
+  VideoError,
+  type EncodeVideoRequest,
+  type ExtractFramesRequest,
+  type Rect,
+  type VideoMetadata,
+  type VideoService,
+} from '../../src/services/VideoService';
+import { probeVideo, type VideoIndex } from './probeVideo';
+import { runFfmpeg } from './runFfmpeg';
+
+/** Builds a binary search over ascending `ptsValues`, because ffmpeg limits an expression's depth. */
+function buildSelectExpression(ptsValues: number[]): string {
+  if (ptsValues.length === 1) {
+    return `eq(pts,${ptsValues[0]})`;
+  }
+  const middleIndex = ptsValues.length >> 1;
+  const lower = buildSelectExpression(ptsValues.slice(0, middleIndex));
+  const upper = buildSelectExpression(ptsValues.slice(middleIndex));
+  return `if(lt(pts,${ptsValues[middleIndex]}),${lower},${upper})`;
+}
+
+function buildCropFilters(crop: Rect, picture: VideoMetadata): string[] {
+  const left = Math.max(crop.x, 0);
+  const top = Math.max(crop.y, 0);
+  const width = Math.min(crop.x + crop.width, picture.width) - left;
+  const height = Math.min(crop.y + crop.height, picture.height) - top;
+  if (width <= 0 || height <= 0) {
+    return ['drawbox=color=black:thickness=fill'];
+  }
+  const cropFilter = `crop=${width}:${height}:${left}:${top}:exact=1`;
+  if (width === crop.width && height === crop.height) {
+    return [cropFilter];
+  }
+  // With subsampled chroma, pad rounds its offsets to even numbers.
+  const padFilter = `pad=${crop.width}:${crop.height}:${left - crop.x}:${top - crop.y}`;
+  return [cropFilter, 'format=yuv444p', padFilter];
+}
+
+/** Maps libjpeg's quality (1 to 100) to the qscale (1 to 31) with about the same quantisation. */
+function convertToQscale(jpegQuality: number): number {
+  const percent = jpegQuality < 50 ? 5000 / jpegQuality : 200 - 2 * jpegQuality;
+  return Math.min(31, Math.max(1, Math.round(percent / 8)));
+}
+
+function findFramePts({ frames }: VideoIndex, timeMs: number): number {
+  const frame = frames.find(entry => entry.timeMs > timeMs - 0.01);
+  if (!frame || frame.timeMs > timeMs + 0.01) {
+    throw new VideoError('unreadable', `No frame has timeMs ${timeMs}`);
+  }
+  return frame.pts;
+}
+
+/** A `VideoService` that runs one ffmpeg process for each request. */
+export class FfmpegVideoService implements VideoService {
+  private readonly indexes = new Map<string, Promise<VideoIndex>>();
+
+  /** A `threadCount` of 0 lets ffmpeg choose the number of decoder threads. */
+  constructor(private readonly threadCount = 0) {}
+
+  async getMetadata(videoPath: string): Promise<VideoMetadata> {
+    return (await this.loadIndex(videoPath)).metadata;
+  }
+
+  async getFrameTimes(
+    videoPath: string,
+    startMs: number,
+    endMs: number,
+  ): Promise<number[]> {
+    const { frames } = await this.loadIndex(videoPath);
+    return frames
+      .filter(({ timeMs }) => timeMs >= startMs && timeMs <= endMs)
+      .map(({ timeMs }) => timeMs);
+  }
+
+  async extractFrames(
+    request: ExtractFramesRequest,
+    signal?: AbortSignal,
+  ): Promise<string[]> {
+    const { videoPath, timesMs, outputDirectory } = request;
+    const index = await this.loadIndex(videoPath);
+    if (timesMs.length === 0) {
+      return [];
+    }
+    const ptsValues = timesMs.map(timeMs => findFramePts(index, timeMs));
+    const seekPts = index.keyframePts.filter(pts => pts <= ptsValues[0]).at(-1);
+    const seekSeconds = Math.max(0, (seekPts ?? 0) * index.secondsPerTick);
+    const filters = [
+      `select='${buildSelectExpression(ptsValues)}'`,
+      ...buildCropFilters(request.crop, index.metadata),
+      `scale=${request.outputWidth}:${request.outputHeight}:flags=bicubic:out_color_matrix=bt601:out_range=pc`,
+      'format=yuvj420p',
+    ];
+    await runFfmpeg(
+      'ffmpeg',
+      [
+        ...['-nostdin', '-copyts', '-filter_threads', '1'],
+        ...['-threads', String(this.threadCount), '-noaccurate_seek'],
+        // Rounding up keeps the seek from landing on the previous keyframe.
+        ...['-seek_timestamp', '1', '-ss', (seekSeconds + 1e-4).toFixed(6)],
+        ...['-i', `file:${videoPath}`, '-map', '0:V:0'],
+        ...['-vf', filters.join(','), '-vsync', 'passthrough'],
+        ...['-enc_time_base', '1/60000', '-frames:v', String(timesMs.length)],
+        ...['-qmin', '1', '-q:v', String(convertToQscale(request.jpegQuality))],
+        ...['-threads', '1', '-start_number', '0'],
+        path.join(outputDirectory.replaceAll('%', '%%'), '%d.jpg'),
+      ],
+      signal,
+    );
+    const framePaths = timesMs.map((_, frameIndex) =>
+      path.join(outputDirectory, `${frameIndex}.jpg`),
+    );
+    if (!fs.existsSync(framePaths[framePaths.length - 1])) {
+      throw new VideoError('unreadable', `${videoPath} has undecodable frames`);
+    }
+    return framePaths;
+  }
+
+  async encodeVideo(
+    { framePaths, fps, outputPath }: EncodeVideoRequest,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    const missingPath = framePaths.find(framePath => !fs.existsSync(framePath));
+    if (missingPath) {
+      throw new VideoError('missing', `${missingPath} does not exist`);
+    }
+    // ffmpeg reads an image sequence only from consecutively numbered files.
+    const linkDirectory = fs.mkdtempSync(path.join(os.tmpdir(), 'encode-'));
+    try {
+      framePaths.forEach((framePath, frameIndex) =>
+        fs.symlinkSync(
+          framePath,
+          path.join(linkDirectory, `${frameIndex}.jpg`),
+        ),
+      );
+      await runFfmpeg(
+        'ffmpeg',
+        [
+          ...['-nostdin', '-y', '-framerate', String(fps)],
+          ...['-i', path.join(linkDirectory, '%d.jpg')],
+          ...['-c:v', 'libx264', '-preset', 'veryfast', '-pix_fmt', 'yuv420p'],
+          ...['-movflags', '+faststart', '-f', 'mp4', `file:${outputPath}`],
+        ],
+        signal,
+      );
+    } catch (error) {
+      fs.rmSync(outputPath, { force: true });
+      throw error;
+    } finally {
+      fs.rmSync(linkDirectory, { recursive: true });
+    }
+  }
+
+  private async loadIndex(videoPath: string): Promise<VideoIndex> {
+    const stats = fs.statSync(videoPath, { throwIfNoEntry: false });
+    if (!stats) {
+      throw new VideoError('missing', `${videoPath} does not exist`);
+    }
+    const key = `${videoPath}:${stats.size}:${stats.mtimeMs}`;
+    const index = this.indexes.get(key) ?? probeVideo(videoPath);
+    this.indexes.set(key, index);
+    return index;
+  }
+}

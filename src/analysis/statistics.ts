@@ -1,0 +1,50 @@
+export function clamp(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
+export function interpolate(
+  from: number,
+  to: number,
+  fraction: number,
+): number {
+  return from + (to - from) * fraction;
+}
+
+export function computeSum(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** Returns NaN for no values. */
+export function computeMean(values: readonly number[]): number {
+  return computeSum(values) / values.length;
+}
+
+/** Interpolates between ranks; `fraction` is from 0 to 1. Returns NaN for no values. */
+export function computeQuantile(
+  values: readonly number[],
+  fraction: number,
+): number {
+  const sorted = [...values].sort((a, b) => a - b);
+  const rank = (sorted.length - 1) * fraction;
+  const lowerRank = Math.floor(rank);
+  return interpolate(
+    sorted[lowerRank],
+    sorted[Math.ceil(rank)],
+    rank - lowerRank,
+  );
+}
+
+/** Returns NaN for no values. */
+export function computeMedian(values: readonly number[]): number {
+  return computeQuantile(values, 0.5);
+}
+
+/** The sample standard deviation. Returns 0 for fewer than two values. */
+export function computeStandardDeviation(values: readonly number[]): number {
+  if (values.length < 2) {
+    return 0;
+  }
+  const mean = computeMean(values);
+  const squaredErrors = values.map(value => (value - mean) ** 2);
+  return Math.sqrt(computeSum(squaredErrors) / (values.length - 1));
+}
