@@ -1,4 +1,5 @@
 /** Every threshold of the analysis, with its unit. */
+import type { ModelName } from '../services/InferenceService';
 import type { MetricName } from './types';
 
 // Rounds and scores
@@ -27,3 +28,22 @@ export const MAX_RECORDING_DURATION_MS = 10 * 60 * 1000;
 
 /** Mean luma, from 0 to 255, below which the picture is too dark. */
 export const LOW_LIGHT_LUMA = 60;
+
+// Keypoints
+
+export interface ConfidenceCalibration {
+  /** The raw score at which half of the keypoints are correct. */
+  midpoint: number;
+  /** The slope of the log-odds against the logarithm of the raw score. */
+  slope: number;
+}
+
+/** Fitted by scripts/calibrateConfidence.ts. */
+export const CONFIDENCE_CALIBRATIONS: Record<ModelName, ConfidenceCalibration> =
+  {
+    movenet_thunder: { midpoint: 0.25, slope: 3 },
+    movenet_lightning: { midpoint: 0.25, slope: 3 },
+  };
+
+/** A keypoint counts only at this calibrated confidence or above. */
+export const MIN_KEYPOINT_CONFIDENCE = 0.5;
