@@ -6,14 +6,13 @@ import { findRelease } from './groundTruth';
 import { getGripPoint, toWorldPoint } from './skeleton';
 
 const FLIGHT_MS = 360;
-const ARC_HEIGHT_M = 0.16;
 /** From the middle of the barrel to the point where the tip enters the board. */
 const EXPOSED_LENGTH_M = 0.055;
-/** Two darts in the treble 20, and a low one. Relative to the board's centre. */
-const IMPACT_OFFSETS = [
-  { x: -0.004, y: 0.105 },
-  { x: 0.006, y: 0.1 },
-  { x: -0.006, y: 0.045 },
+/** Two darts in the treble 20 and a low one, relative to the board's centre. */
+const TRAJECTORIES = [
+  { x: -0.004, y: 0.106, arcHeightM: 0.25 },
+  { x: 0.004, y: 0.1, arcHeightM: 0.17 },
+  { x: -0.003, y: 0.045, arcHeightM: 0.17 },
 ];
 
 /** The middle of the barrel, in world coordinates. */
@@ -33,13 +32,14 @@ export interface DartState {
 function getFlightPose(
   from: Point,
   to: Point,
+  arcHeightM: number,
   fraction: number,
 ): Point & { angleDeg: number } {
   const getPosition = (weight: number): Point =>
     translate(
       interpolatePoint(from, to, weight),
       0,
-      4 * ARC_HEIGHT_M * weight * (1 - weight),
+      4 * arcHeightM * weight * (1 - weight),
     );
   const position = getPosition(fraction);
   const angleDeg = getHeadingDeg(position, getPosition(fraction + 0.01));
@@ -67,7 +67,7 @@ export function createDartTracker(
     dartIndex:
       (index -
         throws.findIndex(other => other.visitIndex === dart.visitIndex)) %
-      IMPACT_OFFSETS.length,
+      TRAJECTORIES.length,
   }));
 
   return timeMs => {
@@ -77,17 +77,18 @@ export function createDartTracker(
         if (timeMs < releaseMs) {
           return { ...getGripPose(timeMs), dartIndex, isHeld: true };
         }
-        const offset = IMPACT_OFFSETS[dartIndex];
+        const { x, y, arcHeightM } = TRAJECTORIES[dartIndex];
         const pose = getFlightPose(
           getGripPose(releaseMs),
-          translate(BOARD_CENTER, offset.x, offset.y),
+          translate(BOARD_CENTER, x, y),
+          arcHeightM,
           Math.min(1, (timeMs - releaseMs) / FLIGHT_MS),
         );
         return { ...pose, dartIndex, isHeld: false };
       });
     return {
       poses,
-      spareCount: Math.max(0, IMPACT_OFFSETS.length - poses.length),
+      spareCount: Math.max(0, TRAJECTORIES.length - poses.length),
     };
   };
 }

@@ -20,14 +20,14 @@ export const REST_POSTURE = {
   gait: 0,
   leanM: 0.02,
   headShiftM: 0,
-  upperArmDeg: -102,
-  forearmDeg: -24,
+  upperArmDeg: -106,
+  forearmDeg: 0,
   /** The hand's angle relative to the forearm. */
   wristDeg: 10,
   /** 0 grips a dart and 1 has the fingers extended. */
   handOpenness: 0,
-  otherUpperArmDeg: -76,
-  otherForearmDeg: -8,
+  otherUpperArmDeg: -70,
+  otherForearmDeg: -12,
 };
 
 export type Posture = typeof REST_POSTURE;
@@ -110,10 +110,10 @@ export function createSkeleton(posture: Posture, player: Player): Skeleton {
   const chest = { x: lean, y: 1.425 };
   const head = translate(
     chest,
-    0.04 + 0.8 * headShift,
+    0.025 + 0.8 * headShift,
     0.205 - 0.6 * headShift,
   );
-  const shoulderOffset = interpolate(0.02, 0.135, stance);
+  const shoulderOffset = interpolate(0.02, 0.145, stance);
   const hipOffset = interpolate(0.015, 0.075, stance);
   return {
     positionM: posture.positionM,
@@ -128,7 +128,7 @@ export function createSkeleton(posture: Posture, player: Player): Skeleton {
     ear: translate(head, -0.016, -0.01),
     throwingArm: {
       ...createArm(
-        translate(chest, shoulderOffset, 0),
+        translate(chest, shoulderOffset, -0.008),
         posture.upperArmDeg - armSwingDeg,
         posture.forearmDeg - armSwingDeg,
       ),
@@ -137,7 +137,7 @@ export function createSkeleton(posture: Posture, player: Player): Skeleton {
     },
     otherArm: {
       ...createArm(
-        translate(chest, -1.1 * shoulderOffset, -0.015),
+        translate(chest, -shoulderOffset, -0.02),
         posture.otherUpperArmDeg + armSwingDeg,
         posture.otherForearmDeg + armSwingDeg,
       ),

@@ -121,7 +121,7 @@ function appendStroke(
     ELBOW_LIFT_DELAY * strokeMs,
   );
   timeline.startTransition(
-    { wristDeg: -48, handOpenness: 1 },
+    { wristDeg: -42, handOpenness: 1 },
     0.6 * strokeMs,
     easeMinimumJerk,
     0.4 * strokeMs,

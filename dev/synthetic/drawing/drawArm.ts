@@ -14,8 +14,9 @@ import {
 } from './shapes';
 
 // Centimetres from the wrist, with x along the hand. The fingers curl toward -y.
-const PALM = `M -1 2.5 C 3 3 6 4.2 9 3.4 C 10.6 2 10.4 -1.6 8.6 -2.8
-  C 6 -4.2 2.6 -4 -1 -2.5 Z`;
+const PALM = `M -0.6 2.3 C 2 3.4 6 4.6 9 3.8 C 10.6 2 10.4 -1.6 8.6 -3
+  C 6 -4.8 1.6 -5 -0.6 -2.3 Z`;
+const WRIST_CREASE = 'M -0.2 -2.2 Q 0.4 -0.6 0.1 1';
 
 /** From the little finger to the index finger. Angles are those of the first segment. */
 const FINGERS = [
@@ -65,6 +66,7 @@ function drawHand(context: Context, arm: Arm, skinColor: string): void {
         PALM,
         createShading(context, { x: 0, y: -4.6 }, { x: 0, y: 4 }, skinColor),
       );
+      strokePath(context, WRIST_CREASE, darken(skinColor, 0.26), 0.35);
     },
   );
 }
@@ -78,14 +80,14 @@ export function drawArm(context: Context, arm: Arm, player: Player): void {
     context,
     shoulder,
     elbow,
-    scaleRadii([0.05, 0.05, 0.038]),
+    scaleRadii([0.046, 0.05, 0.038]),
     skinColor,
   );
   drawLimb(
     context,
     elbow,
     wrist,
-    [...scaleRadii([0.038, 0.039]), 0.025],
+    [...scaleRadii([0.038, 0.039]), 0.023],
     skinColor,
   );
   drawHand(context, arm, skinColor);
@@ -93,7 +95,7 @@ export function drawArm(context: Context, arm: Arm, player: Player): void {
     context,
     shoulder,
     interpolatePoint(shoulder, elbow, 0.5),
-    scaleRadii([0.06, 0.061, 0.056]),
+    scaleRadii([0.054, 0.06, 0.056]),
     shirtColor,
     'flat',
   );

@@ -44,11 +44,11 @@ export function drawBoard(context: Context): void {
   const transform = { ...BOARD_CENTER, scaleX: FORESHORTENING, scaleY: 1 };
   const radius = SURROUND_RADIUS_M;
   drawTransformed(context, transform, () => {
-    fillGlow(context, ORIGIN, 1.1, '#ffe6b8', 0.6);
-    fillGlow(context, translate(ORIGIN, 0.06, -0.06), 0.62, '#000000', 0.9);
-    fillEllipse(context, translate(ORIGIN, 0.04, 0), radius, radius, '#6f1a1a');
-    fillEllipse(context, ORIGIN, radius, radius, '#b5302c');
-    fillGlow(context, translate(ORIGIN, 0, 0.12), 0.26, '#ff9a7a', 0.6);
+    fillGlow(context, ORIGIN, 1.2, '#ffd596', 0.85);
+    fillGlow(context, translate(ORIGIN, 0.06, -0.06), 0.52, '#000000', 0.9);
+    fillEllipse(context, translate(ORIGIN, 0.04, 0), radius, radius, '#0d0e10');
+    fillEllipse(context, ORIGIN, radius, radius, '#23262c');
+    fillGlow(context, translate(ORIGIN, 0, 0.12), 0.26, '#ffe6b8', 0.3);
     fillEllipse(context, ORIGIN, 0.228, 0.228, '#121316');
     drawSegments(context);
   });

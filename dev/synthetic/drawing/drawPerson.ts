@@ -18,6 +18,7 @@ import {
   strokePath,
 } from './shapes';
 
+const BACK_STRIPE = 'M -24 -5 Q -3 -1.5 22 -5.5';
 const SHOE = `M -0.06 0.02 L 0.04 0.02 Q 0.08 -0.02 0.16 -0.035 Q 0.2 -0.05 0.19 -0.07
   L -0.07 -0.07 Z`;
 
@@ -47,10 +48,10 @@ function drawLeg(
 /** Returns the outline in centimetres from the chest, with y upward. */
 function createShirtPath(skeleton: Skeleton, girth: number): string {
   const half = interpolate(10.5, 16, skeleton.stance) * girth;
-  const shoulder = interpolate(6, 15, skeleton.stance);
+  const shoulder = interpolate(6, 14.5, skeleton.stance);
   const hip = 100 * (skeleton.pelvis.x - skeleton.chest.x);
   const waist = 0.92 * half * girth ** 0.5;
-  return `M -5 9.5 L 6 7.5 L ${shoulder} 5 C ${half + 2} 2 ${half + 1} -10 ${half} -18
+  return `M -5 9.5 L 6 7.5 L ${shoulder} 4.4 C ${half + 2} 2 ${half + 1} -10 ${half} -18
     C ${half - 1} -28 ${hip + waist} -38 ${hip + half + 1} -51
     Q ${hip} -56 ${hip - half - 1.5} -50
     C ${hip - waist} -38 ${hip / 2 - waist} -30 ${-half - 0.5} -17
@@ -96,6 +97,7 @@ function drawShirt(
       fillEllipse(context, { x: -4, y: -11 }, 1.2, 1.4, shirtColor);
     } else {
       strokePath(context, 'M -5.5 9.2 Q 1 7.6 7.5 6.2', trimColor, 2.4);
+      strokePath(context, BACK_STRIPE, `${trimColor}e0`, 1.5);
     }
   });
 }
@@ -141,5 +143,8 @@ export function drawPerson(
       drawOtherArm();
     }
     drawArm(context, skeleton.throwingArm, player);
+    // Blends the sleeve's edge into the torso.
+    const seam = translate(skeleton.throwingArm.shoulder, -0.035, -0.015);
+    fillGlow(context, seam, 0.075, lighten(player.shirtColor, 0.1), 0.95);
   });
 }

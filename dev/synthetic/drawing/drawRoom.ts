@@ -27,6 +27,10 @@ const LAMP_COLOR = '#ffdca0';
 const BOTTLE_COLORS = ['#2f7d4f', '#b8742a', '#8c2f39', '#d9c9a3', '#35608f'];
 const BOTTLE = `M -3 0 L 3 0 L 3 13 Q 3 16 1 17.5 L 1 24 L -1 24 L -1 17.5 Q -3 16 -3 13 Z`;
 
+const CHALK_MARKS = `M 5 29 L 31 29.4 M 18 33.5 L 18.3 5 M 8 32.2 H 14 M 22 32.4 H 28
+  M 7 25 V 20 M 9.4 25 V 20 M 11.8 25 V 20 M 14.2 25 V 20 M 5.8 20.8 L 15.4 24.2
+  M 7 16 V 11 M 9.4 16 V 11 M 22.4 25 V 20 M 24.8 25 V 20 M 27.2 25 V 20`;
+
 function drawBackWall(context: Context, { wallColor, panelColor }: Room): void {
   fillRectangle(
     context,
@@ -138,6 +142,15 @@ function drawPicture(context: Context, position: Point, random: Random): void {
   });
 }
 
+function drawChalkboard(context: Context, position: Point): void {
+  drawTransformed(context, { ...position, scaleX: 0.01 }, () => {
+    fillRectangle(context, [0.8, -1.4, 36, 38], '#00000038');
+    fillRectangle(context, [0, 0, 36, 38], WOOD_COLOR);
+    fillRectangle(context, [1.8, 1.8, 32.4, 34.4], '#202927');
+    strokePath(context, CHALK_MARKS, '#e8ece4c0', 0.55);
+  });
+}
+
 function drawShelf(
   context: Context,
   position: Point,
@@ -169,8 +182,8 @@ export function drawRoom(context: Context, room: Room): void {
       drawShelf(context, { x: random.getNumber(-0.8, 0), y }, 190, random);
     }
   } else {
-    drawPicture(context, { x: 1.06, y: 1.44 }, random);
-    drawPicture(context, { x: 1.46, y: 1.44 }, random);
+    drawPicture(context, { x: 1.04, y: 1.44 }, random);
+    drawChalkboard(context, { x: 1.42, y: 1.44 });
     drawShelf(context, { x: 1.04, y: 1.1 }, 74, random);
   }
   drawLamp(context, { x: 0.3, y: 2.14 });
