@@ -1,0 +1,62 @@
+import { CircleArrowUp, DatabaseZap } from 'lucide-react-native';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppDispatch } from '../hooks/useStore';
+import { NewerSchemaError } from '../storage/schemaVersion';
+import { launchApp } from '../store/launchThunks';
+import { colors, spacing } from '../theme';
+import { Button } from './Button';
+import { StateMessage } from './StateMessage';
+
+type LaunchStatus = 'loading' | 'ready' | 'newerSchema' | 'failed';
+
+/** Shows its children once the stored data is loaded. */
+export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
+  const dispatch = useAppDispatch();
+  const [status, setStatus] = useState<LaunchStatus>('loading');
+
+  const startLaunch = useCallback(() => {
+    setStatus('loading');
+    dispatch(launchApp()).then(
+      () => setStatus('ready'),
+      error =>
+        setStatus(error instanceof NewerSchemaError ? 'newerSchema' : 'failed'),
+    );
+  }, [dispatch]);
+
+  useEffect(startLaunch, [startLaunch]);
+
+  if (status === 'ready') {
+    return children;
+  }
+  return (
+    <View style={styles.screen}>
+      {status === 'newerSchema' && (
+        <StateMessage
+          icon={CircleArrowUp}
+          title="Update Throwprint"
+          message="Your rounds were saved by a newer version. They are safe, and will open once you update the app."
+        />
+      )}
+      {status === 'failed' && (
+        <StateMessage
+          icon={DatabaseZap}
+          iconColor="error"
+          title="Your data did not open"
+          message="Nothing has been changed. Check that your phone has free space, then try again."
+        >
+          <Button
+            label="Try again"
+            onPress={startLaunch}
+            style={styles.retry}
+          />
+        </StateMessage>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, padding: spacing.lg, backgroundColor: colors.background },
+  retry: { minWidth: 200 },
+});

@@ -1,0 +1,48 @@
+import { CircleAlert } from 'lucide-react-native';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppDispatch, useAppSelector } from '../hooks/useStore';
+import { noticeDismissed } from '../store/noticeSlice';
+import { spacing } from '../theme';
+import { Banner } from './Banner';
+import { Touchable } from './Touchable';
+
+const DISPLAY_DURATION_MS = 8000;
+
+/** Shows the current failure notice over every screen. */
+export function NoticeToast(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const notice = useAppSelector(state => state.notice);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    if (!notice) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(notice.title);
+    const timer = setTimeout(
+      () => dispatch(noticeDismissed()),
+      DISPLAY_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [dispatch, notice]);
+
+  if (!notice) {
+    return null;
+  }
+  return (
+    <View style={[styles.toast, { top: insets.top + spacing.sm }]}>
+      <Touchable
+        label={`${notice.title}. ${notice.message} Dismiss`}
+        onPress={() => dispatch(noticeDismissed())}
+      >
+        <Banner tone="error" icon={CircleAlert} {...notice} />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+});

@@ -1,0 +1,3 @@
+export function BadgeCelebration(): null {
+  return null;
+}
