@@ -1,0 +1,56 @@
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { Services } from '../services/Services';
+import { coachingSlice } from './coachingSlice';
+import { gamesSlice } from './gamesSlice';
+import { noticeSlice } from './noticeSlice';
+import { profileSlice } from './profileSlice';
+import { recordingsSlice } from './recordingsSlice';
+import { subscriptionSlice } from './subscriptionSlice';
+import { createTaskQueue, type TaskQueue } from './taskQueue';
+
+const rootReducer = combineSlices(
+  coachingSlice,
+  gamesSlice,
+  noticeSlice,
+  profileSlice,
+  recordingsSlice,
+  subscriptionSlice,
+);
+
+export interface ThunkContext extends Services {
+  writeQueue: TaskQueue;
+}
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkContext, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  ThunkContext,
+  UnknownAction
+>;
+
+export function createStore(services: Services): AppStore {
+  const extraArgument: ThunkContext = {
+    ...services,
+    writeQueue: createTaskQueue(),
+  };
+  return configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        // Both checks traverse the whole state, with thousands of rounds, on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}
