@@ -1,0 +1,35 @@
+import wasmUrl from 'onnxruntime-web/ort-wasm-simd-threaded.wasm?url';
+import { env, InferenceSession, Tensor } from 'onnxruntime-web/wasm';
+import type { InputTensor } from '../../../src/services/InferenceService';
+
+/** Without `input`, the worker only loads the model. */
+export interface InferenceRequest {
+  modelUrl: string;
+  input?: InputTensor;
+}
+
+env.wasm.wasmPaths = { wasm: wasmUrl };
+env.wasm.numThreads = 1;
+
+let session: InferenceSession | undefined;
+
+async function runRequest({
+  modelUrl,
+  input,
+}: InferenceRequest): Promise<unknown> {
+  session ??= await InferenceSession.create(modelUrl);
+  if (!input) {
+    return new Float32Array();
+  }
+  const outputs = await session.run({
+    [session.inputNames[0]]: new Tensor('uint8', input.data, input.dims),
+  });
+  return outputs[session.outputNames[0]].data;
+}
+
+self.onmessage = ({ data }: MessageEvent<InferenceRequest>) => {
+  runRequest(data).then(
+    output => self.postMessage(output),
+    error => self.postMessage(new Error(String(error))),
+  );
+};
