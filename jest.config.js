@@ -3,6 +3,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@reduxjs',
   '@shopify',
+  'd3-random',
   'immer',
   'react-native',
   'react-redux',
@@ -20,6 +21,7 @@ module.exports = {
     '@shopify/react-native-skia/jestSetup.js',
     '<rootDir>/src/__tests__/support/setup.js',
   ],
+  setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setupAfterEnv.js'],
   moduleNameMapper: {
     // The package's React Native entry point is an .mjs file, which Jest does not transform.
     '^lucide-react-native$': require.resolve('lucide-react-native'),
