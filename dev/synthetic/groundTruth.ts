@@ -14,7 +14,8 @@ import { getPixelsPerMeter, getProjection, projectPoint } from './projection';
 import type { Scene } from './scene';
 import { toWorldPoint } from './skeleton';
 
-const RELEASE_SEARCH_STEP_MS = 0.1;
+const COARSE_SEARCH_STEP_MS = 5;
+const FINE_SEARCH_STEP_MS = 0.1;
 
 /** The throwing side's joints in video pixels. */
 export type TrueJoints = Record<'shoulder' | 'elbow' | 'wrist' | 'nose', Point>;
@@ -33,19 +34,24 @@ export interface GroundTruth {
   getPoseFrame(timeMs: number): PoseFrame;
 }
 
-/** Returns the instant of peak wrist speed in the stroke, found on the true joints. */
-export function findRelease(
+interface Release {
+  releaseMs: number;
+  peakSpeedMps: number;
+}
+
+function findPeakWristSpeed(
   animation: Animation,
-  { strokeStartMs, strokeEndMs }: AnimatedThrow,
-): { releaseMs: number; peakSpeedMps: number } {
+  startMs: number,
+  endMs: number,
+  stepMs: number,
+): Release {
   const getWrist = (timeMs: number): Point => {
     const skeleton = animation.getSkeleton(timeMs);
     return toWorldPoint(skeleton, skeleton.throwingArm.wrist);
   };
-  const stepMs = RELEASE_SEARCH_STEP_MS;
-  let peak = { releaseMs: strokeStartMs, peakSpeedMps: 0 };
-  let previous = getWrist(strokeStartMs);
-  for (let t = strokeStartMs + stepMs; t < strokeEndMs; t += stepMs) {
+  let peak = { releaseMs: startMs, peakSpeedMps: 0 };
+  let previous = getWrist(startMs);
+  for (let t = startMs + stepMs; t < endMs; t += stepMs) {
     const wrist = getWrist(t);
     const speedMps = (1000 * computeDistance(previous, wrist)) / stepMs;
     if (speedMps > peak.peakSpeedMps) {
@@ -54,6 +60,25 @@ export function findRelease(
     previous = wrist;
   }
   return peak;
+}
+
+/** Returns the instant of peak wrist speed in the stroke, found on the true joints. */
+export function findRelease(
+  animation: Animation,
+  { strokeStartMs, strokeEndMs }: AnimatedThrow,
+): Release {
+  const { releaseMs } = findPeakWristSpeed(
+    animation,
+    strokeStartMs,
+    strokeEndMs,
+    COARSE_SEARCH_STEP_MS,
+  );
+  return findPeakWristSpeed(
+    animation,
+    releaseMs - COARSE_SEARCH_STEP_MS,
+    releaseMs + COARSE_SEARCH_STEP_MS,
+    FINE_SEARCH_STEP_MS,
+  );
 }
 
 function projectKeypoints(
