@@ -9,7 +9,7 @@ import type { Camera, Scene } from './scene';
 import { getCachedVideo } from './videoCache';
 
 const FAST_ENCODER_OPTIONS =
-  '-preset superfast -crf 21 -maxrate 8M -bufsize 4M -bf 0 -threads 1';
+  '-preset ultrafast -x264-params deblock=1 -crf 21 -maxrate 8M -bufsize 4M -threads 1';
 
 function getFfmpegOptions(camera: Camera, encoderOptions: string): string[] {
   const { width, height, fps, lightLevel, noiseStrength } = camera;
