@@ -1,0 +1,106 @@
+import type { FileService } from '../services/FileService';
+import {
+  VideoError,
+  type EncodeVideoRequest,
+  type ExtractFramesRequest,
+  type VideoMetadata,
+  type VideoService,
+} from '../services/VideoService';
+import { convertToError, findErrorCode } from './nativeError';
+import { retryAfterBackground } from './retryAfterBackground';
+import type { Spec } from './specs/NativeThrowprintVideo';
+
+const ERROR_CODES = ['missing', 'unreadable', 'diskFull', 'cancelled'] as const;
+
+function rethrowAsVideoError(error: unknown): never {
+  const code = findErrorCode(error, ERROR_CODES) ?? 'unreadable';
+  throw new VideoError(code, convertToError(error).message);
+}
+
+export class DeviceVideoService implements VideoService {
+  private requestCount = 0;
+
+  constructor(
+    private readonly nativeVideo: Spec,
+    private readonly files: FileService,
+  ) {}
+
+  getMetadata(videoPath: string): Promise<VideoMetadata> {
+    return this.nativeVideo.getMetadata(videoPath).catch(rethrowAsVideoError);
+  }
+
+  getFrameTimes(
+    videoPath: string,
+    startMs: number,
+    endMs: number,
+  ): Promise<number[]> {
+    return this.nativeVideo
+      .getFrameTimes(videoPath, startMs, endMs)
+      .catch(rethrowAsVideoError);
+  }
+
+  async extractFrames(
+    request: ExtractFramesRequest,
+    signal?: AbortSignal,
+  ): Promise<string[]> {
+    const outputPaths = request.timesMs.map(
+      (_, index) => `${request.outputDirectory}/${index}.jpg`,
+    );
+    if (outputPaths.length === 0) {
+      return outputPaths;
+    }
+    await this.runRequest(
+      requestId =>
+        this.nativeVideo.extractFrames(
+          requestId,
+          request.videoPath,
+          request.timesMs,
+          outputPaths,
+          request.crop,
+          request.outputWidth,
+          request.outputHeight,
+          request.jpegQuality,
+        ),
+      signal,
+    );
+    return outputPaths;
+  }
+
+  async encodeVideo(
+    { framePaths, fps, outputPath }: EncodeVideoRequest,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    await this.files.remove(outputPath).catch(rethrowAsVideoError);
+    await this.runRequest(
+      requestId =>
+        this.nativeVideo
+          .encodeVideo(requestId, framePaths, fps, outputPath)
+          .catch(async error => {
+            await this.files.remove(outputPath);
+            throw error;
+          }),
+      signal,
+    );
+  }
+
+  /** Settles only after the native code has stopped writing, so the caller can remove the files. */
+  private runRequest(
+    startRequest: (requestId: string) => Promise<void>,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    const runAttempt = async (): Promise<void> => {
+      const requestId = String(++this.requestCount);
+      if (signal?.aborted) {
+        throw new VideoError('cancelled', `Request ${requestId} was cancelled`);
+      }
+      const cancel = (): void => this.nativeVideo.cancelRequest(requestId);
+      signal?.addEventListener('abort', cancel);
+      try {
+        await startRequest(requestId);
+      } finally {
+        signal?.removeEventListener('abort', cancel);
+      }
+    };
+    return retryAfterBackground(runAttempt, signal).catch(rethrowAsVideoError);
+  }
+}
