@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Throwprint</string>
+  <string name="app_name">Throwprint</string>
 </resources>
