@@ -9,7 +9,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { NodeInferenceService } from '../dev/node/NodeInferenceService';
 import { calibrateScore } from '../src/analysis/pose/estimatePose';
-import { cropRgbaImage } from '../src/analysis/pose/image';
+import { cropImage } from '../src/analysis/frames/image';
 import { computeMean, computeSum } from '../src/analysis/statistics';
 import type { ConfidenceCalibration } from '../src/analysis/thresholds';
 import type { ModelName } from '../src/services/InferenceService';
@@ -25,7 +25,7 @@ const ARM_SIGMAS = new Map([
 ]);
 
 /** A keypoint is correct at this object keypoint similarity or above. */
-const MIN_SIMILARITY = 0.5;
+const MIN_SIMILARITY = 0.75;
 
 /** The side of the square crop, as a multiple of the longer side of the person's box. */
 const CROP_SCALE = 1.25;
@@ -68,12 +68,15 @@ async function collectObservations(
       const side = Math.round(Math.max(bbox[2], bbox[3]) * CROP_SCALE);
       const x = Math.round(bbox[0] + (bbox[2] - side) / 2);
       const y = Math.round(bbox[1] + (bbox[3] - side) / 2);
-      const { data } = cropRgbaImage(pixels, {
-        x,
-        y,
-        width: side,
-        height: side,
-      });
+      const { data } = cropImage(
+        { ...pixels, channelCount: 4 },
+        {
+          x,
+          y,
+          width: side,
+          height: side,
+        },
+      );
       const output = await inference.runModel(modelName, {
         data,
         dims: [1, side, side, 4],

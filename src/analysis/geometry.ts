@@ -1,4 +1,4 @@
-import { computeMean, interpolate } from './statistics';
+import { computeMean, computeMedian, interpolate } from './statistics';
 import type { Point } from './types';
 
 export function computeDistance(a: Point, b: Point): number {
@@ -36,5 +36,13 @@ export function interpolatePoint(
   return {
     x: interpolate(from.x, to.x, fraction),
     y: interpolate(from.y, to.y, fraction),
+  };
+}
+
+/** The median of each coordinate. */
+export function computeMedianPoint(points: readonly Point[]): Point {
+  return {
+    x: computeMedian(points.map(point => point.x)),
+    y: computeMedian(points.map(point => point.y)),
   };
 }

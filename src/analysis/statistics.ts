@@ -48,3 +48,22 @@ export function computeStandardDeviation(values: readonly number[]): number {
   const squaredErrors = values.map(value => (value - mean) ** 2);
   return Math.sqrt(computeSum(squaredErrors) / (values.length - 1));
 }
+
+/** The values from `first` up to and including `last`, `step` apart. */
+export function createSequence(
+  first: number,
+  last: number,
+  step: number,
+): number[] {
+  const length = Math.max(0, Math.floor((last - first) / step + 1e-9) + 1);
+  return Array.from({ length }, (_, index) => first + index * step);
+}
+
+/** The first item with the lowest cost. `items` must not be empty. */
+export function findMinimum<Item>(
+  items: readonly Item[],
+  getCost: (item: Item) => number,
+): Item {
+  const costs = items.map(getCost);
+  return items[costs.indexOf(Math.min(...costs))];
+}

@@ -1,4 +1,8 @@
-/** Every threshold of the analysis, with its unit. */
+/**
+ * Every threshold of the analysis, with its unit. A name that ends in `_ARMS`
+ * is a multiple of the player's arm length (upper arm plus forearm), so it
+ * holds at any distance and resolution.
+ */
 import type { ModelName } from '../services/InferenceService';
 import type { MetricName } from './types';
 
@@ -18,13 +22,29 @@ export const SPREAD_LIMITS: Record<MetricName, number> = {
 /** The number of columns and of rows in the heatmap. */
 export const HEATMAP_GRID_SIZE = 20;
 
+/** Two throws belong to different visits when the player was this far away for this long between them. */
+export const MIN_WALK_DISTANCE_ARMS = 1;
+export const MIN_WALK_DURATION_MS = 2500;
+
+/** A walk to the board and back does not fit between two throws that are closer than this. */
+export const MIN_VISIT_GAP_MS = 6000;
+
 // Scale
 
 export const DEFAULT_BODY_HEIGHT_CM = 175;
 
+/** Arm length divided by body height. */
+export const ARM_TO_HEIGHT_RATIO = 0.332;
+
+/** Arm length divided by the distance from the shoulders to the hips. */
+export const ARM_TO_TORSO_RATIO = 1.1;
+
 // Recording
 
 export const MAX_RECORDING_DURATION_MS = 10 * 60 * 1000;
+
+/** A recorder overruns its limit slightly, so the analysis accepts this much more. */
+export const DURATION_MARGIN_MS = 10 * 1000;
 
 /** Mean luma, from 0 to 255, below which the picture is too dark. */
 export const LOW_LIGHT_LUMA = 60;
@@ -41,9 +61,109 @@ export interface ConfidenceCalibration {
 /** Fitted by scripts/calibrateConfidence.ts. */
 export const CONFIDENCE_CALIBRATIONS: Record<ModelName, ConfidenceCalibration> =
   {
-    movenet_thunder: { midpoint: 0.25, slope: 3 },
-    movenet_lightning: { midpoint: 0.25, slope: 3 },
+    movenet_thunder: { midpoint: 0.23, slope: 2.7 },
+    movenet_lightning: { midpoint: 0.26, slope: 2.3 },
   };
 
 /** A keypoint counts only at this calibrated confidence or above. */
 export const MIN_KEYPOINT_CONFIDENCE = 0.5;
+
+/** A pose is a person when the confidences of its keypoints add up to this. */
+export const MIN_PERSON_CONFIDENCE_SUM = 4.5;
+
+/** The other arm's label is taken as a swap when that arm is this much further forward and up. */
+export const LABEL_SWAP_MARGIN_ARMS = 0.3;
+
+/** The hand is known when this share of the throws' frames gives the arm the same label. */
+export const MIN_HAND_AGREEMENT = 0.9;
+
+/** A joint is an outlier when its limb differs from the median length by more than this share. */
+export const MAX_LIMB_LENGTH_ERROR = 0.5;
+
+/** A position this far from the fitted curve has half the weight. */
+export const OUTLIER_SCALE_ARMS = 0.04;
+
+// Scan
+
+/** The time between whole pictures while the player's position is unknown. */
+export const SEARCH_INTERVAL_MS = 700;
+
+/** The time between upper-body crops while the player stands still. */
+export const SCAN_INTERVAL_MS = 1000 / 6;
+
+/** A hint from the live counter is at most this far from the release. */
+export const HINT_TOLERANCE_MS = 1000;
+
+/** Two poses share a stance when their shoulders and their arm lengths are this close. */
+export const STANCE_TOLERANCE_ARMS = 0.35;
+
+/** A forearm is raised when the wrist is this far above the elbow... */
+export const MIN_WRIST_ABOVE_ELBOW_ARMS = 0.15;
+/** ...and at most this far below the shoulder. */
+export const MAX_AIM_BELOW_SHOULDER_ARMS = 0.25;
+
+/** A candidate throw goes from a raised forearm to an extended arm within this time. */
+export const MAX_CANDIDATE_DURATION_MS = 550;
+
+/** An extended arm has at least this elbow angle... */
+export const MIN_EXTENDED_ELBOW_DEG = 115;
+/** ...with the wrist this far in front of the shoulder... */
+export const MIN_EXTENDED_REACH_ARMS = 0.45;
+/** ...and at most this far below it. */
+export const MAX_EXTENDED_BELOW_SHOULDER_ARMS = 0.55;
+
+// Throws
+
+/** The wrist's peak speed toward the board, above its baseline, in metres a second. */
+export const MIN_THROW_SPEED_MPS = 1.5;
+
+/** The same limit for sparse samples, which understate the peak. */
+export const MIN_SPARSE_THROW_SPEED_MPS = 1;
+
+/** A stroke moves the wrist forward by this much... */
+export const MIN_STROKE_TRAVEL_ARMS = 0.25;
+/** ...and opens the elbow by this many degrees. */
+export const MIN_ELBOW_EXTENSION_DEG = 25;
+
+/** Two releases are at least this far apart. */
+export const MIN_THROW_INTERVAL_MS = 450;
+
+/** A throw is partial unless the video covers this much time before and after its release. */
+export const MIN_LEAD_IN_MS = 350;
+export const MIN_FOLLOW_THROUGH_MS = 100;
+
+/** A release cannot be measured inside a longer gap between wrist positions. */
+export const MAX_RELEASE_GAP_MS = 180;
+
+/** A round's throws start with the forward stroke when the median backswing is shallower than this... */
+export const MIN_BACKSWING_DEPTH_ARMS = 0.06;
+/** ...or ends longer than this before the stroke, which makes it part of the aim. */
+export const MAX_BACKSWING_PAUSE_MS = 400;
+
+// Quality
+
+/** A throw is occluded when the wrist or the elbow is missing for more than this share of its time. */
+export const MAX_OCCLUDED_SHARE = 0.2;
+
+/** Without a throw, the player is out of frame when visible for less than this share of the time. */
+export const MIN_PRESENCE_SHARE = 0.4;
+
+/** Without a round, the arm is hidden when visible for less than this share of the player's time. */
+export const MIN_ARM_VISIBLE_SHARE = 0.5;
+
+/** The camera moved when the best shift of the background leaves at most this share of the mismatch... */
+export const MAX_SHIFTED_MISMATCH_RATIO = 0.7;
+/** ...or when the mismatch exceeds this share of the background's edge contrast. */
+export const MAX_BACKGROUND_MISMATCH = 0.5;
+
+// Live camera
+
+/** The time between live frames with and without a person in the picture. */
+export const LIVE_FRAME_INTERVAL_MS = 50;
+export const LIVE_IDLE_FRAME_INTERVAL_MS = 300;
+
+/** The time constant of the live luma average. */
+export const LIVE_LUMA_SMOOTHING_MS = 1000;
+
+/** The low-light state ends only this far above `LOW_LIGHT_LUMA`. */
+export const LOW_LIGHT_HYSTERESIS_LUMA = 8;

@@ -9,7 +9,7 @@ import {
   type ConfidenceCalibration,
 } from '../thresholds';
 import { KEYPOINT_NAMES, type Keypoint } from '../types';
-import type { Image } from './image';
+import type { Image } from '../frames/image';
 
 /** Maps the model's raw score to the probability that the keypoint is correct. */
 export function calibrateScore(

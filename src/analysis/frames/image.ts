@@ -19,18 +19,33 @@ export function decodeJpeg(base64: string): Image {
   return { data, width, height, channelCount: 3 };
 }
 
-/** Copies the integer rectangle `crop`, row by row. The part outside `image` is black. */
-export function cropRgbaImage(image: RgbaImage, crop: Rect): Image {
-  const data = new Uint8Array(crop.width * crop.height * 4);
+/** Copies the integer rectangle `crop`, row by row. Bytes outside `image` are 0, which is black in RGBA. */
+export function cropImage(image: Image, crop: Rect): Image {
+  const { channelCount } = image;
+  const data = new Uint8Array(crop.width * crop.height * channelCount);
   const left = Math.max(crop.x, 0);
   const right = Math.min(crop.x + crop.width, image.width);
   const bottom = Math.min(crop.y + crop.height, image.height);
   for (let y = Math.max(crop.y, 0); y < bottom && left < right; y++) {
-    const rowStart = y * image.width;
+    const start = (y * image.width + left) * channelCount;
     data.set(
-      image.data.subarray((rowStart + left) * 4, (rowStart + right) * 4),
-      ((y - crop.y) * crop.width + left - crop.x) * 4,
+      image.data.subarray(start, start + (right - left) * channelCount),
+      ((y - crop.y) * crop.width + left - crop.x) * channelCount,
     );
   }
-  return { data, width: crop.width, height: crop.height, channelCount: 4 };
+  return { data, width: crop.width, height: crop.height, channelCount };
+}
+
+/** A prime stride samples every column and row about equally. */
+const LUMA_PIXEL_STRIDE = 31;
+
+/** The mean luma of a YCbCr image, from 0 to 255. */
+export function computeMeanLuma({ data, channelCount }: Image): number {
+  let sum = 0;
+  let count = 0;
+  for (let i = 0; i < data.length; i += LUMA_PIXEL_STRIDE * channelCount) {
+    sum += data[i];
+    count++;
+  }
+  return sum / count;
 }

@@ -1,0 +1,193 @@
+import type { Rect } from '../services/VideoService';
+import type { FrameSource } from './frames/FrameSource';
+import { getThrowCrop, isSameStance } from './pose/body';
+import { RoundCollector, type CollectorSettings } from './RoundCollector';
+import { CandidateDetector, type Candidate } from './scan/CandidateDetector';
+import { scanHints } from './scan/scanHints';
+import { scanVideo } from './scan/scanVideo';
+import { clamp } from './statistics';
+import {
+  DARTS_PER_ROUND,
+  DEFAULT_BODY_HEIGHT_CM,
+  MAX_CANDIDATE_DURATION_MS,
+} from './thresholds';
+import { ThrowSampler, type SampledThrow } from './ThrowSampler';
+import type { AnalysisOptions, AnalysisResult } from './types';
+
+/** The scan runs this far past a candidate before it is sampled, so that its extraction has finished. */
+const SAMPLING_DELAY_MS = 1200;
+
+export type FrameAnalysisOptions = Omit<
+  AnalysisOptions,
+  'videoPath' | 'signal'
+>;
+
+/** One run of the pipeline: scan, sample each candidate, and group the throws into rounds. */
+export class Analysis {
+  private readonly settings: CollectorSettings;
+  /** Throws that the hints led to, which a full scan does not sample again. */
+  private readonly hintedThrows: SampledThrow[] = [];
+  private cropOwner: Candidate | null = null;
+  private progress = 0;
+
+  constructor(
+    private readonly source: FrameSource,
+    private readonly options: FrameAnalysisOptions,
+  ) {
+    const video = source.metadata;
+    const { startMs = 0, endMs = Infinity } = options.range ?? {};
+    this.settings = {
+      video,
+      range: {
+        startMs: clamp(startMs, 0, video.durationMs),
+        endMs: clamp(endMs, 0, video.durationMs),
+      },
+      hand: options.hand,
+      bodyHeightCm: options.bodyHeightCm ?? DEFAULT_BODY_HEIGHT_CM,
+    };
+  }
+
+  async run(): Promise<Omit<AnalysisResult, 'stats'>> {
+    const collector =
+      (await this.analyzeHints()) ?? (await this.analyzeRange());
+    this.options.onProgress?.(1);
+    return collector.getResult();
+  }
+
+  /**
+   * Returns null unless the hints lead to the one requested round. A longer
+   * recording is always scanned, since a missed visit leaves no hint.
+   */
+  private async analyzeHints(): Promise<RoundCollector | null> {
+    const { range } = this.settings;
+    const { hintTimesMs = [], maxRoundCount } = this.options;
+    const timesMs = hintTimesMs
+      .filter(timeMs => timeMs >= range.startMs && timeMs <= range.endMs)
+      .sort((a, b) => a - b);
+    if (maxRoundCount !== 1 || timesMs.length !== DARTS_PER_ROUND) {
+      return null;
+    }
+    const collector = new RoundCollector(this.settings);
+    const samplers: ThrowSampler[] = [];
+    await scanHints(this.source, range, timesMs, {
+      onSurvey: survey => collector.addSurvey(survey),
+      onFrame: frame => {
+        collector.addFrame(frame);
+        this.reportProgress(0.25 * this.getRangeFraction(frame.t));
+      },
+      onCandidate: candidate => samplers.push(this.createSampler(candidate)),
+    });
+    for (const sampler of samplers) {
+      const sampledThrow = await sampler.sampleThrow();
+      if (sampledThrow) {
+        this.hintedThrows.push(sampledThrow);
+        this.addThrow(collector, sampledThrow);
+        this.reportProgress(0.25 + 0.22 * this.hintedThrows.length);
+      }
+    }
+    return collector.rounds.length > 0 ? collector : null;
+  }
+
+  private async analyzeRange(): Promise<RoundCollector> {
+    const collector = new RoundCollector(this.settings);
+    const detector = new CandidateDetector();
+    const queue: {
+      dueMs: number;
+      sampleThrow(): Promise<SampledThrow | null>;
+    }[] = [];
+    const isComplete = (): boolean =>
+      collector.rounds.length >= (this.options.maxRoundCount ?? Infinity);
+    const sampleQueue = async (nowMs: number): Promise<void> => {
+      while (!isComplete() && queue.length > 0 && queue[0].dueMs <= nowMs) {
+        const sampledThrow = await queue.shift()?.sampleThrow();
+        if (sampledThrow) {
+          this.addThrow(collector, sampledThrow);
+        }
+      }
+    };
+    const firstProgress = this.progress;
+    const reportScanTime = (timeMs: number): void =>
+      this.reportProgress(
+        firstProgress + (0.97 - firstProgress) * this.getRangeFraction(timeMs),
+      );
+
+    await scanVideo(this.source, this.settings.range, {
+      onSurvey: survey => {
+        collector.addSurvey(survey);
+        reportScanTime(survey.frame.t);
+      },
+      onPose: async frame => {
+        collector.addFrame(frame);
+        reportScanTime(frame.t);
+        const candidate = detector.pushFrame(frame);
+        if (candidate) {
+          queue.push({
+            dueMs: frame.t + SAMPLING_DELAY_MS,
+            sampleThrow: this.prepareThrow(candidate),
+          });
+        }
+        await sampleQueue(frame.t);
+        return isComplete();
+      },
+    });
+    await sampleQueue(Infinity);
+    return collector;
+  }
+
+  private prepareThrow(
+    candidate: Candidate,
+  ): () => Promise<SampledThrow | null> {
+    const hintedThrow = this.hintedThrows.find(
+      ({ stroke }) =>
+        Math.abs(stroke.centerMs - candidate.bentMs) <
+        MAX_CANDIDATE_DURATION_MS / 2,
+    );
+    if (hintedThrow) {
+      return async () => hintedThrow;
+    }
+    const sampler = this.createSampler(candidate);
+    return () => sampler.sampleThrow();
+  }
+
+  private createSampler(candidate: Candidate): ThrowSampler {
+    return new ThrowSampler(
+      this.source,
+      candidate,
+      this.getCrop(candidate),
+      this.settings.bodyHeightCm,
+    );
+  }
+
+  /** The model's errors depend on the crop, so throws from one stance share it and the errors cancel. */
+  private getCrop(candidate: Candidate): Rect {
+    if (
+      this.cropOwner?.direction !== candidate.direction ||
+      !isSameStance(this.cropOwner.stance, candidate.stance)
+    ) {
+      this.cropOwner = candidate;
+    }
+    return getThrowCrop(this.cropOwner.stance, this.cropOwner.direction);
+  }
+
+  private addThrow(
+    collector: RoundCollector,
+    sampledThrow: SampledThrow,
+  ): void {
+    const round = collector.addThrow(sampledThrow);
+    if (round) {
+      this.options.onRound?.(round);
+    }
+  }
+
+  private getRangeFraction(timeMs: number): number {
+    const { startMs, endMs } = this.settings.range;
+    return clamp((timeMs - startMs) / (endMs - startMs), 0, 1);
+  }
+
+  private reportProgress(fraction: number): void {
+    if (fraction > this.progress) {
+      this.progress = fraction;
+      this.options.onProgress?.(fraction);
+    }
+  }
+}

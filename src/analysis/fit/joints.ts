@@ -1,0 +1,78 @@
+import type { JointName } from '../pose/arm';
+import { OUTLIER_SCALE_ARMS } from '../thresholds';
+import type { MotionSample, Point } from '../types';
+import { fitCurve } from './curve';
+import { getPhase } from './sigmoid';
+import { type Stroke } from './stroke';
+import type { ArmTrack } from './trackArm';
+
+interface Smoothing {
+  /** The time over which the joint's movement is smooth outside the stroke. */
+  timeScaleMs: number;
+  /** The number of such periods that the stroke is worth. */
+  strokeSpan: number;
+  noiseRatio: number;
+}
+
+const SMOOTHING: Record<JointName, Smoothing> = {
+  wrist: { timeScaleMs: 700, strokeSpan: 1, noiseRatio: 0.04 },
+  elbow: { timeScaleMs: 900, strokeSpan: 0.7, noiseRatio: 0.12 },
+  shoulder: { timeScaleMs: 1200, strokeSpan: 0.2, noiseRatio: 0.4 },
+  nose: { timeScaleMs: 900, strokeSpan: 0, noiseRatio: 0.15 },
+  hip: { timeScaleMs: 2000, strokeSpan: 0, noiseRatio: 0.5 },
+};
+
+/** The nose and the hip are left out when fewer than this share of the frames shows them. */
+const MIN_VISIBLE_SHARE = 0.6;
+
+type Path = (timeMs: number) => Point;
+
+/**
+ * Fits one joint against a clock that runs fast during the stroke. On that
+ * clock the joint moves about evenly, so one smoothness suits the whole throw.
+ */
+function fitJoint(track: ArmTrack, stroke: Stroke, jointName: JointName): Path {
+  const { timeScaleMs, strokeSpan, noiseRatio } = SMOOTHING[jointName];
+  const warpTime = (timeMs: number): number =>
+    timeMs / timeScaleMs + strokeSpan * getPhase(stroke, timeMs);
+  const points = track.samples.flatMap(sample => {
+    const point = sample[jointName];
+    return point ? [{ s: warpTime(sample.t), x: point.x, y: point.y }] : [];
+  });
+  const curve = fitCurve(points, {
+    noiseRatio,
+    outlierScale: OUTLIER_SCALE_ARMS * track.armLength,
+  });
+  return timeMs => curve(warpTime(timeMs));
+}
+
+function fitOptionalJoint(
+  track: ArmTrack,
+  stroke: Stroke,
+  jointName: JointName,
+): Path | null {
+  const visibleCount = track.samples.filter(sample => sample[jointName]).length;
+  return visibleCount >= MIN_VISIBLE_SHARE * track.samples.length
+    ? fitJoint(track, stroke, jointName)
+    : null;
+}
+
+/** Returns the throwing side's joints as a smooth function of time. */
+export function fitJoints(
+  track: ArmTrack,
+  stroke: Stroke,
+): (timeMs: number) => MotionSample {
+  const wrist = fitJoint(track, stroke, 'wrist');
+  const elbow = fitJoint(track, stroke, 'elbow');
+  const shoulder = fitJoint(track, stroke, 'shoulder');
+  const nose = fitOptionalJoint(track, stroke, 'nose');
+  const hip = fitOptionalJoint(track, stroke, 'hip');
+  return t => ({
+    t,
+    wrist: wrist(t),
+    elbow: elbow(t),
+    shoulder: shoulder(t),
+    nose: nose?.(t) ?? null,
+    hip: hip?.(t) ?? null,
+  });
+}

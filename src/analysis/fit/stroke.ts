@@ -1,0 +1,179 @@
+import { computeDistance, computeMedianPoint } from '../geometry';
+import { hasArm } from '../pose/arm';
+import { isStrokeShape, type Candidate } from '../scan/CandidateDetector';
+import { computeMedian } from '../statistics';
+import {
+  ARM_TO_HEIGHT_RATIO,
+  MIN_STROKE_TRAVEL_ARMS,
+  OUTLIER_SCALE_ARMS,
+} from '../thresholds';
+import type { Point, ThrowDirection } from '../types';
+import { fitSigmoid, type Observation, type Sigmoid } from './sigmoid';
+import type { ArmTrack } from './trackArm';
+
+/** The step is fitted to this period around the release, whose edges fade over `WINDOW_FADE_MS`. */
+const WINDOW_BEFORE_MS = 210;
+const WINDOW_AFTER_MS = 190;
+const WINDOW_FADE_MS = 80;
+
+const WIDTH_LIMITS_MS: [number, number] = [12, 120];
+const MIN_OBSERVATION_COUNT = 4;
+
+/** The release can lie this far outside the candidate's two samples. */
+const CENTER_MARGIN_MS = 90;
+
+/** The forward stroke, as a step in the wrist's travel along its arc. Its centre is the release. */
+export interface Stroke extends Sigmoid {
+  /** The wrist's travel in arm lengths, at each time that shows the wrist. */
+  travel: Observation[];
+  /** The peak forward speed above the baseline, in arm lengths a second. */
+  peakSpeed: number;
+  /** The time between the wrist positions on either side of the release. */
+  releaseGapMs: number;
+}
+
+export function convertToMetersPerSecond(
+  armsPerSecond: number,
+  bodyHeightCm: number,
+): number {
+  return (armsPerSecond * ARM_TO_HEIGHT_RATIO * bodyHeightCm) / 100;
+}
+
+/** The stroke's first 5% of travel is done by this time. */
+export function getStrokeStartMs({ centerMs, widthMs }: Sigmoid): number {
+  return centerMs - 3 * widthMs;
+}
+
+/**
+ * Measures the wrist along a circle around the elbow's position before the
+ * stroke. Unlike the horizontal position, this keeps growing with the wrist's
+ * speed as the arm straightens.
+ */
+function computeTravel(
+  { samples, armLength }: ArmTrack,
+  pivot: Point,
+  radius: number,
+  direction: ThrowDirection,
+): Observation[] {
+  return samples.flatMap(({ t, wrist }) => {
+    if (!wrist) {
+      return [];
+    }
+    const angle = Math.atan2(
+      direction * (wrist.x - pivot.x),
+      pivot.y - wrist.y,
+    );
+    return [{ t, value: (angle * radius) / armLength, weight: 1 }];
+  });
+}
+
+/** The weights fade out, so that the fit does not depend on where the frames fall. */
+function applyWindow(travel: Observation[], centerMs: number): Observation[] {
+  return travel
+    .map(observation => {
+      const offsetMs = observation.t - centerMs;
+      const marginMs = Math.min(
+        offsetMs + WINDOW_BEFORE_MS,
+        WINDOW_AFTER_MS - offsetMs,
+      );
+      return {
+        ...observation,
+        weight: Math.min(1, marginMs / WINDOW_FADE_MS + 0.5),
+      };
+    })
+    .filter(({ weight }) => weight > 0);
+}
+
+/** The wrist's median forward speed before the stroke, such as that of a walk, in arm lengths a second. */
+function computeBaselineSpeed(
+  { samples, armLength }: ArmTrack,
+  direction: ThrowDirection,
+  endMs: number,
+): number {
+  const wrists = samples.flatMap(({ t, wrist }) =>
+    wrist && t <= endMs ? [{ t, x: wrist.x }] : [],
+  );
+  const speeds = wrists
+    .slice(1)
+    .map(({ t, x }, index) => (x - wrists[index].x) / (t - wrists[index].t));
+  return speeds.length < 2
+    ? 0
+    : Math.max(0, (1000 * direction * computeMedian(speeds)) / armLength);
+}
+
+function fitStep(
+  travel: Observation[],
+  { bentMs, extendedMs }: Candidate,
+): Sigmoid | null {
+  let centerMs = (bentMs + extendedMs) / 2;
+  let radiusMs = (extendedMs - bentMs) / 2 + CENTER_MARGIN_MS;
+  let sigmoid: Sigmoid | null = null;
+  // The second pass centres the window on the first pass's release.
+  for (let pass = 0; pass < 2; pass++) {
+    const observations =
+      pass === 0
+        ? travel.filter(
+            ({ t }) => Math.abs(t - centerMs) <= radiusMs + CENTER_MARGIN_MS,
+          )
+        : applyWindow(travel, centerMs);
+    if (observations.length < MIN_OBSERVATION_COUNT) {
+      break;
+    }
+    sigmoid = fitSigmoid(observations, {
+      centerMs: [centerMs - radiusMs, centerMs + radiusMs],
+      widthMs: WIDTH_LIMITS_MS,
+      outlierScale: OUTLIER_SCALE_ARMS,
+    });
+    centerMs = sigmoid.centerMs;
+    radiusMs = CENTER_MARGIN_MS / 2;
+  }
+  return sigmoid;
+}
+
+/** Returns null unless the track shows a raised, bent arm that swings forward and straightens. */
+export function fitStroke(
+  track: ArmTrack,
+  candidate: Candidate,
+): Stroke | null {
+  const { direction, bentMs } = candidate;
+  const arms = track.samples.filter(hasArm);
+  const bentArms = arms.filter(({ t }) => Math.abs(t - bentMs + 100) <= 150);
+  if (bentArms.length === 0) {
+    return null;
+  }
+  const pivot = computeMedianPoint(bentArms.map(({ elbow }) => elbow));
+  const radius = computeMedian(
+    bentArms.map(({ wrist }) => computeDistance(wrist, pivot)),
+  );
+  const travel = computeTravel(track, pivot, radius, direction);
+  const sigmoid = fitStep(travel, candidate);
+  if (!sigmoid || sigmoid.amplitude < MIN_STROKE_TRAVEL_ARMS) {
+    return null;
+  }
+
+  const { centerMs, widthMs, base, amplitude } = sigmoid;
+  const startMs = getStrokeStartMs(sigmoid);
+  const armsBefore = arms.filter(({ t }) => t < centerMs && t > startMs - 200);
+  const armsAfter = arms.filter(({ t }) => t > centerMs && t < centerMs + 400);
+  const strokeEnds = armsAfter.filter(to =>
+    armsBefore.some(from =>
+      isStrokeShape(from, to, direction, track.armLength),
+    ),
+  );
+  if (strokeEnds.length < 2) {
+    return null;
+  }
+  const releaseAngle = ((base + amplitude / 2) * track.armLength) / radius;
+  const forwardSpeed =
+    ((1000 * amplitude) / (4 * widthMs)) * Math.cos(releaseAngle);
+  const nextIndex = travel.findIndex(({ t }) => t > centerMs);
+  return {
+    centerMs,
+    widthMs,
+    base,
+    amplitude,
+    travel,
+    peakSpeed: forwardSpeed - computeBaselineSpeed(track, direction, startMs),
+    releaseGapMs: travel[nextIndex].t - travel[nextIndex - 1].t,
+  };
+}

@@ -1,0 +1,91 @@
+import { computeDistance } from '../geometry';
+import {
+  computeArmLength,
+  hasArm,
+  selectThrowingSide,
+  type JointName,
+  type SideSample,
+} from '../pose/arm';
+import type { Candidate } from '../scan/CandidateDetector';
+import { computeMedian } from '../statistics';
+import { MAX_LIMB_LENGTH_ERROR } from '../thresholds';
+import type { Hand, PoseFrame } from '../types';
+
+/** An elbow this far below the shoulder hangs at the side. */
+const HANGING_ELBOW_ARMS = 0.45;
+
+/** The throwing side through one throw. */
+export interface ArmTrack {
+  /** In ascending time, without implausible joints. */
+  samples: SideSample[];
+  /** In pixels. NaN when no frame shows the whole arm. */
+  armLength: number;
+}
+
+function computeLimbLength(
+  sample: SideSample,
+  from: JointName,
+  to: JointName,
+): number | null {
+  const [a, b] = [sample[from], sample[to]];
+  return a && b ? computeDistance(a, b) : null;
+}
+
+/** Removes the joint `to` wherever its distance from the joint `from` is implausible. */
+function removeLimbOutliers(
+  samples: SideSample[],
+  from: JointName,
+  to: JointName,
+): SideSample[] {
+  const lengths = samples.map(sample => computeLimbLength(sample, from, to));
+  const median = computeMedian(lengths.filter(length => length !== null));
+  return samples.map((sample, index) =>
+    Math.abs((lengths[index] ?? median) / median - 1) > MAX_LIMB_LENGTH_ERROR
+      ? { ...sample, [to]: undefined }
+      : sample,
+  );
+}
+
+/** When the throwing arm is hidden, the other arm takes its place. It is told by its label and its height. */
+function removeIdleArm(
+  sample: SideSample,
+  hand: Hand,
+  armLength: number,
+): SideSample {
+  const { shoulder, elbow, wrist } = sample;
+  const isLow = [elbow, wrist].some(
+    joint =>
+      joint &&
+      shoulder &&
+      joint.y - shoulder.y > HANGING_ELBOW_ARMS * armLength,
+  );
+  const isRaised = wrist && shoulder && wrist.y < shoulder.y;
+  return sample.hand !== hand && isLow && !isRaised
+    ? { t: sample.t, hand, nose: sample.nose }
+    : sample;
+}
+
+export function trackArm(
+  frames: PoseFrame[],
+  { direction, hand, stance }: Candidate,
+): ArmTrack {
+  const sortedFrames = [...frames].sort((a, b) => a.t - b.t);
+  const selectSides = (expectedHand: Hand): SideSample[] =>
+    sortedFrames.map(frame =>
+      selectThrowingSide(frame, direction, expectedHand, stance.armLength),
+    );
+  const leftCount = selectSides(hand).filter(side => side.hand === 'L').length;
+  const majorityHand = leftCount > frames.length / 2 ? 'L' : 'R';
+  const sides = selectSides(majorityHand).map(side =>
+    removeIdleArm(side, majorityHand, stance.armLength),
+  );
+  const samples = removeLimbOutliers(
+    removeLimbOutliers(sides, 'shoulder', 'elbow'),
+    'elbow',
+    'wrist',
+  );
+  return {
+    samples,
+    armLength: computeMedian(samples.filter(hasArm).map(computeArmLength)),
+  };
+}

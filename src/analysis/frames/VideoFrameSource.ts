@@ -1,0 +1,241 @@
+import type { Services } from '../../services/Services';
+import {
+  VideoError,
+  type Rect,
+  type VideoMetadata,
+} from '../../services/VideoService';
+import { estimatePose } from '../pose/estimatePose';
+import { findMinimum } from '../statistics';
+import type { PoseFrame } from '../types';
+import type { BatchRequest, FrameBatch, FrameSource } from './FrameSource';
+import { cropImage, decodeJpeg, type Image } from './image';
+
+export type AnalysisServices = Pick<Services, 'video' | 'inference' | 'files'>;
+
+const JPEG_QUALITY = 80;
+
+/** Longer than the gap between two frames of any camera. */
+const FRAME_LOOKUP_MARGIN_MS = 150;
+
+interface ExtractedFrame {
+  timeMs: number;
+  path: string;
+}
+
+/** For work whose failure is reported to its own caller, or is no longer of interest. */
+function ignoreOutcome(promise: Promise<unknown>): Promise<void> {
+  return promise.then(
+    () => {},
+    () => {},
+  );
+}
+
+/** Returns the distinct frame times nearest to `targetTimesMs`. Both lists are ascending. */
+function selectNearestTimes(
+  frameTimesMs: number[],
+  targetTimesMs: number[],
+): number[] {
+  let index = 0;
+  const nearestTimesMs = targetTimesMs.map(targetMs => {
+    while (
+      frameTimesMs[index + 1] - targetMs <
+      targetMs - frameTimesMs[index]
+    ) {
+      index++;
+    }
+    return frameTimesMs[index];
+  });
+  return [...new Set(nearestTimesMs)];
+}
+
+/** Cuts `region` out of an image that shows `crop`. */
+function cropRegion(image: Image, crop: Rect, region: Rect): Image {
+  const scale = image.width / crop.width;
+  const side = Math.min(
+    Math.round(region.width * scale),
+    image.width,
+    image.height,
+  );
+  return cropImage(image, {
+    x: Math.min(Math.round((region.x - crop.x) * scale), image.width - side),
+    y: Math.min(Math.round((region.y - crop.y) * scale), image.height - side),
+    width: side,
+    height: side,
+  });
+}
+
+function getOrCreate<Value>(
+  cache: Map<string, Value>,
+  key: string,
+  createValue: () => Value,
+): Value {
+  const value = cache.get(key) ?? createValue();
+  cache.set(key, value);
+  return value;
+}
+
+/** Extracts JPEG crops with the video service, and runs MoveNet Thunder on them one at a time. */
+export class VideoFrameSource implements FrameSource {
+  inferenceCount = 0;
+
+  private readonly directory: string;
+  private readonly openControllers = new Set<AbortController>();
+  private batchCount = 0;
+  private isCancelled = false;
+  private inferenceQueue = Promise.resolve();
+  private cleanupQueue = Promise.resolve();
+
+  constructor(
+    private readonly services: AnalysisServices,
+    private readonly videoPath: string,
+    readonly metadata: VideoMetadata,
+  ) {
+    const uniqueSuffix = Math.random().toString(36).slice(2);
+    this.directory = `${services.files.cacheDirectory}/analysis-${uniqueSuffix}`;
+  }
+
+  openBatch(request: BatchRequest): FrameBatch {
+    this.throwIfCancelled();
+    const directory = `${this.directory}/${this.batchCount++}`;
+    const controller = new AbortController();
+    const extraction = this.extractFrames(
+      request,
+      directory,
+      controller.signal,
+    );
+    const extractionEnd = ignoreOutcome(extraction);
+    this.openControllers.add(controller);
+    controller.signal.addEventListener('abort', () => {
+      this.openControllers.delete(controller);
+      // If this removal fails, `dispose` repeats it and reports the error.
+      const removal = extractionEnd.then(() =>
+        this.services.files.remove(directory),
+      );
+      this.cleanupQueue = ignoreOutcome(
+        Promise.all([this.cleanupQueue, ignoreOutcome(removal)]),
+      );
+    });
+    return this.createBatch(request.crop, extraction, controller);
+  }
+
+  /** Makes every pending and future read reject. */
+  cancel(): void {
+    this.isCancelled = true;
+    [...this.openControllers].forEach(controller => controller.abort());
+  }
+
+  /** Resolves once no work is running and every temporary file is deleted. */
+  async dispose(): Promise<void> {
+    this.cancel();
+    await Promise.all([this.cleanupQueue, this.inferenceQueue]);
+    await this.services.files.remove(this.directory);
+  }
+
+  private createBatch(
+    crop: Rect,
+    extraction: Promise<ExtractedFrame[]>,
+    controller: AbortController,
+  ): FrameBatch {
+    const images = new Map<string, Promise<Image>>();
+    const poses = new Map<string, Promise<PoseFrame>>();
+    const findFrame = async (timeMs: number): Promise<ExtractedFrame> =>
+      findMinimum(await extraction, frame => Math.abs(frame.timeMs - timeMs));
+    const loadImage = ({ path }: ExtractedFrame): Promise<Image> =>
+      getOrCreate(images, path, () => this.decodeFile(path));
+    return {
+      readImage: async timeMs => loadImage(await findFrame(timeMs)),
+      estimatePose: async (timeMs, region = crop) => {
+        const frame = await findFrame(timeMs);
+        return getOrCreate(
+          poses,
+          `${frame.path} ${region.x} ${region.y}`,
+          async () => {
+            const image = await loadImage(frame);
+            const input =
+              region === crop ? image : cropRegion(image, crop, region);
+            return this.runInference(frame.timeMs, input, region);
+          },
+        );
+      },
+      close: () => controller.abort(),
+    };
+  }
+
+  private async extractFrames(
+    { timesMs: targetTimesMs, crop, resolution }: BatchRequest,
+    outputDirectory: string,
+    signal: AbortSignal,
+  ): Promise<ExtractedFrame[]> {
+    const { video, files } = this.services;
+    const timesMs = selectNearestTimes(
+      await this.findFrameTimes(targetTimesMs),
+      targetTimesMs,
+    );
+    const scale = Math.min(1, resolution / Math.min(crop.width, crop.height));
+    await files.makeDirectory(outputDirectory);
+    const paths = await video.extractFrames(
+      {
+        videoPath: this.videoPath,
+        timesMs,
+        crop,
+        outputWidth: Math.round(crop.width * scale),
+        outputHeight: Math.round(crop.height * scale),
+        jpegQuality: JPEG_QUALITY,
+        outputDirectory,
+      },
+      signal,
+    );
+    return paths.map((path, index) => ({ path, timeMs: timesMs[index] }));
+  }
+
+  /** Returns the frames around `targetTimesMs`, or every frame if the video has a gap there. */
+  private async findFrameTimes(targetTimesMs: number[]): Promise<number[]> {
+    const { video } = this.services;
+    const { durationMs } = this.metadata;
+    const frameTimesMs = await video.getFrameTimes(
+      this.videoPath,
+      Math.max(0, targetTimesMs[0] - FRAME_LOOKUP_MARGIN_MS),
+      targetTimesMs[targetTimesMs.length - 1] + FRAME_LOOKUP_MARGIN_MS,
+    );
+    return frameTimesMs.length > 0
+      ? frameTimesMs
+      : video.getFrameTimes(this.videoPath, 0, durationMs);
+  }
+
+  private async decodeFile(path: string): Promise<Image> {
+    this.throwIfCancelled();
+    return decodeJpeg(await this.services.files.readBase64(path));
+  }
+
+  private runInference(
+    t: number,
+    image: Image,
+    region: Rect,
+  ): Promise<PoseFrame> {
+    const result = this.inferenceQueue.then(async () => {
+      this.throwIfCancelled();
+      this.inferenceCount++;
+      const { inference } = this.services;
+      return {
+        t,
+        keypoints: await estimatePose(
+          inference,
+          'movenet_thunder',
+          image,
+          region,
+        ),
+      };
+    });
+    this.inferenceQueue = ignoreOutcome(result);
+    return result;
+  }
+
+  private throwIfCancelled(): void {
+    if (this.isCancelled) {
+      throw new VideoError(
+        'cancelled',
+        `The analysis of ${this.videoPath} was cancelled`,
+      );
+    }
+  }
+}

@@ -1,0 +1,133 @@
+import {
+  computeElbowAngleDeg,
+  getSide,
+  hasArm,
+  isForearmRaised,
+  selectThrowingSide,
+  type Arm,
+} from '../pose/arm';
+import {
+  computeMedianStance,
+  findBody,
+  type Body,
+  type Stance,
+} from '../pose/body';
+import {
+  MAX_CANDIDATE_DURATION_MS,
+  MAX_EXTENDED_BELOW_SHOULDER_ARMS,
+  MIN_ELBOW_EXTENSION_DEG,
+  MIN_EXTENDED_ELBOW_DEG,
+  MIN_EXTENDED_REACH_ARMS,
+  MIN_STROKE_TRAVEL_ARMS,
+} from '../thresholds';
+import {
+  HANDS,
+  type Hand,
+  type PoseFrame,
+  type ThrowDirection,
+} from '../types';
+
+/** The poses of this period give a candidate's stance. */
+const HISTORY_MS = 1000;
+
+/** A movement that may be a throw. */
+export interface Candidate {
+  /** The last sample with the arm still bent. */
+  bentMs: number;
+  /** The first sample with the arm extended. */
+  extendedMs: number;
+  direction: ThrowDirection;
+  /** The model's label for the arm. */
+  hand: Hand;
+  stance: Stance;
+}
+
+function computeReach(
+  { wrist, shoulder }: Arm,
+  direction: ThrowDirection,
+): number {
+  return direction * (wrist.x - shoulder.x);
+}
+
+function isExtended(
+  arm: Arm,
+  direction: ThrowDirection,
+  armLength: number,
+): boolean {
+  return (
+    computeElbowAngleDeg(arm) >= MIN_EXTENDED_ELBOW_DEG &&
+    computeReach(arm, direction) >= MIN_EXTENDED_REACH_ARMS * armLength &&
+    arm.wrist.y - arm.shoulder.y <= MAX_EXTENDED_BELOW_SHOULDER_ARMS * armLength
+  );
+}
+
+/** True when the arm went from a raised, bent position to one further forward and straighter. */
+export function isStrokeShape(
+  from: Arm,
+  to: Arm,
+  direction: ThrowDirection,
+  armLength: number,
+): boolean {
+  return (
+    isForearmRaised(from, armLength) &&
+    computeReach(to, direction) - computeReach(from, direction) >=
+      MIN_STROKE_TRAVEL_ARMS * armLength &&
+    computeElbowAngleDeg(to) - computeElbowAngleDeg(from) >=
+      MIN_ELBOW_EXTENSION_DEG
+  );
+}
+
+/** Finds candidate throws in sparse poses, by either arm and in either direction. */
+export class CandidateDetector {
+  private history: { frame: PoseFrame; body: Body }[] = [];
+  private lastExtendedMs = -Infinity;
+
+  /** Frames must arrive in ascending time. */
+  pushFrame(frame: PoseFrame): Candidate | null {
+    const body = findBody(frame);
+    if (!body) {
+      return null;
+    }
+    this.history = [
+      ...this.history.filter(entry => entry.frame.t >= frame.t - HISTORY_MS),
+      { frame, body },
+    ];
+    const stance = computeMedianStance(this.history.map(entry => entry.body));
+    const [candidate = null] = HANDS.flatMap(
+      hand => this.findCandidate(frame, hand, stance) ?? [],
+    );
+    if (candidate) {
+      this.lastExtendedMs = frame.t;
+    }
+    return candidate;
+  }
+
+  private findCandidate(
+    frame: PoseFrame,
+    hand: Hand,
+    stance: Stance,
+  ): Candidate | null {
+    const { armLength } = stance;
+    const arm = getSide(frame, hand);
+    if (!hasArm(arm)) {
+      return null;
+    }
+    const direction = arm.wrist.x > arm.shoulder.x ? 1 : -1;
+    if (!isExtended(arm, direction, armLength)) {
+      return null;
+    }
+    const bentArm = this.history
+      .filter(
+        ({ frame: { t } }) =>
+          t > this.lastExtendedMs && t >= frame.t - MAX_CANDIDATE_DURATION_MS,
+      )
+      .map(entry => selectThrowingSide(entry.frame, direction, hand, armLength))
+      .filter(
+        side => hasArm(side) && isStrokeShape(side, arm, direction, armLength),
+      )
+      .pop();
+    return bentArm
+      ? { bentMs: bentArm.t, extendedMs: frame.t, direction, hand, stance }
+      : null;
+  }
+}

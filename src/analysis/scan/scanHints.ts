@@ -1,0 +1,82 @@
+import type { FrameSource } from '../frames/FrameSource';
+import { visitPoses } from '../frames/visitPoses';
+import type { Stance } from '../pose/body';
+import {
+  HINT_TOLERANCE_MS,
+  MIN_VISIT_GAP_MS,
+  SCAN_INTERVAL_MS,
+} from '../thresholds';
+import type { PoseFrame, TimeRange } from '../types';
+import { CandidateDetector, type Candidate } from './CandidateDetector';
+import { findPlayer, type Survey } from './findPlayer';
+import { getScanTimes, openChunk } from './scanVideo';
+
+/** A stroke needs a sample before it and one after it. */
+const WINDOW_RADIUS_MS = HINT_TOLERANCE_MS + 2 * SCAN_INTERVAL_MS;
+
+export interface HintListener {
+  onSurvey(survey: Survey): void;
+  onFrame(frame: PoseFrame): void;
+  onCandidate(candidate: Candidate): void;
+}
+
+/**
+ * One window for each hint. After a gap that could hold a
+ * walk to the board, the window begins at the previous one's end.
+ */
+function getHintWindows(hintTimesMs: number[], range: TimeRange): TimeRange[] {
+  return hintTimesMs.map((hintMs, index) => {
+    const previousMs = hintTimesMs[index - 1] ?? -Infinity;
+    const isLongGap = index > 0 && hintMs - previousMs >= MIN_VISIT_GAP_MS;
+    const startMs = isLongGap
+      ? previousMs + WINDOW_RADIUS_MS
+      : hintMs - WINDOW_RADIUS_MS;
+    return {
+      startMs: Math.max(range.startMs, startMs),
+      endMs: Math.min(range.endMs, hintMs + WINDOW_RADIUS_MS),
+    };
+  });
+}
+
+async function scanWindows(
+  source: FrameSource,
+  windows: TimeRange[],
+  stance: Stance,
+  listener: HintListener,
+): Promise<void> {
+  const chunks = windows
+    .map(getScanTimes)
+    .filter(timesMs => timesMs.length > 0)
+    .map(timesMs => openChunk(source, timesMs, stance));
+  const detector = new CandidateDetector();
+  let scannedMs = -Infinity;
+  for (const { batch, timesMs } of chunks) {
+    const newTimesMs = timesMs.filter(
+      timeMs => timeMs > scannedMs + SCAN_INTERVAL_MS / 2,
+    );
+    await visitPoses(batch, newTimesMs, frame => {
+      scannedMs = frame.t;
+      listener.onFrame(frame);
+      const candidate = detector.pushFrame(frame);
+      if (candidate) {
+        listener.onCandidate(candidate);
+      }
+      return candidate !== null;
+    });
+    batch.close();
+  }
+}
+
+/** Scans around each of the ascending `hintTimesMs`, as far as its first candidate. */
+export async function scanHints(
+  source: FrameSource,
+  range: TimeRange,
+  hintTimesMs: number[],
+  listener: HintListener,
+): Promise<void> {
+  const windows = getHintWindows(hintTimesMs, range);
+  const player = await findPlayer(source, windows[0], listener.onSurvey);
+  if (player) {
+    await scanWindows(source, windows, player.stance, listener);
+  }
+}
