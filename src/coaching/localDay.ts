@@ -7,3 +7,29 @@ export type LocalDay = string;
 export function getLocalDay(timeMs: number): LocalDay {
   return moment(timeMs).format(moment.HTML5_FMT.DATE);
 }
+
+const DAY_MS = 86_400_000;
+
+/** Calendar arithmetic runs in UTC, where every day has 24 hours. */
+function parseDay(day: LocalDay): moment.Moment {
+  return moment.utc(Date.parse(day));
+}
+
+/** Returns the number of days from 1 January 1970 to `day`. */
+export function getDayNumber(day: LocalDay): number {
+  return Date.parse(day) / DAY_MS;
+}
+
+export function addDays(day: LocalDay, dayCount: number): LocalDay {
+  return parseDay(day).add(dayCount, 'days').format(moment.HTML5_FMT.DATE);
+}
+
+/** Returns the Monday of the week that contains `day`, whatever the locale. */
+export function getWeekStart(day: LocalDay): LocalDay {
+  return addDays(day, 1 - parseDay(day).isoWeekday());
+}
+
+/** Formats `day` with a moment pattern such as "D MMM". */
+export function formatDay(day: LocalDay, pattern: string): string {
+  return parseDay(day).format(pattern);
+}
