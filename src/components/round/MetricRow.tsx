@@ -1,0 +1,130 @@
+import { ChevronDown, ChevronUp } from 'lucide-react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { normalizeSpread } from '../../analysis/consistency';
+import type { MetricName } from '../../analysis/types';
+import {
+  formatMetric,
+  joinQuantity,
+  METRIC_LABELS,
+} from '../../coaching/metricFormat';
+import {
+  describeMetricValue,
+  METRIC_EXPLANATIONS,
+} from '../../coaching/metricText';
+import type { Round, Units } from '../../storage/schemas';
+import { colors, radii, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+
+const BAR_WIDTH = 72;
+const BAR_HEIGHT = 5;
+
+interface MetricRowProps {
+  round: Round;
+  metricName: MetricName;
+  isWeakPoint: boolean;
+  units: Units;
+}
+
+function SteadinessBar({
+  fraction,
+  color,
+}: {
+  fraction: number;
+  color: string;
+}): ReactElement {
+  const width = Math.max(BAR_HEIGHT, fraction * BAR_WIDTH);
+  return (
+    <View style={[styles.bar, styles.track]}>
+      <View style={[styles.bar, { width, backgroundColor: color }]} />
+    </View>
+  );
+}
+
+/** One metric, which explains itself when pressed. */
+export function MetricRow({
+  round,
+  metricName,
+  isWeakPoint,
+  units,
+}: MetricRowProps): ReactElement {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const metric = round.metrics[metricName];
+  const spread = metric && formatMetric(metricName, metric.spread, units);
+  const valueText = describeMetricValue(round, metricName, units);
+  const Chevron = isExpanded ? ChevronUp : ChevronDown;
+  const label = [
+    METRIC_LABELS[metricName],
+    spread && `varied by ${joinQuantity(spread)}`,
+    valueText,
+    isWeakPoint && 'weakest point',
+  ];
+  return (
+    <View>
+      <Touchable
+        label={label.filter(Boolean).join(', ')}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.row}
+      >
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{METRIC_LABELS[metricName]}</AppText>
+          <AppText variant="detail" color="textMuted">
+            {isWeakPoint && (
+              <AppText variant="label" color="warning">
+                Weakest ·{' '}
+              </AppText>
+            )}
+            {valueText}
+          </AppText>
+        </View>
+        {metric && spread && (
+          <View style={styles.score}>
+            <AppText variant="numeral">
+              ±{spread.amount}
+              <AppText variant="detail" color="textMuted">
+                {joinQuantity({ ...spread, amount: '' })}
+              </AppText>
+            </AppText>
+            <SteadinessBar
+              fraction={1 - normalizeSpread(metricName, metric.spread)}
+              color={isWeakPoint ? colors.warning : colors.accentLight}
+            />
+          </View>
+        )}
+        <Chevron size={18} color={colors.textMuted} />
+      </Touchable>
+      {isExpanded && (
+        <View style={styles.explanation}>
+          <AppText variant="detail">{METRIC_EXPLANATIONS[metricName]}</AppText>
+          <AppText variant="detail" color="textMuted">
+            {metric
+              ? 'A smaller figure and a fuller bar are steadier.'
+              : 'The camera did not see this clearly on all three darts, so the index leaves it out.'}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm + 2,
+  },
+  text: { flex: 1 },
+  score: { alignItems: 'flex-end', gap: 2 },
+  bar: { height: BAR_HEIGHT, borderRadius: radii.pill },
+  track: { width: BAR_WIDTH, backgroundColor: colors.border },
+  explanation: {
+    gap: spacing.xs,
+    marginBottom: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceRaised,
+  },
+});

@@ -1,0 +1,86 @@
+import { Columns2, Lock, Play, type LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useProFeature } from '../../hooks/useProFeature';
+import { colors, radii, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Touchable } from '../Touchable';
+
+interface CompactButtonProps {
+  icon: LucideIcon;
+  label: string;
+  isLocked?: boolean;
+  onPress(): void;
+}
+
+function CompactButton({
+  icon: Icon,
+  label,
+  isLocked = false,
+  onPress,
+}: CompactButtonProps): ReactElement {
+  return (
+    <Touchable
+      label={label}
+      accessibilityHint={isLocked ? 'Needs PRO' : undefined}
+      onPress={onPress}
+      style={styles.compactButton}
+    >
+      <Icon size={20} color={colors.text} />
+      <AppText variant="caption" maxFontSizeMultiplier={1.5}>
+        {label}
+      </AppText>
+      {isLocked && (
+        <View style={styles.lock}>
+          <Lock size={11} color={colors.warning} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+interface RoundFooterProps {
+  recordLabel: string;
+  onReplay(): void;
+  /** Called only once Compare is unlocked. */
+  onCompare(): void;
+  onRecord(): void;
+}
+
+export function RoundFooter({
+  recordLabel,
+  onReplay,
+  onCompare,
+  onRecord,
+}: RoundFooterProps): ReactElement {
+  const { isUnlocked, runWhenUnlocked } = useProFeature('compare');
+  return (
+    <View style={styles.footer}>
+      <CompactButton icon={Play} label="Replay" onPress={onReplay} />
+      <CompactButton
+        icon={Columns2}
+        label="Compare"
+        isLocked={!isUnlocked}
+        onPress={() => runWhenUnlocked(onCompare)}
+      />
+      <Button label={recordLabel} onPress={onRecord} style={styles.record} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', gap: spacing.sm },
+  compactButton: {
+    flexGrow: 1,
+    minWidth: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    padding: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceRaised,
+  },
+  lock: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+  record: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+});
