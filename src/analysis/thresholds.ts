@@ -71,6 +71,9 @@ export const MIN_KEYPOINT_CONFIDENCE = 0.5;
 /** A pose is a person when the confidences of its keypoints add up to this. */
 export const MIN_PERSON_CONFIDENCE_SUM = 4.5;
 
+/** Somebody whose arm is shorter than this share of the picture's shorter side is too far away to be the player. */
+export const MIN_ARM_TO_PICTURE_RATIO = 0.06;
+
 /** The other arm's label is taken as a swap when that arm is this much further forward and up. */
 export const LABEL_SWAP_MARGIN_ARMS = 0.3;
 

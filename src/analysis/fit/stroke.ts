@@ -101,6 +101,23 @@ function computeBaselineSpeed(
     : Math.max(0, (1000 * direction * computeMedian(speeds)) / armLength);
 }
 
+/** In arm lengths a second. */
+function computePeakForwardSpeed(
+  { samples, armLength }: ArmTrack,
+  direction: ThrowDirection,
+  releaseMs: number,
+): number {
+  const positions = samples.flatMap(({ t, wrist }) =>
+    wrist ? [{ t, value: (direction * wrist.x) / armLength, weight: 1 }] : [],
+  );
+  const { amplitude, widthMs } = fitSigmoid(applyWindow(positions, releaseMs), {
+    centerMs: [releaseMs - CENTER_MARGIN_MS, releaseMs + CENTER_MARGIN_MS],
+    widthMs: WIDTH_LIMITS_MS,
+    outlierScale: OUTLIER_SCALE_ARMS,
+  });
+  return (1000 * amplitude) / (4 * widthMs);
+}
+
 function fitStep(
   travel: Observation[],
   { bentMs, extendedMs }: Candidate,
@@ -163,9 +180,6 @@ export function fitStroke(
   if (strokeEnds.length < 2) {
     return null;
   }
-  const releaseAngle = ((base + amplitude / 2) * track.armLength) / radius;
-  const forwardSpeed =
-    ((1000 * amplitude) / (4 * widthMs)) * Math.cos(releaseAngle);
   const nextIndex = travel.findIndex(({ t }) => t > centerMs);
   return {
     centerMs,
@@ -173,7 +187,9 @@ export function fitStroke(
     base,
     amplitude,
     travel,
-    peakSpeed: forwardSpeed - computeBaselineSpeed(track, direction, startMs),
+    peakSpeed:
+      computePeakForwardSpeed(track, direction, centerMs) -
+      computeBaselineSpeed(track, direction, startMs),
     releaseGapMs: travel[nextIndex].t - travel[nextIndex - 1].t,
   };
 }

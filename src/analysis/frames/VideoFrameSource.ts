@@ -12,7 +12,8 @@ import { cropImage, decodeJpeg, type Image } from './image';
 
 export type AnalysisServices = Pick<Services, 'video' | 'inference' | 'files'>;
 
-const JPEG_QUALITY = 80;
+/** At 80, a dim arm against a dark background is lost. Decoding time depends little on the quality. */
+const JPEG_QUALITY = 92;
 
 /** Longer than the gap between two frames of any camera. */
 const FRAME_LOOKUP_MARGIN_MS = 150;

@@ -90,12 +90,12 @@ function createSquare(
 
 /** A square that holds the upper body with an arm extended to either side. */
 export function getScanCrop(stance: Stance): Rect {
-  return createSquare(stance, 3.5, 0);
+  return createSquare(stance, 3, 0);
 }
 
 /** A tighter square, for a throw in a known direction. */
 export function getThrowCrop(stance: Stance, direction: ThrowDirection): Rect {
-  return createSquare(stance, 3, 0.3 * direction);
+  return createSquare(stance, 2.7, 0.3 * direction);
 }
 
 /** Overlapping squares that cover the picture. The model reports one person for each. */

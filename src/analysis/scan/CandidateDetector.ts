@@ -5,6 +5,7 @@ import {
   isForearmRaised,
   selectThrowingSide,
   type Arm,
+  type SideSample,
 } from '../pose/arm';
 import {
   computeMedianStance,
@@ -13,6 +14,7 @@ import {
   type Stance,
 } from '../pose/body';
 import {
+  MAX_AIM_BELOW_SHOULDER_ARMS,
   MAX_CANDIDATE_DURATION_MS,
   MAX_EXTENDED_BELOW_SHOULDER_ARMS,
   MIN_ELBOW_EXTENSION_DEG,
@@ -29,6 +31,8 @@ import {
 
 /** The poses of this period give a candidate's stance. */
 const HISTORY_MS = 1000;
+
+const MIN_HIDDEN_AIM_FRAME_COUNT = 4;
 
 /** A movement that may be a throw. */
 export interface Candidate {
@@ -77,6 +81,28 @@ export function isStrokeShape(
   );
 }
 
+/**
+ * A bent arm near the head is the hardest to detect, so an arm that reappears
+ * extended and high is a candidate too. Returns the last sample without it.
+ */
+function findHiddenAim(
+  earlierSides: SideSample[],
+  arm: Arm,
+  direction: ThrowDirection,
+  armLength: number,
+): SideSample | undefined {
+  const lastSide = earlierSides[earlierSides.length - 1];
+  const isNewlyExtended =
+    earlierSides.length >= MIN_HIDDEN_AIM_FRAME_COUNT &&
+    !hasArm(lastSide) &&
+    !earlierSides.some(
+      side => hasArm(side) && isExtended(side, direction, armLength),
+    );
+  const isHigh =
+    arm.wrist.y - arm.shoulder.y <= MAX_AIM_BELOW_SHOULDER_ARMS * armLength;
+  return isNewlyExtended && isHigh ? lastSide : undefined;
+}
+
 /** Finds candidate throws in sparse poses, by either arm and in either direction. */
 export class CandidateDetector {
   private history: { frame: PoseFrame; body: Body }[] = [];
@@ -116,18 +142,21 @@ export class CandidateDetector {
     if (!isExtended(arm, direction, armLength)) {
       return null;
     }
-    const bentArm = this.history
-      .filter(
-        ({ frame: { t } }) =>
-          t > this.lastExtendedMs && t >= frame.t - MAX_CANDIDATE_DURATION_MS,
-      )
-      .map(entry => selectThrowingSide(entry.frame, direction, hand, armLength))
-      .filter(
-        side => hasArm(side) && isStrokeShape(side, arm, direction, armLength),
-      )
-      .pop();
-    return bentArm
-      ? { bentMs: bentArm.t, extendedMs: frame.t, direction, hand, stance }
+    const sides = this.history
+      .filter(({ frame: { t } }) => t > this.lastExtendedMs && t < frame.t)
+      .map(entry =>
+        selectThrowingSide(entry.frame, direction, hand, armLength),
+      );
+    const bentSide =
+      sides
+        .filter(side => side.t >= frame.t - MAX_CANDIDATE_DURATION_MS)
+        .filter(
+          side =>
+            hasArm(side) && isStrokeShape(side, arm, direction, armLength),
+        )
+        .pop() ?? findHiddenAim(sides, arm, direction, armLength);
+    return bentSide
+      ? { bentMs: bentSide.t, extendedMs: frame.t, direction, hand, stance }
       : null;
   }
 }

@@ -13,7 +13,7 @@ import {
   type Stance,
 } from '../pose/body';
 import { computeSum, createSequence, findMinimum } from '../statistics';
-import { SEARCH_INTERVAL_MS } from '../thresholds';
+import { MIN_ARM_TO_PICTURE_RATIO, SEARCH_INTERVAL_MS } from '../thresholds';
 import type { PoseFrame, TimeRange } from '../types';
 
 const SEARCH_RESOLUTION = 192;
@@ -52,8 +52,16 @@ async function readSurvey(
   const frames = await Promise.all(
     tiles.map(tile => batch.estimatePose(timeMs, tile)),
   );
+  const minArmLength = MIN_ARM_TO_PICTURE_RATIO * tiles[0].width;
+  const people = frames.map(frame => {
+    const body = findBody(frame);
+    return {
+      frame,
+      body: body && body.armLength >= minArmLength ? body : null,
+    };
+  });
   const { frame, body } = findMinimum(
-    frames.map(tileFrame => ({ frame: tileFrame, body: findBody(tileFrame) })),
+    people,
     person => -scorePlayer(person.frame, person.body),
   );
   return {
