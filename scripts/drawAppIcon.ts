@@ -56,7 +56,7 @@ function drawRing(context: SKRSContext2D, palette: Palette): void {
 
 /** Three nested hand paths, like the ridges of a fingerprint, each ending in its release point. */
 function drawHandPaths(context: SKRSContext2D, palette: Palette): void {
-  const center = { x: 0.14, y: 0.46 };
+  const center = { x: 0.18, y: 0.45 };
   const startAngle = 1.1 * Math.PI;
   const paths = [
     { radius: 0.8, endAngle: 1.58 * Math.PI },
