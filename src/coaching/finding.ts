@@ -9,7 +9,7 @@ import {
   type TraitName,
 } from './dartTraits';
 import { joinQuantity } from './metricFormat';
-import { rankMetrics } from './weakestPoint';
+import { rankMetrics, type MetricScore } from './weakestPoint';
 
 /** A spread below this fraction of its limit is too small to act on. */
 const MIN_WEAK_RELATIVE_SPREAD = 0.25;
@@ -67,19 +67,24 @@ function findDartDifference(
   };
 }
 
+function isWorseThanUsual({ relativeSpread, zScore }: MetricScore): boolean {
+  return (
+    relativeSpread >= MIN_WEAK_RELATIVE_SPREAD &&
+    zScore !== null &&
+    zScore >= MIN_WEAK_Z_SCORE
+  );
+}
+
 export function computeFinding(
   round: Round,
   baselineRounds: readonly Round[],
 ): Finding {
   const scores = rankMetrics(round, baselineRounds);
-  const { metricName, relativeSpread, zScore } = scores[0];
+  const { metricName, zScore } = scores[0];
   if (scores.every(score => score.relativeSpread < MIN_WEAK_RELATIVE_SPREAD)) {
     return { kind: 'matched', metricName };
   }
-  if (
-    relativeSpread < MIN_WEAK_RELATIVE_SPREAD ||
-    (zScore !== null && zScore < MIN_WEAK_Z_SCORE)
-  ) {
+  if (zScore !== null && !scores.some(isWorseThanUsual)) {
     return { kind: 'usual', metricName };
   }
   return {

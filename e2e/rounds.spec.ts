@@ -1,0 +1,54 @@
+import {
+  expect,
+  getButton,
+  getVisibleText,
+  openApp,
+  openScreen,
+  openTab,
+  pressButton,
+  test,
+} from './support/fixtures';
+
+test('a renamed round keeps its name after a restart', async ({ page }) => {
+  await openApp(page, { seed: 'oneRound' });
+  await openScreen(page, 'RoundDetail', { roundId: 'round-1' });
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Rename');
+  await page.getByRole('textbox', { name: 'Name' }).fill('New flights');
+  await pressButton(page, 'Save');
+  await expect(
+    page.getByRole('heading', { name: 'New flights' }),
+  ).toBeVisible();
+  await page.reload();
+  await openTab(page, 'Rounds');
+
+  await expect(getButton(page, /^New flights, consistency/)).toBeVisible();
+});
+
+test('a deleted round leaves the list and its day summary', async ({
+  page,
+}) => {
+  await openApp(page, { seed: 'twoRounds' });
+  await openTab(page, 'Rounds');
+  await pressButton(page, /round 2, consistency/);
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete round');
+  await pressButton(page, 'Delete');
+
+  await expect(getButton(page, /, consistency \d+/)).toHaveCount(1);
+  await expect(getVisibleText(page, /^1 round$/)).toBeVisible();
+});
+
+test('the list draws only the visible part of a long history', async ({
+  page,
+}) => {
+  await openApp(page, { seed: 'oneYear' });
+
+  await openTab(page, 'Rounds');
+
+  const rows = getButton(page, /, consistency \d+/);
+  await expect(rows.first()).toBeVisible();
+  expect(await rows.count()).toBeLessThan(40);
+});

@@ -1,0 +1,119 @@
+import {
+  MoveRight,
+  Repeat,
+  TrendingDown,
+  TrendingUp,
+  type LucideIcon,
+} from 'lucide-react-native';
+import moment from 'moment';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { LocalDay } from '../../coaching/localDay';
+import { formatCount } from '../../coaching/metricFormat';
+import {
+  describeHalves,
+  summarizeDay,
+  type PracticeDay,
+} from '../../coaching/practiceDay';
+import { describeRecurringFault } from '../../coaching/recurringFault';
+import { colors, spacing, type ColorName } from '../../theme';
+import { AppText } from '../AppText';
+
+const VERDICT_STYLES = {
+  improved: { icon: TrendingUp, color: 'success' },
+  faded: { icon: TrendingDown, color: 'warning' },
+  steady: { icon: MoveRight, color: 'textMuted' },
+} as const;
+
+function formatDay(localDay: LocalDay, today: LocalDay): string {
+  const day = moment(localDay);
+  if (localDay === today) {
+    return 'Today';
+  }
+  if (day.isSame(moment(today).subtract(1, 'day'), 'day')) {
+    return 'Yesterday';
+  }
+  return day.format(
+    day.isSame(today, 'year') ? 'dddd D MMMM' : 'ddd D MMM YYYY',
+  );
+}
+
+function Insight({
+  icon: Icon,
+  color,
+  text,
+}: {
+  icon: LucideIcon;
+  color: ColorName;
+  text: string;
+}): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Icon size={16} color={colors[color]} />
+      <AppText variant="detail" color={color} style={styles.text}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+interface DayHeaderProps {
+  day: PracticeDay;
+  today: LocalDay;
+}
+
+/** The summary of a practice day. It is computed here, so only drawn days cost time. */
+export function DayHeader({ day, today }: DayHeaderProps): ReactElement {
+  const { pooledIndex, halves, fault } = useMemo(
+    () => summarizeDay(day.rounds),
+    [day.rounds],
+  );
+  return (
+    <View style={styles.header}>
+      <View style={styles.row}>
+        <View style={styles.text}>
+          <AppText role="heading" variant="heading">
+            {formatDay(day.localDay, today)}
+          </AppText>
+          <AppText variant="detail" color="textMuted">
+            {formatCount(day.rounds.length, 'round')}
+          </AppText>
+        </View>
+        <View
+          accessible
+          role="group"
+          aria-label={`Consistency for the day, ${pooledIndex}`}
+          style={styles.row}
+        >
+          <AppText variant="overline" color="textMuted">
+            Day
+          </AppText>
+          <AppText variant="numeralLarge">{pooledIndex}</AppText>
+        </View>
+      </View>
+      {halves && (
+        <Insight
+          {...VERDICT_STYLES[halves.verdict]}
+          text={describeHalves(halves)}
+        />
+      )}
+      {fault && (
+        <Insight
+          icon={Repeat}
+          color="warning"
+          text={describeRecurringFault(fault)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: spacing.xs,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+});
