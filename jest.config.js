@@ -27,5 +27,7 @@ module.exports = {
     '^lucide-react-native$': require.resolve('lucide-react-native'),
   },
   modulePathIgnorePatterns: ['<rootDir>/.cache'],
+  // d3-random ships as an .mjs file, which the preset does not transform.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
 };
