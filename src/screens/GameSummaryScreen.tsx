@@ -1,6 +1,74 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { Button } from '../components/Button';
+import { DeleteGameButton } from '../components/scorer/DeleteGameButton';
+import { GameUnavailable } from '../components/scorer/GameUnavailable';
+import { ResultActions } from '../components/scorer/ResultActions';
+import { StatisticsTable } from '../components/scorer/StatisticsTable';
+import { VisitHistoryButton } from '../components/scorer/VisitHistoryButton';
+import { WinnerHero } from '../components/scorer/WinnerHero';
 import { Screen } from '../components/Screen';
+import { useGame } from '../hooks/scorer/useGame';
+import { useStartGame } from '../hooks/scorer/useStartGame';
+import type { RootScreenProps } from '../navigation/routes';
+import { getRematchSetup } from '../scorer/game';
+import { countDarts, getPlayerVisits } from '../scorer/gameStatistics';
+import { formatSetup } from '../scorer/gameText';
+import { createSummaryRows } from '../scorer/summaryRows';
+import type { Game } from '../scorer/types';
 
-export function GameSummaryScreen(): ReactElement {
-  return <Screen title="GameSummary" />;
+function formatHeadline(game: Game): string {
+  return game.players.length === 1
+    ? `Finished in ${countDarts(getPlayerVisits(game, 0))} darts`
+    : `${game.players[game.playerIndex]} wins`;
+}
+
+export function GameSummaryScreen({
+  navigation,
+  route,
+}: RootScreenProps<'GameSummary'>): ReactElement {
+  const { gameId } = route.params;
+  const { game, error } = useGame(gameId);
+  const { isStarting, startGame } = useStartGame();
+  const isActive = game?.state === 'active';
+
+  useEffect(() => {
+    if (isActive) {
+      navigation.replace('Game', { gameId });
+    }
+  }, [gameId, isActive, navigation]);
+
+  if (!game) {
+    return <GameUnavailable gameId={gameId} error={error} />;
+  }
+  return (
+    <Screen
+      title="Game summary"
+      actions={
+        <>
+          <DeleteGameButton gameId={gameId} onDeleted={navigation.goBack} />
+          <VisitHistoryButton game={game} />
+        </>
+      }
+      footer={
+        <ResultActions gameId={gameId}>
+          <Button
+            label="Rematch"
+            isBusy={isStarting}
+            onPress={() => startGame(getRematchSetup(game))}
+          />
+        </ResultActions>
+      }
+    >
+      <WinnerHero
+        title={formatHeadline(game)}
+        detail={formatSetup(game)}
+        fraction={1}
+      />
+      <StatisticsTable
+        players={game.players}
+        winnerIndex={game.playerIndex}
+        rows={createSummaryRows(game)}
+      />
+    </Screen>
+  );
 }

@@ -1,6 +1,73 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import { GameTypePicker } from '../components/scorer/GameTypePicker';
+import { PlayerFields } from '../components/scorer/PlayerFields';
 import { Screen } from '../components/Screen';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { useNewGameForm } from '../hooks/scorer/useNewGameForm';
+import { useStartGame } from '../hooks/scorer/useStartGame';
+import { formatMatchLength } from '../scorer/gameText';
+import { spacing } from '../theme';
+
+const LEG_COUNTS = [1, 3, 5, 7];
+
+interface SectionProps {
+  title: string;
+  children: ReactNode;
+}
+
+function Section({ title, children }: SectionProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="overline" color="textMuted">
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
 
 export function NewGameScreen(): ReactElement {
-  return <Screen title="NewGame" />;
+  const form = useNewGameForm();
+  const { setup, changeSetup } = form;
+  const { isStarting, startGame } = useStartGame();
+  return (
+    <Screen
+      title="New game"
+      footer={
+        <Button
+          label="Start game"
+          isBusy={isStarting}
+          onPress={() => startGame(setup)}
+        />
+      }
+    >
+      <Section title="Game">
+        <GameTypePicker
+          value={setup.type}
+          onChange={type => changeSetup({ type })}
+        />
+      </Section>
+      <Section title="Legs">
+        <SegmentedControl
+          label="Legs"
+          segments={LEG_COUNTS.map(legCount => ({
+            value: legCount,
+            label: formatMatchLength({ ...setup, legCount }),
+          }))}
+          value={setup.legCount}
+          onChange={legCount => changeSetup({ legCount })}
+        />
+      </Section>
+      <Section title="Players">
+        <PlayerFields form={form} />
+      </Section>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.sm, marginBottom: spacing.sm },
+});

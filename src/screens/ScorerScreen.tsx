@@ -1,6 +1,105 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { Plus, Target } from 'lucide-react-native';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
+import {
+  ActiveGameCard,
+  FinishedGameRow,
+} from '../components/scorer/GameListItems';
 import { Screen } from '../components/Screen';
+import { StateMessage } from '../components/StateMessage';
+import { useAppSelector } from '../hooks/useStore';
+import type { StoredGame } from '../storage/gameRecords';
+import { selectGames } from '../store/gamesSlice';
+import { spacing } from '../theme';
+
+/** A string is a section title. */
+type ListItem = string | StoredGame;
+
+function createListItems(games: StoredGame[]): ListItem[] {
+  const sections = {
+    'In progress': games.filter(game => game.winner === null),
+    Finished: games.filter(game => game.winner !== null),
+  };
+  return Object.entries(sections).flatMap(([title, sectionGames]) =>
+    sectionGames.length > 0 ? [title, ...sectionGames] : [],
+  );
+}
+
+function getItemType(item: ListItem): string {
+  if (typeof item === 'string') {
+    return 'title';
+  }
+  return item.winner === null ? 'active' : 'finished';
+}
+
+function getItemKey(item: ListItem): string {
+  return typeof item === 'string' ? item : item.id;
+}
+
+function renderItem({ item }: { item: ListItem }): ReactElement {
+  if (typeof item === 'string') {
+    return (
+      <AppText
+        role="heading"
+        variant="overline"
+        color="textMuted"
+        style={styles.sectionTitle}
+      >
+        {item}
+      </AppText>
+    );
+  }
+  return item.winner === null ? (
+    <ActiveGameCard storedGame={item} />
+  ) : (
+    <FinishedGameRow storedGame={item} />
+  );
+}
 
 export function ScorerScreen(): ReactElement {
-  return <Screen variant="tab" title="Scorer" />;
+  const navigation = useNavigation();
+  const games = useAppSelector(selectGames);
+  const items = useMemo(() => createListItems(games), [games]);
+  const isEmpty = games.length === 0;
+  return (
+    <Screen
+      variant="tab"
+      title="Scorer"
+      layout={isEmpty ? 'scroll' : 'fill'}
+      footer={
+        <Button
+          label="New game"
+          icon={Plus}
+          onPress={() => navigation.navigate('NewGame')}
+        />
+      }
+    >
+      {isEmpty ? (
+        <StateMessage
+          icon={Target}
+          title="No games yet"
+          message="Score 501, 301, Cricket or Around the Clock, on your own or with up to three others."
+        />
+      ) : (
+        <FlashList
+          data={items}
+          renderItem={renderItem}
+          getItemType={getItemType}
+          keyExtractor={getItemKey}
+          // A new game is inserted at the top, and must not be scrolled out of view.
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.list}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: spacing.lg },
+  sectionTitle: { paddingVertical: spacing.sm },
+});

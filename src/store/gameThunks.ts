@@ -1,10 +1,15 @@
 import type { Game } from '../scorer/types';
 import type { HapticPattern } from '../services/HapticsService';
-import { decodeGame, encodeGame, GAME_RECORD } from '../storage/gameRecords';
+import { encodeGame, GAME_RECORD } from '../storage/gameRecords';
 import { encodeRecord, getRecordKey } from '../storage/records';
 import type { AppThunk } from './createStore';
 import { createWriteThunk, type WriteThunk } from './createWriteThunk';
-import { gameDeleted, gameSaved, selectGameById } from './gamesSlice';
+import {
+  gameDeleted,
+  gameSaved,
+  getDecodedGame,
+  selectGameById,
+} from './gamesSlice';
 
 function writeGame(game: Game): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { storage }) => {
@@ -47,7 +52,7 @@ export function updateGame(
       if (!storedGame) {
         throw new Error(`No stored game has the id "${gameId}".`);
       }
-      const previousGame = decodeGame(storedGame);
+      const previousGame = getDecodedGame(storedGame);
       const game = update(previousGame);
       if (game !== previousGame) {
         await dispatch(writeGame(game));

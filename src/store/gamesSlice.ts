@@ -2,11 +2,16 @@ import {
   createSelector,
   createSlice,
   current,
+  weakMapMemoize,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import { isDefaultPlayerName } from '../scorer/playerNames';
 import { isX01 } from '../scorer/x01';
-import { endsWithVisitTotal, type StoredGame } from '../storage/gameRecords';
+import {
+  decodeGame,
+  endsWithVisitTotal,
+  type StoredGame,
+} from '../storage/gameRecords';
 import { stateLoaded } from './actions';
 import type { RootState } from './createStore';
 
@@ -41,6 +46,9 @@ export const gamesSlice = createSlice({
 });
 
 export const { gameSaved, gameDeleted } = gamesSlice.actions;
+
+/** Replays each stored version of a game once, however many screens show it. */
+export const getDecodedGame = weakMapMemoize(decodeGame);
 
 /** Returns every game, the most recently played first. */
 export function selectGames(state: RootState): StoredGame[] {

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { CircleAlert, Trash2 } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import type { GameError } from '../../hooks/scorer/useGame';
+import { Button } from '../Button';
+import { Screen } from '../Screen';
+import { StateMessage } from '../StateMessage';
+import { DeleteGameButton } from './DeleteGameButton';
+
+const MESSAGES = {
+  deleted: {
+    icon: Trash2,
+    title: 'Game deleted',
+    message: 'This game is no longer on your phone.',
+  },
+  damaged: {
+    icon: CircleAlert,
+    title: 'This game can’t be opened',
+    message: 'Its saved scores are damaged. Your other games are safe.',
+  },
+};
+
+interface GameUnavailableProps {
+  gameId: string;
+  error: GameError;
+}
+
+export function GameUnavailable({
+  gameId,
+  error,
+}: GameUnavailableProps): ReactElement {
+  const { goBack } = useNavigation();
+  return (
+    <Screen
+      actions={
+        error === 'damaged' && (
+          <DeleteGameButton gameId={gameId} onDeleted={goBack} />
+        )
+      }
+      footer={<Button label="Go back" onPress={goBack} />}
+    >
+      <StateMessage {...MESSAGES[error]} />
+    </Screen>
+  );
+}

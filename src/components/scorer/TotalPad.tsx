@@ -1,0 +1,103 @@
+import { Delete } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { TotalInput } from '../../hooks/scorer/useTotalInput';
+import { canBust, isCheckoutTotal, isValidVisitTotal } from '../../scorer/x01';
+import { KEY_GAP, KeyRow, PadKey } from './PadKey';
+
+/** Digits in the middle, with a common total at either side. */
+const DIGIT_ROWS = [
+  { leftTotal: 26, digits: [1, 2, 3], rightTotal: 81 },
+  { leftTotal: 41, digits: [4, 5, 6], rightTotal: 85 },
+  { leftTotal: 45, digits: [7, 8, 9], rightTotal: 100 },
+];
+
+interface TotalPadProps {
+  input: TotalInput;
+  remainingScore: number;
+}
+
+/** Enters the typed total. With nothing typed, it offers the checkout, if there is one. */
+function EnterKey({ input, remainingScore }: TotalPadProps): ReactElement {
+  const total = input.typedTotal ?? remainingScore;
+  const isCheckout = isCheckoutTotal(total, remainingScore);
+  const isEnabled =
+    isCheckout || (input.typedTotal !== null && isValidVisitTotal(total));
+  return (
+    <PadKey
+      text={isCheckout ? `Check out ${total}` : 'Enter'}
+      tone="primary"
+      textVariant="heading"
+      disabled={!isEnabled}
+      onPress={() => input.enterTotal(total)}
+      style={styles.enterKey}
+    />
+  );
+}
+
+export function TotalPad({
+  input,
+  remainingScore,
+}: TotalPadProps): ReactElement {
+  const renderTotalKey = (total: number): ReactElement => (
+    <PadKey
+      text={String(total)}
+      label={`Score ${total}`}
+      tone="shortcut"
+      textVariant="numeral"
+      onPress={() => input.enterTotal(total)}
+    />
+  );
+  const renderDigitKey = (digit: number): ReactElement => (
+    <PadKey
+      key={digit}
+      text={String(digit)}
+      onPress={() => input.appendDigit(digit)}
+    />
+  );
+  return (
+    <>
+      {DIGIT_ROWS.map(({ leftTotal, digits, rightTotal }) => (
+        <KeyRow key={leftTotal}>
+          {renderTotalKey(leftTotal)}
+          {digits.map(renderDigitKey)}
+          {renderTotalKey(rightTotal)}
+        </KeyRow>
+      ))}
+      <KeyRow>
+        {renderTotalKey(60)}
+        <PadKey
+          text="Bust"
+          tone="action"
+          textVariant="heading"
+          disabled={!canBust(remainingScore)}
+          onPress={input.enterBust}
+        />
+        {renderDigitKey(0)}
+        <PadKey
+          text="Delete digit"
+          icon={Delete}
+          tone="action"
+          onPress={input.deleteDigit}
+        />
+        {renderTotalKey(140)}
+      </KeyRow>
+      <KeyRow>
+        <PadKey
+          text={'No\nscore'}
+          label="No score"
+          tone="shortcut"
+          textVariant="label"
+          onPress={() => input.enterTotal(0)}
+        />
+        <EnterKey input={input} remainingScore={remainingScore} />
+        {renderTotalKey(180)}
+      </KeyRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Spans three keys and the two gaps between them.
+  enterKey: { flex: 3, paddingHorizontal: KEY_GAP },
+});

@@ -1,0 +1,149 @@
+import { Undo2 } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useGameEntry } from '../../hooks/scorer/useGameEntry';
+import { formatDart } from '../../scorer/darts';
+import {
+  describeVisit,
+  formatVisitDarts,
+  formatVisitResult,
+} from '../../scorer/gameText';
+import { DARTS_PER_VISIT, type Dart, type Game } from '../../scorer/types';
+import { isValidVisitTotal } from '../../scorer/x01';
+import { colors, radii, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { KEY_GAP, MAX_GAME_FONT_SCALE } from './PadKey';
+
+function DartSlots({ darts }: { darts: Dart[] }): ReactElement[] {
+  return Array.from({ length: DARTS_PER_VISIT }, (_, index) => {
+    const dart = darts.at(index);
+    return (
+      <View
+        key={index}
+        style={[styles.slot, index === darts.length && styles.active]}
+      >
+        <AppText
+          variant={dart ? 'numeralLarge' : 'detail'}
+          color={dart ? 'text' : 'textMuted'}
+          maxFontSizeMultiplier={1}
+        >
+          {dart ? formatDart(dart) : `Dart ${index + 1}`}
+        </AppText>
+      </View>
+    );
+  });
+}
+
+interface WideSlotProps {
+  text: string;
+  value: string;
+  label?: string;
+  tone: 'plain' | 'active' | 'error';
+}
+
+function WideSlot({ text, value, label, tone }: WideSlotProps): ReactElement {
+  const isError = tone === 'error';
+  return (
+    <View
+      accessible
+      role="status"
+      aria-label={label}
+      style={[styles.slot, styles.wideSlot, styles[tone]]}
+    >
+      <AppText
+        variant="label"
+        color={isError ? 'error' : 'textMuted'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
+        style={styles.text}
+      >
+        {text}
+      </AppText>
+      <AppText
+        variant="numeralLarge"
+        color={isError ? 'error' : 'text'}
+        maxFontSizeMultiplier={1}
+      >
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+interface VisitBarProps {
+  game: Game;
+  /** Given while the visit total pad is in use. */
+  draft?: { total: number | null; onClear(): void };
+}
+
+/** A finished visit stays in view until the next entry, so that its last dart can be checked. */
+function VisitSlots({ game, draft }: VisitBarProps): ReactElement {
+  if (draft && draft.total !== null) {
+    const isValid = isValidVisitTotal(draft.total);
+    return (
+      <WideSlot
+        text={isValid ? 'Visit total' : 'Not a possible score'}
+        value={String(draft.total)}
+        tone={isValid ? 'active' : 'error'}
+      />
+    );
+  }
+  const visit = game.visits.at(-1);
+  if (visit?.legIndex !== game.legIndex) {
+    return draft ? (
+      <WideSlot text="Type the visit total" value="" tone="active" />
+    ) : (
+      <DartSlots darts={[]} />
+    );
+  }
+  if (visit.status === 'open') {
+    return <DartSlots darts={visit.darts} />;
+  }
+  return (
+    <WideSlot
+      text={visit.total === null ? formatVisitDarts(visit) : 'Last visit'}
+      value={formatVisitResult(game.type, visit)}
+      label={`Last visit: ${describeVisit(game.type, visit)}`}
+      tone={visit.status === 'bust' ? 'error' : 'plain'}
+    />
+  );
+}
+
+export function VisitBar({ game, draft }: VisitBarProps): ReactElement {
+  const { undoLastEntry } = useGameEntry(game);
+  const hasDraft = draft !== undefined && draft.total !== null;
+  return (
+    <View style={styles.bar}>
+      <VisitSlots game={game} draft={draft} />
+      <IconButton
+        icon={Undo2}
+        label="Undo"
+        variant="filled"
+        disabled={!hasDraft && game.entries.length === 0}
+        onPress={hasDraft ? draft.onClear : undoLastEntry}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: KEY_GAP },
+  slot: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: colors.surfaceRaised,
+    borderRadius: radii.control,
+  },
+  wideSlot: { gap: spacing.sm, paddingHorizontal: spacing.md - 2 },
+  plain: {},
+  active: { borderColor: colors.accentLight },
+  error: {
+    borderColor: colors.errorSurface,
+    backgroundColor: colors.errorSurface,
+  },
+  text: { flex: 1 },
+});
