@@ -33,3 +33,13 @@ export function getWeekStart(day: LocalDay): LocalDay {
 export function formatDay(day: LocalDay, pattern: string): string {
   return parseDay(day).format(pattern);
 }
+
+export function getMonthStart(day: LocalDay): LocalDay {
+  return `${day.slice(0, 'YYYY-MM'.length)}-01`;
+}
+
+/** Formats `day` as "26 Dec", with the year when it is more than half a year before `today`. */
+export function formatDate(day: LocalDay, today: LocalDay): string {
+  const isRecent = parseDay(today).diff(parseDay(day), 'months') < 6;
+  return formatDay(day, isRecent ? 'D MMM' : 'D MMM YYYY');
+}

@@ -64,7 +64,7 @@ export function formatLength(lengthCm: number, units: Units): Quantity {
 
 /** Joins a quantity for use in a sentence: "1.9 cm", "4%", "104°". */
 export function joinQuantity({ amount, unit }: Quantity): string {
-  return unit === '%' || unit === '°'
+  return ['', '%', '°'].includes(unit)
     ? amount + unit
     : `${amount}\u00A0${unit}`;
 }

@@ -1,3 +1,76 @@
-export function BadgeCelebration(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { FadeInUp, ZoomIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BADGE_TEXT } from '../../coaching/badges';
+import { useBadgeCelebration } from '../../hooks/progress/useBadgeCelebration';
+import {
+  colors,
+  MAX_CONTENT_WIDTH,
+  MIN_TOUCH_SIZE,
+  radii,
+  spacing,
+} from '../../theme';
+import { AppText } from '../AppText';
+import { BadgeMedal } from './BadgeMedal';
+
+const ANIMATION_DURATION_MS = 250;
+
+/** Announces a new badge in place of the header's title, between its buttons. It takes no touches. */
+export function BadgeCelebration(): ReactElement | null {
+  const badgeId = useBadgeCelebration();
+  const { top, left, right } = useSafeAreaInsets();
+  if (!badgeId) {
+    return null;
+  }
+  return (
+    <View style={[styles.overlay, { top, left, right }]}>
+      <View style={styles.header}>
+        <Animated.View
+          key={badgeId}
+          entering={FadeInUp.duration(ANIMATION_DURATION_MS)}
+          style={styles.pill}
+        >
+          <Animated.View entering={ZoomIn.delay(ANIMATION_DURATION_MS)}>
+            <BadgeMedal badgeId={badgeId} isEarned size={38} />
+          </Animated.View>
+          <View style={styles.text}>
+            <AppText
+              variant="overline"
+              color="warning"
+              maxFontSizeMultiplier={1.2}
+            >
+              New badge
+            </AppText>
+            <AppText variant="bodyStrong" maxFontSizeMultiplier={1.2}>
+              {BADGE_TEXT[badgeId].title}
+            </AppText>
+          </View>
+        </Animated.View>
+      </View>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', pointerEvents: 'none' },
+  header: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingTop: 2,
+    paddingLeft: MIN_TOUCH_SIZE + spacing.xs,
+    paddingRight: 2 * MIN_TOUCH_SIZE + spacing.sm,
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.warning,
+    borderRadius: radii.pill,
+    backgroundColor: colors.warningSurface,
+  },
+  text: { flex: 1 },
+});

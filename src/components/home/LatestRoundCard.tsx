@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import moment from 'moment';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { clamp } from '../../analysis/statistics';
+import { addDays, formatDate, type LocalDay } from '../../coaching/localDay';
+import { INDEX_SERIES } from '../../coaching/series';
+import type { Trend } from '../../coaching/trend';
+import { describeTrend } from '../../coaching/trendText';
+import { useElementSize } from '../../hooks/useElementSize';
+import type { Round } from '../../storage/schemas';
+import { spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { cardStyles } from '../Card';
+import { IndexRing } from '../IndexRing';
+import { Touchable } from '../Touchable';
+
+const RING_WIDTH_FRACTION = 0.4;
+const RING_SIZE_RANGE = { min: 104, max: 156 };
+
+function describeRoundTime(round: Round, today: LocalDay): string {
+  if (round.localDay === today) {
+    return moment(round.createdAt).format('HH:mm');
+  }
+  return round.localDay === addDays(today, -1)
+    ? 'yesterday'
+    : formatDate(round.localDay, today);
+}
+
+interface LatestRoundCardProps {
+  round: Round;
+  indexTrend: Trend;
+  today: LocalDay;
+}
+
+/** The latest round's index beside the 30-day trend. It opens that round. */
+export function LatestRoundCard({
+  round,
+  indexTrend,
+  today,
+}: LatestRoundCardProps): ReactElement {
+  const navigation = useNavigation();
+  const [{ width }, onLayout] = useElementSize();
+  const { id, consistencyIndex, level } = round;
+  const headline = describeTrend(INDEX_SERIES, indexTrend);
+  const time = `Last round, ${describeRoundTime(round, today)}`;
+  return (
+    <Touchable
+      label={`${time}: consistency ${consistencyIndex}, level ${level}. ${headline}`}
+      onPress={() => navigation.navigate('RoundDetail', { roundId: id })}
+      onLayout={onLayout}
+      style={[cardStyles.card, styles.card]}
+    >
+      <IndexRing
+        consistencyIndex={consistencyIndex}
+        level={level}
+        size={clamp(
+          Math.round(width * RING_WIDTH_FRACTION),
+          RING_SIZE_RANGE.min,
+          RING_SIZE_RANGE.max,
+        )}
+      />
+      <View style={styles.text}>
+        <AppText
+          variant="overline"
+          color="textMuted"
+          maxFontSizeMultiplier={1.4}
+        >
+          Consistency
+        </AppText>
+        <AppText variant="headline" maxFontSizeMultiplier={1.4}>
+          {headline}
+        </AppText>
+        <AppText variant="detail" color="textMuted">
+          {time}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  text: { flex: 1, gap: spacing.xs },
+});

@@ -1,0 +1,30 @@
+import { Lock } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { getDrill } from '../../coaching/drills';
+import type { ProgramSession } from '../../storage/coachingRecords';
+import { ListCard } from '../ListCard';
+import { ListRow } from '../ListRow';
+import { ProPrompt } from '../ProPrompt';
+
+/** A preview of a PRO week: its drills without their targets. */
+export function LockedWeek({
+  sessions,
+}: {
+  sessions: ProgramSession[];
+}): ReactElement {
+  return (
+    <>
+      <ProPrompt feature="fullProgram" />
+      <ListCard>
+        {sessions.map(({ id, session, drillId, doneAt }) => (
+          <ListRow
+            key={id}
+            icon={Lock}
+            title={getDrill(drillId).title}
+            detail={`Session ${session}${doneAt ? ' · Done' : ''}`}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { ChevronDown, ChevronUp } from 'lucide-react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { joinQuantity } from '../../coaching/metricFormat';
+import type { SeriesReport } from '../../coaching/overview';
+import { describeTrend } from '../../coaching/trendText';
+import { useSeriesFormat } from '../../hooks/progress/useSeriesFormat';
+import { useElementSize } from '../../hooks/useElementSize';
+import { colors, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Touchable } from '../Touchable';
+import { QuantityText } from './QuantityText';
+import { SeriesChart } from './SeriesChart';
+import { Sparkline } from './Sparkline';
+import { TrendLabel } from './TrendLabel';
+
+const SPARKLINE_WIDTH = 56;
+const MIN_ROW_WIDTH_WITH_SPARKLINE = 300;
+
+interface MetricRowProps {
+  report: SeriesReport;
+  isFocus: boolean;
+}
+
+/** One metric's level and trend. It expands to the metric's chart. */
+export function MetricRow({ report, isFocus }: MetricRowProps): ReactElement {
+  const { series, level, trend } = report;
+  const [isExpanded, setIsExpanded] = useState(false);
+  const [{ width }, onLayout] = useElementSize();
+  const formatValue = useSeriesFormat(series);
+  const average = level && formatValue(level.average);
+  const trendText = level ? describeTrend(series, trend) : 'Not measured';
+  const Chevron = isExpanded ? ChevronUp : ChevronDown;
+  const label = [
+    series.title,
+    isFocus && 'your focus',
+    average && joinQuantity(average),
+    trendText,
+  ];
+  return (
+    <View onLayout={onLayout} style={isExpanded && styles.expanded}>
+      <Touchable
+        label={label.filter(Boolean).join(', ')}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.row}
+      >
+        <View style={styles.text}>
+          {isFocus && (
+            <AppText variant="overline" color="accentLight">
+              Your focus
+            </AppText>
+          )}
+          <AppText variant="bodyStrong">{series.title}</AppText>
+          {!isExpanded && (
+            <TrendLabel series={series} trend={trend} text={trendText} />
+          )}
+        </View>
+        {!isExpanded && average && (
+          <>
+            {width >= MIN_ROW_WIDTH_WITH_SPARKLINE &&
+              trend.status !== 'pending' && (
+                <Sparkline report={report} width={SPARKLINE_WIDTH} />
+              )}
+            <View style={styles.value}>
+              <QuantityText quantity={average} variant="numeral" />
+            </View>
+          </>
+        )}
+        <Chevron size={18} color={colors.textMuted} />
+      </Touchable>
+      {isExpanded && <SeriesChart report={report} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  expanded: { paddingBottom: spacing.lg },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+  value: { minWidth: 68, alignItems: 'flex-end' },
+});

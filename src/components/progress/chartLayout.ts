@@ -1,0 +1,107 @@
+import { findMinimum } from '../../analysis/statistics';
+import type { Point } from '../../analysis/types';
+import {
+  computeTicks,
+  type ChartData,
+  type RoundPoint,
+} from '../../coaching/chartData';
+import { addDays, formatDay, getDayNumber } from '../../coaching/localDay';
+import { convertSeriesValue, type Series } from '../../coaching/series';
+import type { Units } from '../../storage/schemas';
+import { MIN_TOUCH_SIZE } from '../../theme';
+import { createScale, getExtent } from './chartGeometry';
+
+export const CHART_HEIGHT = 184;
+export const PLOT_INSETS = { left: 32, right: 6, top: 10, bottom: 30 };
+
+/** The value axis spans at least this many display steps, so that tiny differences look tiny. */
+const MIN_AXIS_STEP_COUNT = 6;
+
+/** From this many days on, the date axis names months and years. */
+const MIN_LONG_SPAN_DAYS = 180;
+
+interface DateLabel {
+  text: string;
+  x: number;
+  anchor: 'start' | 'middle' | 'end';
+}
+
+/** A chart's parts in pixels from its top left corner. */
+export interface ChartLayout {
+  dots: RoundPoint[];
+  line: Point[];
+  ticks: { text: string; y: number }[];
+  dateLabels: DateLabel[];
+}
+
+function layOutDateLabels(
+  dots: RoundPoint[],
+  [left, right]: [number, number],
+): DateLabel[] {
+  const firstDay = dots[0].day;
+  const lastDay = dots[dots.length - 1].day;
+  const daySpan = getDayNumber(lastDay) - getDayNumber(firstDay);
+  const pattern = daySpan < MIN_LONG_SPAN_DAYS ? 'D MMM' : 'MMM YYYY';
+  const middleLabel: DateLabel = {
+    text: formatDay(addDays(firstDay, Math.round(daySpan / 2)), pattern),
+    x: (left + right) / 2,
+    anchor: 'middle',
+  };
+  if (daySpan === 0) {
+    return [middleLabel];
+  }
+  return [
+    { text: formatDay(firstDay, pattern), x: left, anchor: 'start' },
+    ...(daySpan > 1 ? [middleLabel] : []),
+    { text: formatDay(lastDay, pattern), x: right, anchor: 'end' },
+  ];
+}
+
+/** `chart` must have at least one dot. */
+export function layOutChart(
+  { dots, line }: ChartData,
+  series: Series,
+  units: Units,
+  width: number,
+): ChartLayout {
+  const convert = (value: number): number =>
+    convertSeriesValue(series, value, units);
+  const tickValues = computeTicks(
+    [...dots, ...line].map(({ y }) => convert(y)),
+    convert(MIN_AXIS_STEP_COUNT * series.resolution),
+  );
+  const horizontalRange: [number, number] = [
+    PLOT_INSETS.left,
+    width - PLOT_INSETS.right,
+  ];
+  const [minX, maxX] = getExtent(dots.map(({ x }) => x));
+  const scaleX = createScale(
+    [Math.floor(minX), Math.ceil(maxX)],
+    horizontalRange,
+  );
+  const scaleY = createScale(getExtent(tickValues), [
+    CHART_HEIGHT - PLOT_INSETS.bottom,
+    PLOT_INSETS.top,
+  ]);
+  const project = ({ x, y }: Point): Point => ({
+    x: scaleX(x),
+    y: scaleY(convert(y)),
+  });
+  return {
+    dots: dots.map(dot => ({ ...dot, ...project(dot) })),
+    line: line.map(project),
+    ticks: tickValues.map(value => ({ text: String(value), y: scaleY(value) })),
+    dateLabels: layOutDateLabels(dots, horizontalRange),
+  };
+}
+
+/** Returns the dot nearest to `position`, if it lies within a touch target. */
+export function findDotAt(
+  dots: RoundPoint[],
+  position: Point,
+): RoundPoint | undefined {
+  const getDistance = ({ x, y }: Point): number =>
+    Math.hypot(x - position.x, y - position.y);
+  const nearestDot = findMinimum(dots, getDistance);
+  return getDistance(nearestDot) <= MIN_TOUCH_SIZE / 2 ? nearestDot : undefined;
+}
