@@ -1,6 +1,66 @@
-import type { ReactElement } from 'react';
+import { Columns2, Video } from 'lucide-react-native';
+import { useState, type ReactElement } from 'react';
+import { Button } from '../components/Button';
+import { Comparison } from '../components/compare/Comparison';
+import { LockedComparison } from '../components/compare/LockedComparison';
+import { RoundPicker } from '../components/compare/RoundPicker';
+import { DeletedRoundScreen } from '../components/replay/DeletedRoundScreen';
 import { Screen } from '../components/Screen';
+import { StateMessage } from '../components/StateMessage';
+import { useComparedRounds } from '../hooks/replay/useComparedRounds';
+import { useProFeature } from '../hooks/useProFeature';
+import type { RootScreenProps } from '../navigation/routes';
+import { ROUND_LETTERS } from '../replay/comparison';
 
-export function CompareScreen(): ReactElement {
-  return <Screen title="Compare" />;
+export function CompareScreen({
+  route,
+  navigation,
+}: RootScreenProps<'Compare'>): ReactElement {
+  const { isUnlocked, openPaywall } = useProFeature('compare');
+  const { first, second, choices, replaceRound } = useComparedRounds(
+    route.params.roundId,
+  );
+  const [pickerIndex, setPickerIndex] = useState<number | null>(null);
+
+  if (!isUnlocked) {
+    return <LockedComparison onUnlock={openPaywall} />;
+  }
+  if (!first) {
+    return <DeletedRoundScreen title="Compare" />;
+  }
+  if (!second) {
+    return (
+      <Screen
+        title="Compare"
+        footer={
+          <Button
+            icon={Video}
+            label="Record a round"
+            onPress={() => navigation.navigate('Capture')}
+          />
+        }
+      >
+        <StateMessage
+          icon={Columns2}
+          title="Compare needs two rounds"
+          message="Record another round to see the two side by side."
+        />
+      </Screen>
+    );
+  }
+  if (pickerIndex !== null) {
+    return (
+      <RoundPicker
+        title={`Choose round ${ROUND_LETTERS[pickerIndex]}`}
+        rounds={choices}
+        excludedRoundId={pickerIndex === 0 ? second.id : first.id}
+        onPick={round => {
+          replaceRound(pickerIndex, round);
+          setPickerIndex(null);
+        }}
+        onClose={() => setPickerIndex(null)}
+      />
+    );
+  }
+  return <Comparison rounds={[first, second]} onChangeRound={setPickerIndex} />;
 }

@@ -1,6 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { FileWarning, Share } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { IconButton } from '../components/IconButton';
+import { DartMetrics } from '../components/replay/DartMetrics';
+import { DeletedRoundScreen } from '../components/replay/DeletedRoundScreen';
+import { ReplayPlayer } from '../components/replay/ReplayPlayer';
+import { RoundSpinner } from '../components/replay/RoundSpinner';
 import { Screen } from '../components/Screen';
+import { StateMessage } from '../components/StateMessage';
+import { useRoundPlayback } from '../hooks/replay/useRoundPlayback';
+import { useAppSelector } from '../hooks/useStore';
+import type { RootScreenProps } from '../navigation/routes';
+import type { Round } from '../storage/schemas';
+import { selectPreferences } from '../store/profileSlice';
+import { selectRoundById } from '../store/roundSelectors';
 
-export function ReplayScreen(): ReactElement {
-  return <Screen title="Replay" />;
+function RoundReplay({ round }: { round: Round }): ReactElement {
+  const navigation = useNavigation();
+  const { units } = useAppSelector(selectPreferences);
+  const { playback, isUnavailable } = useRoundPlayback(round, {
+    autoplay: true,
+  });
+
+  if (isUnavailable) {
+    return (
+      <Screen title="Replay">
+        <StateMessage
+          icon={FileWarning}
+          iconColor="warning"
+          title="This round can’t be replayed"
+          message="Its movement data can’t be read. Your numbers are still here."
+        />
+        {round.darts.map(dart => (
+          <DartMetrics
+            key={dart.index}
+            dart={dart}
+            metersPerPixel={round.metersPerPixel}
+            units={units}
+          />
+        ))}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Replay"
+      layout="fill"
+      actions={
+        <IconButton
+          icon={Share}
+          label="Export"
+          onPress={() => navigation.navigate('Export', { roundId: round.id })}
+        />
+      }
+    >
+      {playback ? (
+        <ReplayPlayer round={round} playback={playback} units={units} />
+      ) : (
+        <RoundSpinner />
+      )}
+    </Screen>
+  );
+}
+
+export function ReplayScreen({
+  route,
+}: RootScreenProps<'Replay'>): ReactElement {
+  const round = useAppSelector(state =>
+    selectRoundById(state, route.params.roundId),
+  );
+  return round ? (
+    <RoundReplay round={round} />
+  ) : (
+    <DeletedRoundScreen title="Replay" />
+  );
 }

@@ -1,0 +1,64 @@
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useElementSize } from '../../hooks/useElementSize';
+import { drawPathOverlay } from '../../replay/drawing/drawComparison';
+import { createFootage } from '../../replay/footage';
+import { getSample } from '../../storage/sample';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ProPrompt } from '../ProPrompt';
+import { PictureView } from '../replay/PictureView';
+import { Screen } from '../Screen';
+
+/** The sample's first and third darts stand for two rounds. */
+const PREVIEW_MOMENTS = [
+  { dartIndex: 0, offsetMs: 0 },
+  { dartIndex: 2, offsetMs: 0 },
+];
+
+/** Shows what Compare draws, with a way to the paywall. */
+export function LockedComparison({
+  onUnlock,
+}: {
+  onUnlock(): void;
+}): ReactElement {
+  const [size, onLayout] = useElementSize();
+  const footage = useMemo(() => {
+    const { round, motions, recording } = getSample();
+    return createFootage({ ...round, motions }, recording, null);
+  }, []);
+
+  return (
+    <Screen
+      title="Compare"
+      footer={<Button label="Unlock with PRO" onPress={onUnlock} />}
+    >
+      <View style={styles.content}>
+        <ProPrompt feature="compare">
+          <View onLayout={onLayout} style={styles.preview}>
+            {size.width > 0 && (
+              <PictureView
+                draw={canvas =>
+                  drawPathOverlay(
+                    canvas,
+                    [footage, footage],
+                    size,
+                    PREVIEW_MOMENTS,
+                  )
+                }
+              />
+            )}
+          </View>
+          <AppText variant="caption" color="textMuted" align="center">
+            An example, from the sample round
+          </AppText>
+        </ProPrompt>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center' },
+  preview: { width: '100%', maxHeight: 300, aspectRatio: 1.2 },
+});

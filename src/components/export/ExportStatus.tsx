@@ -1,0 +1,90 @@
+import {
+  CircleAlert,
+  CircleCheck,
+  HardDrive,
+  Info,
+  VideoOff,
+} from 'lucide-react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Bar } from 'react-native-progress';
+import type { ExportOutcome, ExportState } from '../../hooks/replay/useExport';
+import { colors, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Banner } from '../Banner';
+import { Card } from '../Card';
+
+const OUTCOME_BANNERS: Record<ExportOutcome, ComponentProps<typeof Banner>> = {
+  shared: { tone: 'success', icon: CircleCheck, title: 'Export shared' },
+  dismissed: {
+    tone: 'info',
+    icon: Info,
+    title: 'Not shared',
+    message: 'Your file is ready when you want it.',
+  },
+  diskFull: {
+    tone: 'error',
+    icon: HardDrive,
+    title: 'Not enough space',
+    message: 'Free some space on your phone, then try again.',
+  },
+  videoUnreadable: {
+    tone: 'error',
+    icon: VideoOff,
+    title: 'The video could not be made',
+    message: 'This round’s recording may be missing or damaged.',
+  },
+  failed: {
+    tone: 'error',
+    icon: CircleAlert,
+    title: 'The export failed',
+    message: 'Your round is unchanged. Try again.',
+  },
+};
+
+/** The progress of a running export, or how the last one ended. */
+export function ExportStatus({
+  state,
+}: {
+  state: ExportState;
+}): ReactElement | null {
+  if (state.status === 'idle' || state.status === 'sharing') {
+    return null;
+  }
+  if (state.status !== 'creating') {
+    return <Banner {...OUTCOME_BANNERS[state.status]} />;
+  }
+  return (
+    <Card
+      accessible
+      role="progressbar"
+      aria-label="Preparing your export"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={state.percent}
+      style={styles.card}
+    >
+      <View style={styles.row}>
+        <AppText variant="bodyStrong" style={styles.title}>
+          Preparing your export
+        </AppText>
+        <AppText variant="numeral">{state.percent}%</AppText>
+      </View>
+      <Bar
+        progress={state.percent / 100}
+        animated={false}
+        width={null}
+        height={6}
+        borderWidth={0}
+        color={colors.accentLight}
+        unfilledColor={colors.border}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+});

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { drawExportFrame } from '../../replay/drawing/drawExportFrame';
+import type { VideoProblem } from '../../replay/playback/FrameCache';
+import type { Playback } from '../../replay/playback/Playback';
+import type { PlaybackSpeed } from '../../replay/timeline';
+import { colors, radii } from '../../theme';
+import { AppText } from '../AppText';
+import { ProPrompt } from '../ProPrompt';
+import { PlaybackCanvas } from '../replay/PlaybackCanvas';
+import { SpeedSelector } from '../replay/SpeedSelector';
+import { VideoProblemBanner } from '../replay/VideoProblemBanner';
+
+interface VideoOptionsProps {
+  playback: Playback;
+  problem: VideoProblem | null;
+  speed: PlaybackSpeed;
+  hasWatermark: boolean;
+}
+
+/** A preview of the exported video, drawn as the file is, with its speed. */
+export function VideoOptions({
+  playback,
+  problem,
+  speed,
+  hasWatermark,
+}: VideoOptionsProps): ReactElement {
+  const [footage] = playback.footages;
+  return (
+    <>
+      {problem && (
+        <VideoProblemBanner
+          problem={problem}
+          message="This round can only be exported as data."
+        />
+      )}
+      <View style={styles.preview}>
+        <PlaybackCanvas
+          playback={playback}
+          label={`Preview of the video, ${hasWatermark ? 'with' : 'without'} a watermark`}
+          draw={(canvas, [frame], size) =>
+            drawExportFrame(
+              canvas,
+              { footage, frame, speed, hasWatermark, showsAllDarts: false },
+              size.width,
+            )
+          }
+        />
+      </View>
+      <SpeedSelector playback={playback} />
+      <AppText variant="detail" color="textMuted" align="center">
+        Each dart with its skeleton and hand path, then all three together.
+      </AppText>
+      {hasWatermark && <ProPrompt feature="cleanVideoExport" />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 400,
+    aspectRatio: 1,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+});

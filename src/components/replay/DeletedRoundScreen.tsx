@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { SearchX } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { Button } from '../Button';
+import { Screen } from '../Screen';
+import { StateMessage } from '../StateMessage';
+
+export function DeletedRoundScreen({ title }: { title: string }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Screen
+      title={title}
+      footer={<Button label="Go back" onPress={() => navigation.goBack()} />}
+    >
+      <StateMessage
+        icon={SearchX}
+        title="This round was deleted"
+        message="Choose another one from Rounds."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLayers } from '../../hooks/replay/useLayers';
+import { usePlaybackValue } from '../../hooks/replay/usePlayback';
+import { useElementSize } from '../../hooks/useElementSize';
+import { useProFeature } from '../../hooks/useProFeature';
+import { describeReleases } from '../../replay/oddDart';
+import type { Playback } from '../../replay/playback/Playback';
+import { SAMPLE_ID } from '../../storage/sample';
+import type { Round, Units } from '../../storage/schemas';
+import { colors, DART_COLORS, spacing } from '../../theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { DartMetrics, stripStyles } from './DartMetrics';
+import { DartSelector } from './DartSelector';
+import { LayerToggles } from './LayerToggles';
+import { ReplayStage } from './ReplayStage';
+import { Scrubber } from './Scrubber';
+import { TransportBar } from './TransportBar';
+import { VideoProblemBanner } from './VideoProblemBanner';
+
+/** Above this ratio of width to height, the controls go beside the picture. */
+const WIDE_ASPECT_RATIO = 1.3;
+
+interface ReplayPlayerProps {
+  round: Round;
+  playback: Playback;
+  units: Units;
+}
+
+export function ReplayPlayer({
+  round,
+  playback,
+  units,
+}: ReplayPlayerProps): ReactElement {
+  const navigation = useNavigation();
+  const [size, onLayout] = useElementSize();
+  const frameByFrame = useProFeature('frameByFrame', round.isSample);
+  const layerControls = useLayers(frameByFrame);
+  const selection = usePlaybackValue(playback, state => state.selection);
+  const problem = usePlaybackValue(playback, state => state.problems[0]);
+  const isWide = size.width > size.height * WIDE_ASPECT_RATIO;
+
+  const stage = (
+    <ReplayStage
+      playback={playback}
+      layers={layerControls.layers}
+      units={units}
+    />
+  );
+
+  return (
+    <View onLayout={onLayout} style={styles.player}>
+      {isWide && <View style={styles.widePicture}>{stage}</View>}
+      <View style={styles.column}>
+        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+          <DartSelector playback={playback} selections={[0, 1, 2, 'all']} />
+          {problem && <VideoProblemBanner problem={problem} />}
+          {!isWide && stage}
+          <LayerToggles {...layerControls} />
+          {selection === 'all' ? (
+            <Card style={stripStyles.strip}>
+              <AppText variant="bodyStrong" style={styles.finding}>
+                {describeReleases(round, units)}
+              </AppText>
+            </Card>
+          ) : (
+            <DartMetrics
+              dart={round.darts[selection]}
+              metersPerPixel={round.metersPerPixel}
+              units={units}
+            />
+          )}
+          {!frameByFrame.isUnlocked && (
+            <Button
+              variant="link"
+              label="Try frame-by-frame on the sample"
+              onPress={() =>
+                navigation.dispatch(
+                  StackActions.push('Replay', { roundId: SAMPLE_ID }),
+                )
+              }
+            />
+          )}
+        </ScrollView>
+        <View style={styles.controls}>
+          <Scrubber
+            playback={playback}
+            color={
+              selection === 'all' ? colors.accentLight : DART_COLORS[selection]
+            }
+            frameByFrame={frameByFrame}
+          />
+          <TransportBar playback={playback} frameByFrame={frameByFrame} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  player: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  widePicture: { flex: 1 },
+  column: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.sm },
+  finding: { flex: 1 },
+  controls: { gap: spacing.sm, paddingTop: spacing.sm },
+});

@@ -1,0 +1,15 @@
+import { formatNumber } from '../../coaching/metricFormat';
+import type { Phase } from '../../replay/timeline';
+
+export const PHASE_LABELS: Record<Phase, string> = {
+  aim: 'Aim',
+  backswing: 'Draw back',
+  stroke: 'Throw',
+  release: 'Release',
+  followThrough: 'Follow-through',
+};
+
+/** Formats a time from the release with its sign: "−120 ms", "0 ms", "+8 ms". */
+export function formatOffset(offsetMs: number): string {
+  return `${Math.round(offsetMs) > 0 ? '+' : ''}${formatNumber(offsetMs, 0)} ms`;
+}
