@@ -4,8 +4,22 @@ import type { DirectoryEntry, FileService } from '../services/FileService';
 import { getBundledAssetPath } from './bundledAssets';
 import { cacheResult } from './cacheResult';
 
+// Hermes provides these, but React Native's types omit them.
+declare function atob(base64: string): string;
+declare function btoa(binary: string): string;
+
 /** Android has no such flag; its manifest excludes everything from backup. */
 const EXCLUDE_FROM_BACKUP = { NSURLIsExcludedFromBackupKey: true };
+
+// react-native-fs converts UTF-8 one character at a time in JavaScript, which blocks
+// the interface on a large pose file. These two use only Hermes's built-in functions.
+function encodeText(text: string): string {
+  return btoa(unescape(encodeURIComponent(text)));
+}
+
+function decodeText(base64: string): string {
+  return decodeURIComponent(escape(atob(base64)));
+}
 
 export class DeviceFileService implements FileService {
   // Subdirectories, because the system and libraries keep their own files in the parents.
@@ -54,13 +68,12 @@ export class DeviceFileService implements FileService {
     }
   }
 
-  readText(path: string): Promise<string> {
-    return RNFS.readFile(path, 'utf8');
+  async readText(path: string): Promise<string> {
+    return decodeText(await this.readBase64(path));
   }
 
   async writeText(path: string, text: string): Promise<void> {
-    await this.createRootDirectories();
-    await RNFS.writeFile(path, text, 'utf8');
+    await this.writeBase64(path, encodeText(text));
   }
 
   readBase64(path: string): Promise<string> {

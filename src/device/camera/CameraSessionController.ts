@@ -158,7 +158,11 @@ export class CameraSessionController {
       request.onError('missing');
       return;
     }
-    const fps = await configureSession(session, device, request, profile);
+    // A stopped session sends no events between `configure` and the subscriptions below.
+    const [, fps] = await Promise.all([
+      session.stop(),
+      configureSession(session, device, request, profile),
+    ]);
     if (this.request !== request) {
       return;
     }
@@ -188,7 +192,7 @@ export class CameraSessionController {
     ];
     this.subscriptions = subscriptions;
     await session.start();
-    // A session that was already running sends no start event.
+    // Android sends no start event when the camera has not closed since the last stop.
     if (session.isRunning) {
       reportReady();
     }

@@ -74,7 +74,8 @@ export function DeviceCameraView(props: DeviceCameraViewProps): ReactElement {
       onError: code => latestProps.current.onError(code),
     });
     return () => {
-      recorder.stopRecording().then(closeSession);
+      recorder.stopRecording();
+      recorder.applyWhenIdle(closeSession);
     };
   }, [
     facing,

@@ -9,7 +9,7 @@ export class DeviceRecorder implements CameraRecorder {
   /** Also keeps the recorder from garbage collection, which ends a recording on Android. */
   private startedRecorder: Promise<Recorder> | null = null;
   private isStopping = false;
-  private deferredChange: (() => void) | null = null;
+  private readonly deferredChanges: (() => void)[] = [];
 
   constructor(
     private readonly videoOutput: CameraVideoOutput,
@@ -20,10 +20,10 @@ export class DeviceRecorder implements CameraRecorder {
     return this.startedRecorder !== null;
   }
 
-  /** Defers `change` until the recording ends, because reconfiguring an output can interrupt it. */
+  /** Defers `change` until the file is complete, because reconfiguring the camera can cut it short. */
   applyWhenIdle(change: () => void): void {
     if (this.isRecording) {
-      this.deferredChange = change;
+      this.deferredChanges.push(change);
     } else {
       change();
     }
@@ -57,8 +57,7 @@ export class DeviceRecorder implements CameraRecorder {
 
   private clearRecording(): void {
     this.startedRecorder = null;
-    this.deferredChange?.();
-    this.deferredChange = null;
+    this.deferredChanges.splice(0).forEach(change => change());
   }
 
   private async startRecorder(options: RecordingOptions): Promise<Recorder> {

@@ -48,7 +48,9 @@ export function useLiveFrameOutput(props: CameraViewProps): CameraFrameOutput {
 
   const nextFrameTimeMs = useMemo(() => createSynchronizable(0), []);
   // Two cameras of one Android phone can have different clocks.
-  useEffect(() => nextFrameTimeMs.setBlocking(0), [facing, nextFrameTimeMs]);
+  useEffect(() => {
+    nextFrameTimeMs.setBlocking(0);
+  }, [facing, nextFrameTimeMs]);
 
   const handleFrame = useMemo(() => {
     // `Frame.timestamp` is in seconds on iOS and in nanoseconds on Android.
