@@ -1,0 +1,106 @@
+import { DeviceVideoService } from '../../device/DeviceVideoService';
+import { createNativeError, flushPromises, mockAppState } from './support';
+
+const request = {
+  videoPath: '/video.mp4',
+  timesMs: [0],
+  crop: { x: 0, y: 0, width: 16, height: 16 },
+  outputWidth: 16,
+  outputHeight: 16,
+  jpegQuality: 90,
+  outputDirectory: '/frames',
+};
+
+function createService() {
+  const nativeVideo = {
+    extractFrames: jest.fn(),
+    encodeVideo: jest.fn(),
+    cancelRequest: jest.fn(),
+  };
+  const files = { remove: jest.fn().mockResolvedValue() };
+  const service = new DeviceVideoService(nativeVideo, files);
+  return { nativeVideo, files, service, setAppState: mockAppState() };
+}
+
+function failInBackground({ nativeVideo, setAppState }) {
+  nativeVideo.extractFrames.mockImplementationOnce(async () => {
+    setAppState('background');
+    throw createNativeError('unreadable');
+  });
+}
+
+describe('DeviceVideoService', () => {
+  it.each([
+    ['diskFull', 'diskFull'],
+    ['EUNSPECIFIED', 'unreadable'],
+  ])('rejects the native code %s as %s', async (nativeCode, code) => {
+    const { nativeVideo, service } = createService();
+    nativeVideo.extractFrames.mockRejectedValue(createNativeError(nativeCode));
+
+    await expect(service.extractFrames(request)).rejects.toMatchObject({
+      name: 'VideoError',
+      code,
+    });
+  });
+
+  it('cancels only the aborted one of two requests', () => {
+    const { nativeVideo, service } = createService();
+    nativeVideo.extractFrames.mockReturnValue(new Promise(() => {}));
+    const controller = new AbortController();
+    service.extractFrames(request);
+    service.extractFrames(request, controller.signal);
+
+    controller.abort();
+
+    const [firstId, secondId] = nativeVideo.extractFrames.mock.calls.map(
+      ([id]) => id,
+    );
+    expect(secondId).not.toBe(firstId);
+    expect(nativeVideo.cancelRequest.mock.calls).toEqual([[secondId]]);
+  });
+
+  it('removes the partial file of a failed encoding', async () => {
+    const { nativeVideo, files, service } = createService();
+    nativeVideo.encodeVideo.mockImplementation(async () => {
+      files.remove.mockClear();
+      throw createNativeError('diskFull');
+    });
+
+    await expect(
+      service.encodeVideo({
+        framePaths: ['/0.jpg'],
+        fps: 30,
+        outputPath: '/out.mp4',
+      }),
+    ).rejects.toMatchObject({ code: 'diskFull' });
+
+    expect(files.remove).toHaveBeenCalledWith('/out.mp4');
+  });
+
+  it('repeats a request that failed in the background only when the app returns', async () => {
+    const context = createService();
+    failInBackground(context);
+    const extraction = context.service.extractFrames(request);
+    await flushPromises();
+    expect(context.nativeVideo.extractFrames).toHaveBeenCalledTimes(1);
+
+    context.setAppState('active');
+
+    expect(await extraction).toEqual(['/frames/0.jpg']);
+  });
+
+  it('rejects as cancelled when aborted in the background', async () => {
+    const context = createService();
+    failInBackground(context);
+    const controller = new AbortController();
+    const extraction = context.service.extractFrames(
+      request,
+      controller.signal,
+    );
+    await flushPromises();
+
+    controller.abort();
+
+    await expect(extraction).rejects.toMatchObject({ code: 'cancelled' });
+  });
+});
