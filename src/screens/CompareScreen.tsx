@@ -43,7 +43,7 @@ export function CompareScreen({
         <StateMessage
           icon={Columns2}
           title="Compare needs two rounds"
-          message="Record another round to see the two side by side."
+          message="Record another to see them side by side."
         />
       </Screen>
     );

@@ -9,6 +9,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Bar } from 'react-native-progress';
 import type { ExportOutcome, ExportState } from '../../hooks/replay/useExport';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { colors, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
@@ -42,6 +43,37 @@ const OUTCOME_BANNERS: Record<ExportOutcome, ComponentProps<typeof Banner>> = {
   },
 };
 
+function ExportProgress({ percent }: { percent: number }): ReactElement {
+  useKeepAwake();
+  return (
+    <Card
+      accessible
+      role="progressbar"
+      aria-label="Preparing your export"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.card}
+    >
+      <View style={styles.row}>
+        <AppText variant="bodyStrong" style={styles.title}>
+          Preparing your export
+        </AppText>
+        <AppText variant="numeral">{percent}%</AppText>
+      </View>
+      <Bar
+        progress={percent / 100}
+        animated={false}
+        width={null}
+        height={6}
+        borderWidth={0}
+        color={colors.accentLight}
+        unfilledColor={colors.border}
+      />
+    </Card>
+  );
+}
+
 /** The progress of a running export, or how the last one ended. */
 export function ExportStatus({
   state,
@@ -54,33 +86,7 @@ export function ExportStatus({
   if (state.status !== 'creating') {
     return <Banner {...OUTCOME_BANNERS[state.status]} />;
   }
-  return (
-    <Card
-      accessible
-      role="progressbar"
-      aria-label="Preparing your export"
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={state.percent}
-      style={styles.card}
-    >
-      <View style={styles.row}>
-        <AppText variant="bodyStrong" style={styles.title}>
-          Preparing your export
-        </AppText>
-        <AppText variant="numeral">{state.percent}%</AppText>
-      </View>
-      <Bar
-        progress={state.percent / 100}
-        animated={false}
-        width={null}
-        height={6}
-        borderWidth={0}
-        color={colors.accentLight}
-        unfilledColor={colors.border}
-      />
-    </Card>
-  );
+  return <ExportProgress percent={state.percent} />;
 }
 
 const styles = StyleSheet.create({

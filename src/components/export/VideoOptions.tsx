@@ -1,3 +1,4 @@
+import { VideoOff } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { drawExportFrame } from '../../replay/drawing/drawExportFrame';
@@ -8,8 +9,9 @@ import { colors, radii } from '../../theme';
 import { AppText } from '../AppText';
 import { ProPrompt } from '../ProPrompt';
 import { PlaybackCanvas } from '../replay/PlaybackCanvas';
+import { PROBLEM_TITLES } from '../replay/playbackText';
 import { SpeedSelector } from '../replay/SpeedSelector';
-import { VideoProblemBanner } from '../replay/VideoProblemBanner';
+import { StateMessage } from '../StateMessage';
 
 interface VideoOptionsProps {
   playback: Playback;
@@ -26,14 +28,12 @@ export function VideoOptions({
   hasWatermark,
 }: VideoOptionsProps): ReactElement {
   const [footage] = playback.footages;
+if (problem) {
+return <StateMessage icon={VideoOff} title={PROBLEM_TITLES[problem]} message={problem === 'diskFull' ? 'Free some space on your phone, then open this again.' : 'This round can only be exported as a data package.'} />;
+}
   return (
     <>
-      {problem && (
-        <VideoProblemBanner
-          problem={problem}
-          message="This round can only be exported as data."
-        />
-      )}
+      
       <View style={styles.preview}>
         <PlaybackCanvas
           playback={playback}
@@ -49,7 +49,7 @@ export function VideoOptions({
       </View>
       <SpeedSelector playback={playback} />
       <AppText variant="detail" color="textMuted" align="center">
-        Each dart with its skeleton and hand path, then all three together.
+        Each dart in turn, then all three together.
       </AppText>
       {hasWatermark && <ProPrompt feature="cleanVideoExport" />}
     </>

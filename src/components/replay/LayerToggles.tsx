@@ -7,7 +7,7 @@ import {
   type LucideIcon,
 } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { LayerControls } from '../../hooks/replay/useLayers';
 import type { Layer } from '../../replay/drawing/drawReplay';
 import { colors, radii, spacing } from '../../theme';
@@ -48,13 +48,16 @@ const TOGGLES: {
   },
 ];
 
+/** At the default text size. Larger text widens the toggles, and the row wraps. */
+const MIN_TOGGLE_WIDTH = 52;
+
 export function LayerToggles({
   layers,
   isLocked,
   toggleLayer,
 }: LayerControls): ReactElement {
-  return (
-    <View role="group" aria-label="Layers" style={styles.row}>
+  const flexBasis = MIN_TOGGLE_WIDTH * useWindowDimensions().fontScale;
+return ( <View role="group" aria-label="Layers" style={styles.row}>
       {TOGGLES.map(({ layer, icon: Icon, label, shortLabel }) => {
         const isOn = layers.includes(layer);
         const color = isOn ? 'text' : 'textMuted';
@@ -65,7 +68,7 @@ export function LayerToggles({
             aria-checked={isOn}
             label={isLocked(layer) ? `${label}, locked` : label}
             onPress={() => toggleLayer(layer)}
-            style={[styles.toggle, isOn && styles.on]}
+            style={[styles.toggle, { flexBasis }, isOn && styles.on]}
           >
             <Icon size={18} color={colors[color]} />
             <AppText variant="caption" color={color}>
@@ -83,7 +86,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },
   toggle: {
     flexGrow: 1,
-    minWidth: '17%',
+    
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,

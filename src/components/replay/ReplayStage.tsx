@@ -89,10 +89,10 @@ export function ReplayStage({
 const styles = StyleSheet.create({
   stage: {
     flexGrow: 1,
-    minHeight: 200,
+    minHeight: 256,
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  zoomButton: { position: 'absolute', top: 0, right: 0, padding: spacing.sm },
+  zoomButton: { position: 'absolute', bottom: 0, right: 0, padding: spacing.sm },
 });

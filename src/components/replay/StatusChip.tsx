@@ -52,7 +52,7 @@ export const chipStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   corner: {
     position: 'absolute',
-    top: spacing.sm,
+    bottom: spacing.sm,
     left: spacing.sm,
     pointerEvents: 'none',
   },

@@ -1,4 +1,5 @@
 import { formatNumber } from '../../coaching/metricFormat';
+import type { VideoProblem } from '../../replay/playback/FrameCache';
 import type { Phase } from '../../replay/timeline';
 
 export const PHASE_LABELS: Record<Phase, string> = {
@@ -7,6 +8,13 @@ export const PHASE_LABELS: Record<Phase, string> = {
   stroke: 'Throw',
   release: 'Release',
   followThrough: 'Follow-through',
+};
+
+export const PROBLEM_TITLES: Record<VideoProblem, string> = {
+  removed: 'The video was removed',
+  missing: 'The video is missing',
+  unreadable: 'The video can’t be read',
+  diskFull: 'No space to load the video',
 };
 
 /** Formats a time from the release with its sign: "−120 ms", "0 ms", "+8 ms". */

@@ -16,9 +16,10 @@ import { drawFrameImage, type Frame } from './drawReplay';
 import { drawRoundedRect } from './shapes';
 
 const PANE_WEIGHT = 0.65;
+const ARM_WEIGHTS = [1.1, 0.55];
 
 /** In arm lengths. The overlay shows no head or hand, so it needs less room around the joints. */
-const OVERLAY_INSET = 0.28;
+const OVERLAY_INSET = 0.26;
 
 export interface ComparisonScene {
   footages: Footage[];
@@ -87,6 +88,7 @@ export function drawPathOverlay(
     .flat()
     .forEach(figure => drawStroke(canvas, { ...figure, weight: 0.45 }, 0.4));
   selectedFigures.forEach(figure => drawStroke(canvas, figure, 1));
-  selectedFigures.forEach(figure => drawArm(canvas, figure));
+  // The first arm is wider, so that it shows where the second covers it.
+selectedFigures.forEach((figure, index) => drawArm(canvas, { ...figure, weight: ARM_WEIGHTS[index] }));
   selectedFigures.forEach(figure => drawReleaseDot(canvas, figure));
 }

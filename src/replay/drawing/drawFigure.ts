@@ -3,7 +3,7 @@ import type { Point } from '../../analysis/types';
 import { colors } from '../../theme';
 import { getHandPath, getPose, type Clip } from '../clip';
 import { transformPoint, type Transform } from '../transform';
-import { drawCircle, drawPolyline } from './shapes';
+import { drawCircle, drawPolyline, type Brush } from './shapes';
 
 /** One dart at one moment. Lines keep their width on screen at any zoom. */
 export interface Figure {
@@ -39,18 +39,9 @@ export function getReleasePoint({ clip, transform }: Figure): Point {
 }
 
 /** The dark edge keeps the line visible on a bright wall. */
-function drawOutlinedLine(
-  canvas: SkCanvas,
-  points: Point[],
-  color: string,
-  strokeWidth: number,
-): void {
-  drawPolyline(canvas, points, {
-    color: colors.background,
-    opacity: 0.45,
-    strokeWidth: strokeWidth + 2.5,
-  });
-  drawPolyline(canvas, points, { color, strokeWidth });
+function drawOutlinedLine(canvas: SkCanvas, points: Point[], brush: Brush & { strokeWidth: number }): void {
+  drawPolyline(canvas, points, { ...brush, color: colors.background, opacity: 0.45, strokeWidth: brush.strokeWidth + 2.5 });
+  drawPolyline(canvas, points, brush);
 }
 
 function drawJoint(
@@ -65,7 +56,7 @@ function drawJoint(
 
 export function drawArm(canvas: SkCanvas, figure: Figure): void {
   const arm = getArm(figure);
-  drawOutlinedLine(canvas, arm, figure.color, 4 * figure.weight);
+  drawOutlinedLine(canvas, arm, { color: figure.color, strokeWidth: 4 * figure.weight });
   arm.forEach(joint => drawJoint(canvas, joint, figure.color, figure.weight));
 }
 
@@ -111,7 +102,7 @@ export function drawHandPath(canvas: SkCanvas, figure: Figure): void {
     },
   );
   // Dots start at the path's end, so that they stay still while the hand advances.
-  drawPolyline(
+drawOutlinedLine(
     canvas,
     projectHandPath(
       figure,
@@ -121,14 +112,12 @@ export function drawHandPath(canvas: SkCanvas, figure: Figure): void {
     {
       color,
       strokeWidth: 3 * weight,
-      dotSpacing: 7 * weight,
+      dotSpacing: 8 * weight,
     },
   );
   drawOutlinedLine(
     canvas,
-    projectHandPath(figure, strokeOffsetMs, offsetMs),
-    color,
-    4 * weight,
+    projectHandPath(figure, strokeOffsetMs, offsetMs), { color, strokeWidth: 4 * weight },
   );
 }
 
