@@ -50,7 +50,7 @@ test('Round detail for a free player', async ({ page }) => {
   await captureRound(page, 'round-2', 'round-free');
 
   await pressButton(page, /^Elbow movement/);
-  await captureState(page, 'round-metric-explained');
+  await captureState(page, 'round-metric-explained', { isTall: true });
 
   await openScreen(page, 'RoundDetail', { roundId: 'deleted' });
   await captureState(page, 'round-missing');
@@ -58,7 +58,8 @@ test('Round detail for a free player', async ({ page }) => {
 
 test('Round detail for a PRO player', async ({ page }) => {
   await openApp(page, { seed: 'fortyDays', plan: 'yearly' });
-  await captureRound(page, 'round-89', 'round-pro');
+  await captureRound(page, 'round-74', 'round-pro');
+  await captureRound(page, 'round-64', 'round-no-weak-point');
   await captureRound(page, 'round-3', 'round-before-baseline-no-paths');
 });
 

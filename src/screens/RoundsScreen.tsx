@@ -40,7 +40,7 @@ export function RoundsScreen(): ReactElement {
   const renderItem = ({ item }: { item: RoundListItem }): ReactElement => (
     <View style={styles.item}>
       {item.type === 'day' ? (
-        <DayHeader day={item.day} today={today} />
+        <DayHeader practiceDay={item.practiceDay} today={today} />
       ) : (
         <RoundRow round={item.round} onPress={() => openRound(item.round.id)} />
       )}

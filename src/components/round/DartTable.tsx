@@ -38,7 +38,7 @@ const COLUMNS: Record<
 };
 
 /** At the default text size. The table scrolls sideways when larger text does not fit. */
-const MIN_COLUMN_WIDTH = 38;
+const MIN_COLUMN_WIDTH = 36;
 
 interface DartTableProps {
   round: Round;
@@ -135,9 +135,9 @@ export function DartTable({
 
 const styles = StyleSheet.create({
   table: { flexGrow: 1, flexDirection: 'column' },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  // The padding is the width of a dart's badge.
-  headerRow: { paddingLeft: 22 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  // The padding is the width of a dart's badge and the gap after it.
+  headerRow: { paddingLeft: 24 },
   dartRow: {
     paddingVertical: spacing.sm - 2,
     borderTopWidth: 1,

@@ -8,13 +8,10 @@ import {
 import moment from 'moment';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { describeHalves, summarizeDay } from '../../coaching/daySummary';
 import type { LocalDay } from '../../coaching/localDay';
 import { formatCount } from '../../coaching/metricFormat';
-import {
-  describeHalves,
-  summarizeDay,
-  type PracticeDay,
-} from '../../coaching/practiceDay';
+import type { PracticeDay } from '../../coaching/practiceDays';
 import { describeRecurringFault } from '../../coaching/recurringFault';
 import { colors, spacing, type ColorName } from '../../theme';
 import { AppText } from '../AppText';
@@ -58,25 +55,28 @@ function Insight({
 }
 
 interface DayHeaderProps {
-  day: PracticeDay;
+  practiceDay: PracticeDay;
   today: LocalDay;
 }
 
 /** The summary of a practice day. It is computed here, so only drawn days cost time. */
-export function DayHeader({ day, today }: DayHeaderProps): ReactElement {
+export function DayHeader({
+  practiceDay: { day, rounds },
+  today,
+}: DayHeaderProps): ReactElement {
   const { pooledIndex, halves, fault } = useMemo(
-    () => summarizeDay(day.rounds),
-    [day.rounds],
+    () => summarizeDay(rounds),
+    [rounds],
   );
   return (
     <View style={styles.header}>
       <View style={styles.row}>
         <View style={styles.text}>
           <AppText role="heading" variant="heading">
-            {formatDay(day.localDay, today)}
+            {formatDay(day, today)}
           </AppText>
           <AppText variant="detail" color="textMuted">
-            {formatCount(day.rounds.length, 'round')}
+            {formatCount(rounds.length, 'round')}
           </AppText>
         </View>
         <View
@@ -86,7 +86,7 @@ export function DayHeader({ day, today }: DayHeaderProps): ReactElement {
           style={styles.row}
         >
           <AppText variant="overline" color="textMuted">
-            Day
+            Average
           </AppText>
           <AppText variant="numeralLarge">{pooledIndex}</AppText>
         </View>

@@ -83,7 +83,10 @@ export function MetricRow({
           <View style={styles.score}>
             <AppText variant="numeral">
               ±{spread.amount}
-              <AppText variant="detail" color="textMuted">
+              <AppText
+                variant={spread.unit === '°' ? 'numeral' : 'detail'}
+                color="textMuted"
+              >
                 {joinQuantity({ ...spread, amount: '' })}
               </AppText>
             </AppText>

@@ -1,8 +1,8 @@
 import moment from 'moment';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AREA_LABELS, METRIC_AREAS } from '../../coaching/areas';
 import { describeFinding, type Finding } from '../../coaching/finding';
-import { METRIC_LABELS } from '../../coaching/metricFormat';
 import {
   describeIndexDeltas,
   type SubjectDeltas,
@@ -12,6 +12,9 @@ import type { Round, Units } from '../../storage/schemas';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { IndexRing } from '../IndexRing';
+
+/** At the default text size. Larger text that does not fit moves under the ring. */
+const MIN_TEXT_WIDTH = 160;
 
 interface RoundHeadlineProps {
   round: Round;
@@ -27,6 +30,7 @@ export function RoundHeadline({
   units,
 }: RoundHeadlineProps): ReactElement {
   const { isUnlocked } = useProFeature('baselineDeltas');
+  const { fontScale } = useWindowDimensions();
   const isWeakPoint = finding.kind === 'weakPoint';
   return (
     <View style={styles.headline}>
@@ -35,10 +39,10 @@ export function RoundHeadline({
         level={round.level}
         size={108}
       />
-      <View style={styles.text}>
+      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="overline" color={isWeakPoint ? 'warning' : 'success'}>
           {isWeakPoint
-            ? `Work on: ${METRIC_LABELS[finding.metricName]}`
+            ? `Work on: ${AREA_LABELS[METRIC_AREAS[finding.metricName]]}`
             : 'No real weak point'}
         </AppText>
         <AppText role="heading" variant="headline">
@@ -52,7 +56,7 @@ export function RoundHeadline({
           )}
           <AppText variant="detail" color="textMuted">
             {round.isSample
-              ? 'An illustration, measured like a real throw'
+              ? 'An illustration, not a real player'
               : moment(round.createdAt).format('D MMM YYYY, HH:mm')}
           </AppText>
         </View>
@@ -64,9 +68,10 @@ export function RoundHeadline({
 const styles = StyleSheet.create({
   headline: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.lg,
     paddingBottom: spacing.xs,
   },
-  text: { flex: 1, gap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
 });

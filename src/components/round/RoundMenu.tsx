@@ -60,8 +60,8 @@ export function RoundMenu({ round }: { round: Round }): ReactElement {
         title="Delete this round?"
         message={
           isRecordingShared
-            ? 'It leaves your progress for good. The video stays, with the other rounds of this recording.'
-            : 'The round and its video leave your phone and your progress for good.'
+            ? 'The video and the other rounds of this recording stay. You cannot undo this.'
+            : 'Its video goes with it, and your progress is updated. You cannot undo this.'
         }
         confirmLabel="Delete"
         onConfirm={menu.confirmDeleteRound}
@@ -70,7 +70,7 @@ export function RoundMenu({ round }: { round: Round }): ReactElement {
       <ConfirmSheet
         isVisible={visibleSheet === 'deleteRecording'}
         title="Delete the whole recording?"
-        message={`Its ${recordingRoundCount} rounds and their video leave your phone and your progress for good.`}
+        message={`Its ${recordingRoundCount} rounds and their video go with it, and your progress is updated. You cannot undo this.`}
         confirmLabel={`Delete ${recordingRoundCount} rounds`}
         onConfirm={menu.confirmDeleteRecording}
         onCancel={menu.closeSheet}

@@ -21,8 +21,7 @@ function getDetails(round: Round): string[] {
     round.isSample
       ? 'Illustration'
       : moment(round.createdAt).format('D MMM, HH:mm'),
-    `Level ${round.level}`,
-    ...(round.quality === 'usable' ? [QUALITY_LABELS.usable] : []),
+    round.quality === 'usable' ? QUALITY_LABELS.usable : `Level ${round.level}`,
   ];
 }
 

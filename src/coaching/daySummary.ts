@@ -1,19 +1,13 @@
-import { computeMean, computeStandardDeviation } from '../analysis/statistics';
+import { computeMean } from '../analysis/statistics';
 import type { Round } from '../storage/schemas';
-import type { LocalDay } from './localDay';
 import { computePooledIndex } from './pooling';
 import { findRecurringFault, type RecurringFault } from './recurringFault';
+import { findSlopeSign } from './slopeTest';
 
 const MIN_ROUNDS_PER_HALF = 2;
 
-/** The floor on the standard deviation of a day's indexes, in index points. */
-const MIN_INDEX_SD = 5;
-
-export interface PracticeDay {
-  localDay: LocalDay;
-  /** Oldest first. */
-  rounds: Round[];
-}
+/** A smaller change in the index is too small to mention, however regular the day was. */
+const MIN_INDEX_CHANGE = 5;
 
 export interface HalvesComparison {
   earlyIndex: number;
@@ -28,25 +22,6 @@ export interface DaySummary {
   fault: RecurringFault | null;
 }
 
-/** Groups `rounds`, which are ordered oldest first, into days, newest first. */
-export function groupRoundsByDay(rounds: readonly Round[]): PracticeDay[] {
-  const days = new Map<LocalDay, PracticeDay>();
-  for (const round of rounds) {
-    const { localDay } = round;
-    const day = days.get(localDay) ?? { localDay, rounds: [] };
-    day.rounds.push(round);
-    days.set(localDay, day);
-  }
-  return [...days.values()].sort((first, second) =>
-    first.localDay < second.localDay ? 1 : -1,
-  );
-}
-
-/** Approximates the two-sided 5% critical value of Student's t. */
-function computeCriticalT(degreesOfFreedom: number): number {
-  return 1.96 + 2.3 / degreesOfFreedom + 4.4 / degreesOfFreedom ** 2;
-}
-
 /** A two-sample t-test of the first half against the last. An odd day leaves out its middle round. */
 function compareHalves(rounds: readonly Round[]): HalvesComparison | null {
   const halfCount = Math.floor(rounds.length / 2);
@@ -56,17 +31,17 @@ function compareHalves(rounds: readonly Round[]): HalvesComparison | null {
   const indexes = rounds.map(round => round.consistencyIndex);
   const halves = [indexes.slice(0, halfCount), indexes.slice(-halfCount)];
   const [earlyMean, lateMean] = halves.map(computeMean);
-  const variance = Math.max(
-    computeMean(halves.map(half => computeStandardDeviation(half) ** 2)),
-    MIN_INDEX_SD ** 2,
+  // With x as the half's index, the slope test is the two-sample test.
+  const sign = findSlopeSign(
+    halves.flatMap((half, x) => half.map(y => ({ x, y }))),
   );
-  const t = (lateMean - earlyMean) / Math.sqrt((2 * variance) / halfCount);
-  const direction = t > 0 ? 'improved' : 'faded';
+  const isChanged =
+    sign !== 0 && Math.abs(lateMean - earlyMean) >= MIN_INDEX_CHANGE;
+  const direction = sign > 0 ? 'improved' : 'faded';
   return {
     earlyIndex: Math.round(earlyMean),
     lateIndex: Math.round(lateMean),
-    verdict:
-      Math.abs(t) > computeCriticalT(2 * halfCount - 2) ? direction : 'steady',
+    verdict: isChanged ? direction : 'steady',
   };
 }
 
