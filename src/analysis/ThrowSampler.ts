@@ -9,7 +9,7 @@ import {
 } from './frames/FrameSource';
 import type { Image } from './frames/image';
 import { visitPoses } from './frames/visitPoses';
-import type { Candidate } from './scan/CandidateDetector';
+import { getProbeTimes, type Candidate } from './scan/CandidateDetector';
 import { createSequence } from './statistics';
 import {
   MIN_FOLLOW_THROUGH_MS,
@@ -30,7 +30,7 @@ const EXTRACTED_OFFSETS_MS = [
 ];
 
 // The times that each stage analyses, relative to the release.
-const PROBE_OFFSETS_MS = createSequence(-200, 200, 1000 / 15);
+
 const STROKE_OFFSETS_MS = [
   -167, -133, -100, -67, -50, -33, -17, 0, 17, 33, 50, 67, 100, 133, 167,
 ];
@@ -73,7 +73,7 @@ export class ThrowSampler {
   /** Resolves to null when the candidate is not a complete throw. */
   async sampleThrow(): Promise<SampledThrow | null> {
     try {
-      await this.addFrames(this.getTimes(this.centerMs, PROBE_OFFSETS_MS));
+      await this.addFrames(getProbeTimes(this.candidate));
       const probe = this.fitThrow(MIN_SPARSE_THROW_SPEED_MPS);
       return probe && (await this.refineThrow(probe.stroke.centerMs));
     } finally {

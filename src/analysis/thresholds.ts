@@ -74,6 +74,9 @@ export const MIN_PERSON_CONFIDENCE_SUM = 4.5;
 /** Somebody whose arm is shorter than this share of the picture's shorter side is too far away to be the player. */
 export const MIN_ARM_TO_PICTURE_RATIO = 0.06;
 
+/** How much likelier than a bystander of equal size an aiming person is to be the player. */
+export const AIMING_PLAYER_WEIGHT = 1.5;
+
 /** The other arm's label is taken as a swap when that arm is this much further forward and up. */
 export const LABEL_SWAP_MARGIN_ARMS = 0.3;
 
@@ -161,9 +164,15 @@ export const MAX_BACKGROUND_MISMATCH = 0.5;
 
 // Live camera
 
-/** The time between live frames with and without a person in the picture. */
-export const LIVE_FRAME_INTERVAL_MS = 50;
-export const LIVE_IDLE_FRAME_INTERVAL_MS = 300;
+/** The time between live frames: with nobody in the picture, in the Setup guide, and while counting darts. */
+export const LIVE_FRAME_INTERVALS_MS = {
+  empty: 300,
+  framing: 100,
+  counting: 50,
+};
+
+/** A live throw is not counted when its release falls in a longer gap between wrist positions. */
+export const MAX_LIVE_RELEASE_GAP_MS = 350;
 
 /** The time constant of the live luma average. */
 export const LIVE_LUMA_SMOOTHING_MS = 1000;

@@ -208,6 +208,8 @@ export interface LiveTrackerOptions {
   onStatus(status: LiveStatus): void;
   /** Receives each confirmed throw's release, on the clock of `LiveFrame.timeMs`. */
   onThrow(releaseTimeMs: number): void;
+  /** Receives each failed inference. Tracking continues with the next frame. */
+  onError?(error: unknown): void;
 }
 
 export interface LiveTracker {

@@ -19,6 +19,9 @@ const WINDOW_FADE_MS = 80;
 const WIDTH_LIMITS_MS: [number, number] = [12, 120];
 const MIN_OBSERVATION_COUNT = 4;
 
+/** The arm must be seen extended twice within this time after the release. */
+const FOLLOW_THROUGH_MS = 550;
+
 /** The release can lie this far outside the candidate's two samples. */
 const CENTER_MARGIN_MS = 90;
 
@@ -67,6 +70,21 @@ function computeTravel(
   });
 }
 
+/** The observations within `radiusMs` of `centerMs`, or the nearest few when frames are sparse. */
+function selectNearest(
+  observations: Observation[],
+  centerMs: number,
+  radiusMs: number,
+): Observation[] {
+  const getOffset = ({ t }: Observation): number => Math.abs(t - centerMs);
+  return [...observations]
+    .sort((a, b) => getOffset(a) - getOffset(b))
+    .filter(
+      (observation, rank) =>
+        rank < MIN_OBSERVATION_COUNT || getOffset(observation) <= radiusMs,
+    );
+}
+
 /** The weights fade out, so that the fit does not depend on where the frames fall. */
 function applyWindow(travel: Observation[], centerMs: number): Observation[] {
   return travel
@@ -110,11 +128,14 @@ function computePeakForwardSpeed(
   const positions = samples.flatMap(({ t, wrist }) =>
     wrist ? [{ t, value: (direction * wrist.x) / armLength, weight: 1 }] : [],
   );
-  const { amplitude, widthMs } = fitSigmoid(applyWindow(positions, releaseMs), {
-    centerMs: [releaseMs - CENTER_MARGIN_MS, releaseMs + CENTER_MARGIN_MS],
-    widthMs: WIDTH_LIMITS_MS,
-    outlierScale: OUTLIER_SCALE_ARMS,
-  });
+  const { amplitude, widthMs } = fitSigmoid(
+    selectNearest(positions, releaseMs, WINDOW_BEFORE_MS),
+    {
+      centerMs: [releaseMs - CENTER_MARGIN_MS, releaseMs + CENTER_MARGIN_MS],
+      widthMs: WIDTH_LIMITS_MS,
+      outlierScale: OUTLIER_SCALE_ARMS,
+    },
+  );
   return (1000 * amplitude) / (4 * widthMs);
 }
 
@@ -129,9 +150,7 @@ function fitStep(
   for (let pass = 0; pass < 2; pass++) {
     const observations =
       pass === 0
-        ? travel.filter(
-            ({ t }) => Math.abs(t - centerMs) <= radiusMs + CENTER_MARGIN_MS,
-          )
+        ? selectNearest(travel, centerMs, radiusMs + CENTER_MARGIN_MS)
         : applyWindow(travel, centerMs);
     if (observations.length < MIN_OBSERVATION_COUNT) {
       break;
@@ -170,8 +189,10 @@ export function fitStroke(
 
   const { centerMs, widthMs, base, amplitude } = sigmoid;
   const startMs = getStrokeStartMs(sigmoid);
-  const armsBefore = arms.filter(({ t }) => t < centerMs && t > startMs - 200);
-  const armsAfter = arms.filter(({ t }) => t > centerMs && t < centerMs + 400);
+  const armsBefore = arms.filter(({ t }) => t < centerMs && t > startMs - 300);
+  const armsAfter = arms.filter(
+    ({ t }) => t > centerMs && t < centerMs + FOLLOW_THROUGH_MS,
+  );
   const strokeEnds = armsAfter.filter(to =>
     armsBefore.some(from =>
       isStrokeShape(from, to, direction, track.armLength),

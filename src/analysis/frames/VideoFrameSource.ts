@@ -6,6 +6,7 @@ import {
 } from '../../services/VideoService';
 import { estimatePose } from '../pose/estimatePose';
 import { findMinimum } from '../statistics';
+import { TaskQueue } from '../TaskQueue';
 import type { PoseFrame } from '../types';
 import type { BatchRequest, FrameBatch, FrameSource } from './FrameSource';
 import { cropImage, decodeJpeg, type Image } from './image';
@@ -83,8 +84,8 @@ export class VideoFrameSource implements FrameSource {
   private readonly openControllers = new Set<AbortController>();
   private batchCount = 0;
   private isCancelled = false;
-  private inferenceQueue = Promise.resolve();
-  private cleanupQueue = Promise.resolve();
+  private readonly inferenceQueue = new TaskQueue();
+  private readonly cleanupQueue = new TaskQueue();
 
   constructor(
     private readonly services: AnalysisServices,
@@ -109,11 +110,11 @@ export class VideoFrameSource implements FrameSource {
     controller.signal.addEventListener('abort', () => {
       this.openControllers.delete(controller);
       // If this removal fails, `dispose` repeats it and reports the error.
-      const removal = extractionEnd.then(() =>
-        this.services.files.remove(directory),
-      );
-      this.cleanupQueue = ignoreOutcome(
-        Promise.all([this.cleanupQueue, ignoreOutcome(removal)]),
+      ignoreOutcome(
+        this.cleanupQueue.runTask(async () => {
+          await extractionEnd;
+          await this.services.files.remove(directory);
+        }),
       );
     });
     return this.createBatch(request.crop, extraction, controller);
@@ -128,7 +129,10 @@ export class VideoFrameSource implements FrameSource {
   /** Resolves once no work is running and every temporary file is deleted. */
   async dispose(): Promise<void> {
     this.cancel();
-    await Promise.all([this.cleanupQueue, this.inferenceQueue]);
+    await Promise.all([
+      this.cleanupQueue.waitUntilIdle(),
+      this.inferenceQueue.waitUntilIdle(),
+    ]);
     await this.services.files.remove(this.directory);
   }
 
@@ -213,7 +217,7 @@ export class VideoFrameSource implements FrameSource {
     image: Image,
     region: Rect,
   ): Promise<PoseFrame> {
-    const result = this.inferenceQueue.then(async () => {
+    return this.inferenceQueue.runTask(async () => {
       this.throwIfCancelled();
       this.inferenceCount++;
       const { inference } = this.services;
@@ -227,8 +231,6 @@ export class VideoFrameSource implements FrameSource {
         ),
       };
     });
-    this.inferenceQueue = ignoreOutcome(result);
-    return result;
   }
 
   private throwIfCancelled(): void {

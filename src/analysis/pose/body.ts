@@ -6,7 +6,9 @@ import {
 } from '../geometry';
 import { computeMedian, computeSum } from '../statistics';
 import {
+  AIMING_PLAYER_WEIGHT,
   ARM_TO_TORSO_RATIO,
+  MIN_ARM_TO_PICTURE_RATIO,
   MIN_PERSON_CONFIDENCE_SUM,
   STANCE_TOLERANCE_ARMS,
 } from '../thresholds';
@@ -36,6 +38,10 @@ export interface Body extends Stance {
   isAiming: boolean;
 }
 
+function computeConfidenceSum({ keypoints }: PoseFrame): number {
+  return computeSum(keypoints.map(({ conf }) => conf));
+}
+
 function findMidpoint(frame: PoseFrame, names: KeypointName[]): Point | null {
   const points = names.flatMap(name => findKeypoint(frame, name) ?? []);
   return points.length > 0 ? computeCentroid(points) : null;
@@ -44,8 +50,7 @@ function findMidpoint(frame: PoseFrame, names: KeypointName[]): Point | null {
 /** Returns null unless the keypoints are enough to be a person. */
 export function findBody(frame: PoseFrame): Body | null {
   const center = findMidpoint(frame, ['leftShoulder', 'rightShoulder']);
-  const confidenceSum = computeSum(frame.keypoints.map(({ conf }) => conf));
-  if (!center || confidenceSum < MIN_PERSON_CONFIDENCE_SUM) {
+  if (!center || computeConfidenceSum(frame) < MIN_PERSON_CONFIDENCE_SUM) {
     return null;
   }
   const hips = findMidpoint(frame, ['leftHip', 'rightHip']);
@@ -57,6 +62,25 @@ export function findBody(frame: PoseFrame): Body | null {
   );
   const isAiming = arms.some(arm => isForearmRaised(arm, armLength));
   return armLength > 0 ? { center, armLength, isAiming } : null;
+}
+
+/** Returns null unless the keypoints are a person who is near enough to be the player. */
+export function findPlayerBody(
+  frame: PoseFrame,
+  picture: { width: number; height: number },
+): Body | null {
+  const body = findBody(frame);
+  const minArmLength =
+    MIN_ARM_TO_PICTURE_RATIO * Math.min(picture.width, picture.height);
+  return body && body.armLength >= minArmLength ? body : null;
+}
+
+/** The player is nearer to the camera than bystanders are, and so larger and clearer. */
+export function scorePlayer(frame: PoseFrame, body: Body | null): number {
+  const clarity = Math.sqrt(computeConfidenceSum(frame));
+  return body
+    ? body.armLength * clarity * (body.isAiming ? AIMING_PLAYER_WEIGHT : 1)
+    : 0;
 }
 
 export function computeMedianStance(stances: Stance[]): Stance {

@@ -13,6 +13,7 @@ import {
   type Body,
   type Stance,
 } from '../pose/body';
+import { interpolate } from '../statistics';
 import {
   MAX_AIM_BELOW_SHOULDER_ARMS,
   MAX_CANDIDATE_DURATION_MS,
@@ -32,6 +33,10 @@ import {
 /** The poses of this period give a candidate's stance. */
 const HISTORY_MS = 1000;
 
+const PROBE_FRAME_COUNT = 7;
+const MIN_PROBE_DURATION_MS = 400;
+const MIN_PROBE_MARGIN_MS = 100;
+
 const MIN_HIDDEN_AIM_FRAME_COUNT = 4;
 
 /** A movement that may be a throw. */
@@ -44,6 +49,21 @@ export interface Candidate {
   /** The model's label for the arm. */
   hand: Hand;
   stance: Stance;
+}
+
+/** Evenly spaced times that show whether the candidate is a throw. */
+export function getProbeTimes({ bentMs, extendedMs }: Candidate): number[] {
+  const marginMs = Math.max(
+    MIN_PROBE_MARGIN_MS,
+    (MIN_PROBE_DURATION_MS - (extendedMs - bentMs)) / 2,
+  );
+  return Array.from({ length: PROBE_FRAME_COUNT }, (_, index) =>
+    interpolate(
+      bentMs - marginMs,
+      extendedMs + marginMs,
+      index / (PROBE_FRAME_COUNT - 1),
+    ),
+  );
 }
 
 function computeReach(

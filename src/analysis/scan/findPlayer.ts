@@ -6,14 +6,15 @@ import {
 import { computeMeanLuma } from '../frames/image';
 import {
   computeMedianStance,
-  findBody,
+  findPlayerBody,
+  scorePlayer,
   getSearchTiles,
   isSameStance,
   type Body,
   type Stance,
 } from '../pose/body';
-import { computeSum, createSequence, findMinimum } from '../statistics';
-import { MIN_ARM_TO_PICTURE_RATIO, SEARCH_INTERVAL_MS } from '../thresholds';
+import { createSequence, findMinimum } from '../statistics';
+import { SEARCH_INTERVAL_MS } from '../thresholds';
 import type { PoseFrame, TimeRange } from '../types';
 
 const SEARCH_RESOLUTION = 192;
@@ -22,25 +23,12 @@ const SEARCH_RESOLUTION = 192;
 const FIRST_BATCH_SIZE = 2;
 const BATCH_SIZE = 6;
 
-/** How much more likely than a bystander of equal size an aiming person is to be the player. */
-const AIMING_WEIGHT = 1.5;
-
 /** What one whole picture shows. */
 export interface Survey {
   /** The most likely player. It has no keypoints in an empty room. */
   frame: PoseFrame;
   body: Body | null;
   luma: number;
-}
-
-/** The player is nearer to the camera than bystanders are, and so larger and clearer. */
-function scorePlayer(frame: PoseFrame, body: Body | null): number {
-  const clarity = Math.sqrt(
-    computeSum(frame.keypoints.map(({ conf }) => conf)),
-  );
-  return body
-    ? body.armLength * clarity * (body.isAiming ? AIMING_WEIGHT : 1)
-    : 0;
 }
 
 async function readSurvey(
@@ -52,14 +40,10 @@ async function readSurvey(
   const frames = await Promise.all(
     tiles.map(tile => batch.estimatePose(timeMs, tile)),
   );
-  const minArmLength = MIN_ARM_TO_PICTURE_RATIO * tiles[0].width;
-  const people = frames.map(frame => {
-    const body = findBody(frame);
-    return {
-      frame,
-      body: body && body.armLength >= minArmLength ? body : null,
-    };
-  });
+  const people = frames.map(frame => ({
+    frame,
+    body: findPlayerBody(frame, source.metadata),
+  }));
   const { frame, body } = findMinimum(
     people,
     person => -scorePlayer(person.frame, person.body),
