@@ -31,7 +31,7 @@ function describeHeatmap(
     );
   const aim = formatSpread(paths.map(path => path[0]));
   const finish = formatSpread(paths.map(path => path[path.length - 1]));
-  return `Your hand varied by ${aim} in the aim, ${formatSpread(releases)} at the release and ${finish} at the finish.`;
+  return `Your hand varied by ${aim} while aiming, ${formatSpread(releases)} at the release and ${finish} at the finish.`;
 }
 
 /** The heatmap with its legend and a summary in words. */
