@@ -79,6 +79,16 @@ export function getRemainingDartCount(game: Game): number {
   return DARTS_PER_VISIT - (getOpenVisit(game)?.dartCount ?? 0);
 }
 
+/** Returns which visit of the leg the current player is on, from 1. */
+export function getRoundNumber(game: Game): number {
+  const completeVisits = game.visits.filter(
+    visit =>
+      visit.legIndex === game.legIndex &&
+      (visit.status === 'complete' || visit.status === 'bust'),
+  );
+  return Math.floor(completeVisits.length / game.players.length) + 1;
+}
+
 /** Returns the same game and players, with the second player throwing first. */
 export function getRematchSetup({
   type,

@@ -89,6 +89,6 @@ export function formatRunningStatistic(
 ): string {
   const visits = getPlayerVisits(game, playerIndex);
   return game.type === 'atc'
-    ? `Hit ${formatPercentage(computeHitRate(visits))}`
-    : `Avg ${formatStatistic(computeThreeDartAverage(visits), 1)}`;
+    ? `Hit rate ${formatPercentage(computeHitRate(visits))}`
+    : `Average ${formatStatistic(computeThreeDartAverage(visits), 1)}`;
 }

@@ -4,6 +4,7 @@ import { DeleteGameButton } from '../components/scorer/DeleteGameButton';
 import { GameUnavailable } from '../components/scorer/GameUnavailable';
 import { ResultActions } from '../components/scorer/ResultActions';
 import { StatisticsTable } from '../components/scorer/StatisticsTable';
+import { SummaryChart } from '../components/scorer/SummaryChart';
 import { VisitHistoryButton } from '../components/scorer/VisitHistoryButton';
 import { WinnerHero } from '../components/scorer/WinnerHero';
 import { Screen } from '../components/Screen';
@@ -28,7 +29,7 @@ export function GameSummaryScreen({
 }: RootScreenProps<'GameSummary'>): ReactElement {
   const { gameId } = route.params;
   const { game, error } = useGame(gameId);
-  const { isStarting, startGame } = useStartGame();
+  const startGame = useStartGame();
   const isActive = game?.state === 'active';
 
   useEffect(() => {
@@ -53,7 +54,7 @@ export function GameSummaryScreen({
         <ResultActions gameId={gameId}>
           <Button
             label="Rematch"
-            isBusy={isStarting}
+
             onPress={() => startGame(getRematchSetup(game))}
           />
         </ResultActions>
@@ -69,6 +70,7 @@ export function GameSummaryScreen({
         winnerIndex={game.playerIndex}
         rows={createSummaryRows(game)}
       />
+      {!isActive && <SummaryChart game={game} />}
     </Screen>
   );
 }

@@ -32,14 +32,14 @@ function Section({ title, children }: SectionProps): ReactElement {
 export function NewGameScreen(): ReactElement {
   const form = useNewGameForm();
   const { setup, changeSetup } = form;
-  const { isStarting, startGame } = useStartGame();
+  const startGame = useStartGame();
   return (
     <Screen
       title="New game"
       footer={
         <Button
           label="Start game"
-          isBusy={isStarting}
+
           onPress={() => startGame(setup)}
         />
       }

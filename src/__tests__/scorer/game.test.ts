@@ -3,6 +3,7 @@ import {
   createGame,
   getRemainingDartCount,
   getRematchSetup,
+  getRoundNumber,
   undoEntry,
 } from '../../scorer/game';
 import {
@@ -137,6 +138,17 @@ describe('legs', () => {
     const game = typeTotals(createTestGame('301', 1, 3), [180, 121, 180, 121]);
 
     expect(game).toMatchObject({ state: 'active', legIndex: 2 });
+  });
+});
+
+describe('getRoundNumber', () => {
+  it.each([
+    ['1 1 1 1 1', 1],
+    ['1 1 1 1 1 1', 2],
+  ])('with two players, after %s is %i', (darts, expected) => {
+    const game = throwDarts(createTestGame('cricket', 2), darts);
+
+    expect(getRoundNumber(game)).toBe(expected);
   });
 });
 

@@ -117,6 +117,16 @@ describe('the visit total pad', () => {
     expect(screen.getByText('How many darts for 60?')).toBeTruthy();
   });
 
+  it('drops the checkout question when the pad is switched', async () => {
+    await renderGame(createGameAt(60));
+    await pressButton('Score 60');
+
+    await pressControl('radio', 'Dart by dart');
+    await pressControl('radio', 'Visit total');
+
+    expect(screen.queryByText('How many darts for 60?')).toBeNull();
+  });
+
   it('waits for the end of a visit that began dart by dart', async () => {
     await renderGame(throwDarts(createTestGame('501'), '20 20'));
     await pressControl('radio', 'Visit total');

@@ -59,7 +59,10 @@ export function ActiveGame({ game }: { game: Game }): ReactElement {
         </>
       }
     >
-      <View onLayout={onLayout} style={styles.fill}>
+      <View
+        onLayout={onLayout}
+        style={[styles.fill, size.height === 0 && styles.unmeasured]}
+      >
         {game.type === 'cricket' && (
           <CricketGame game={game} viewport={viewport} />
         )}
@@ -79,4 +82,5 @@ export function ActiveGame({ game }: { game: Game }): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  unmeasured: { opacity: 0 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getCheckoutDartCounts } from '../../scorer/checkout';
 import { formatCount } from '../../scorer/gameText';
 import { DARTS_PER_VISIT, type VisitTotal } from '../../scorer/types';
@@ -7,7 +7,6 @@ import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
-import { TapGuard } from './TapGuard';
 
 interface CheckoutQuestionProps {
   total: number;
@@ -24,8 +23,8 @@ export function CheckoutQuestion({
   const dartCounts = getCheckoutDartCounts(total);
   const isDartCountForced = dartCounts.length === 1;
   return (
-    <TapGuard style={styles.panel}>
-      <AppText role="heading" variant="heading" align="center">
+    <View style={styles.panel}>
+      <AppText role="heading" variant="headline" align="center">
         {isDartCountForced
           ? `Did ${total} end on a double?`
           : `How many darts for ${total}?`}
@@ -52,7 +51,7 @@ export function CheckoutQuestion({
         }
       />
       <Button label="Cancel" variant="link" onPress={onCancel} />
-    </TapGuard>
+    </View>
   );
 }
 

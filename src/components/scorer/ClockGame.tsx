@@ -31,18 +31,22 @@ interface ClockGameProps {
 export function ClockGame({ game, viewport }: ClockGameProps): ReactElement {
   const { submitEntry } = useGameEntry(game);
   const target = getCurrentTarget(game);
+  const scoreboard = (
+    <Scoreboard game={game} isCompact={viewport !== 'regular'} />
+  );
   return (
     <GameLayout
       viewport={viewport}
       controlsGrowth={0.18}
       display={
         <>
-          <Scoreboard game={game} isCompact={false} />
+          {viewport !== 'wide' && scoreboard}
           <Dartboard target={target} />
         </>
       }
       controls={
         <>
+          {viewport === 'wide' && scoreboard}
           <VisitBar game={game} />
           <KeyRow>
             <PadKey

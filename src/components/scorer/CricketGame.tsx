@@ -1,12 +1,19 @@
 import type { ReactElement } from 'react';
 import { useDartInput } from '../../hooks/scorer/useDartInput';
+import { CRICKET_SEGMENTS } from '../../scorer/cricket';
 import { MISS } from '../../scorer/darts';
 import type { Game } from '../../scorer/types';
 import { CricketGrid } from './CricketGrid';
+import { CricketKeys } from './CricketKeys';
 import { DartKey, MultiplierKeys } from './DartKeys';
 import { GameLayout, type GameViewport } from './GameLayout';
 import { KeyRow } from './PadKey';
 import { VisitBar } from './VisitBar';
+
+const LANDSCAPE_KEY_ROWS = [
+  CRICKET_SEGMENTS.slice(0, 4),
+  CRICKET_SEGMENTS.slice(4),
+];
 
 interface CricketGameProps {
   game: Game;
@@ -22,16 +29,16 @@ export function CricketGame({
     <GameLayout
       viewport={viewport}
       controlsGrowth={0.12}
-      display={
-        <CricketGrid
-          game={game}
-          input={input}
-          isTall={viewport === 'regular'}
-        />
-      }
+      display={<CricketGrid game={game} input={input} viewport={viewport} />}
       controls={
         <>
           <VisitBar game={game} />
+          {viewport === 'wide' &&
+            LANDSCAPE_KEY_ROWS.map(segments => (
+              <KeyRow key={segments[0]}>
+                <CricketKeys game={game} input={input} segments={segments} />
+              </KeyRow>
+            ))}
           <KeyRow>
             <MultiplierKeys input={input} textVariant="heading" />
             <DartKey

@@ -6,7 +6,7 @@ import {
   getMarkCount,
   isClosedByAll,
 } from '../../scorer/cricket';
-import { BULL_SEGMENT, INNER_BULL, OUTER_BULL } from '../../scorer/darts';
+import { getRoundNumber } from '../../scorer/game';
 import {
   describePlayer,
   formatCount,
@@ -15,39 +15,47 @@ import {
 import type { Game } from '../../scorer/types';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { CricketKeys } from './CricketKeys';
 import { CricketMarks } from './CricketMarks';
-import { DartKey } from './DartKeys';
+import type { GameViewport } from './GameLayout';
 import { LegPips } from './LegPips';
 import { KEY_GAP, MAX_GAME_FONT_SCALE } from './PadKey';
 import { PlayerName } from './PlayerName';
 
 const ROW_GAP = 2;
 
-interface ColumnProps {
+/** The heights are fixed so that the rows of every column line up. */
+const SIZES = {
+  regular: { header: 108, row: MIN_TOUCH_SIZE, marks: 36, score: 'display' },
+  compact: { header: 68, row: MIN_TOUCH_SIZE, marks: 32, score: 'title' },
+  wide: { header: 68, row: 28, marks: 26, score: 'title' },
+} as const;
+
+interface CricketGridProps {
   game: Game;
-  /** A tall header has room for larger scores. */
-  isTall: boolean;
+  input: DartInput;
+  viewport: GameViewport;
 }
 
 function PlayerColumn({
   game,
-  isTall,
+  viewport,
   playerIndex,
-}: ColumnProps & { playerIndex: number }): ReactElement {
+}: CricketGridProps & { playerIndex: number }): ReactElement {
+  const sizes = SIZES[viewport];
   const standing = game.standings[playerIndex];
   const name = game.players[playerIndex];
   const isActive = playerIndex === game.playerIndex;
   const isNarrow = game.players.length > 2;
   const color = isActive ? 'text' : 'textMuted';
-  const largeVariant = isTall ? 'display' : 'title';
   return (
-    <View style={[styles.column, styles.playerColumn]}>
+    <View style={styles.column}>
       <View style={[styles.background, isActive && styles.activeBackground]} />
       <View
         accessible
         role="group"
         aria-label={describePlayer(game, playerIndex)}
-        style={[styles.header, isTall && styles.tallHeader]}
+        style={[styles.header, { height: sizes.header }]}
       >
         <PlayerName
           name={name}
@@ -55,8 +63,10 @@ function PlayerColumn({
           color={color}
         />
         <AppText
-          variant={isNarrow ? 'numeralLarge' : largeVariant}
+          variant={isNarrow ? 'numeralLarge' : sizes.score}
           color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1}
         >
           {standing.score}
@@ -65,16 +75,25 @@ function PlayerColumn({
       </View>
       {CRICKET_SEGMENTS.map(seg => {
         const markCount = getMarkCount(standing, seg);
-        const isDead = isClosedByAll(game.standings, seg);
         return (
           <View
             key={seg}
             accessible
             role="img"
             aria-label={`${name}, ${formatSegment(seg)}: ${formatCount(markCount, 'mark')}`}
-            style={[styles.cell, styles.marksCell, isDead && styles.dead]}
+            style={[
+              styles.cell,
+              styles.centered,
+              styles.marksCell,
+              { height: sizes.row },
+              isClosedByAll(game.standings, seg) && styles.closedByAll,
+            ]}
           >
-            <CricketMarks markCount={markCount} color={colors[color]} />
+            <CricketMarks
+              markCount={markCount}
+              size={sizes.marks}
+              color={colors[color]}
+            />
           </View>
         );
       })}
@@ -82,79 +101,68 @@ function PlayerColumn({
   );
 }
 
-function KeyColumn({
+/** The numbers are the keys, except in landscape, where the rows are too low to tap. */
+function NumberColumn({
   game,
-  isTall,
   input,
-}: ColumnProps & { input: DartInput }): ReactElement {
-  const roundNumber =
-    game.visits.filter(
-      visit =>
-        visit.legIndex === game.legIndex &&
-        visit.playerIndex === game.playerIndex &&
-        visit.status === 'complete',
-    ).length + 1;
+  viewport,
+}: CricketGridProps): ReactElement {
+  const sizes = SIZES[viewport];
+  const isWide = viewport === 'wide';
   return (
-    <View
-      style={[
-        styles.column,
-        game.players.length < 3 && styles.playerColumn,
-        styles.keyColumn,
-      ]}
-    >
-      <View style={[styles.header, isTall && styles.tallHeader]}>
+    <View style={[styles.column, !isWide && styles.keyColumn]}>
+      <View style={[styles.header, { height: sizes.header }]}>
         <AppText
           variant="overline"
           color="textMuted"
+          align="center"
           maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
         >
-          {`Round ${roundNumber}`}
+          {`Round ${getRoundNumber(game)}`}
         </AppText>
       </View>
-      {CRICKET_SEGMENTS.map(seg => {
-        const isBull = seg === BULL_SEGMENT;
-        const darts = isBull ? [OUTER_BULL, INNER_BULL] : [{ seg, mult: 1 }];
-        return (
-          <View key={seg} style={styles.cell}>
-            {darts.map(dart => (
-              <DartKey
-                key={dart.mult}
-                input={input}
-                dart={dart}
-                tone={isClosedByAll(game.standings, seg) ? 'number' : 'action'}
-                textVariant={isBull ? 'numeral' : 'numeralLarge'}
-              />
-            ))}
-          </View>
-        );
-      })}
+      {CRICKET_SEGMENTS.map(seg => (
+        <View
+          key={seg}
+          style={[
+            styles.cell,
+            isWide && styles.centered,
+            { height: sizes.row },
+          ]}
+        >
+          {isWide ? (
+            <AppText variant="numeral" maxFontSizeMultiplier={1}>
+              {formatSegment(seg)}
+            </AppText>
+          ) : (
+            <CricketKeys game={game} input={input} segments={[seg]} />
+          )}
+        </View>
+      ))}
     </View>
   );
 }
 
-/** The marks grid. Its numbers are the keys, between an even number of players or after an odd number. */
-export function CricketGrid({
-  input,
-  ...columnProps
-}: ColumnProps & { input: DartInput }): ReactElement {
-  const playerCount = columnProps.game.players.length;
-  const keyColumnIndex = playerCount % 2 === 0 ? playerCount / 2 : playerCount;
-  const playerColumns = columnProps.game.players.map((name, playerIndex) => (
-    <PlayerColumn key={name} {...columnProps} playerIndex={playerIndex} />
+/** The marks grid, with its numbers between an even number of players, or after an odd number. */
+export function CricketGrid(props: CricketGridProps): ReactElement {
+  const { players } = props.game;
+  const splitIndex =
+    players.length % 2 === 0 ? players.length / 2 : players.length;
+  const playerColumns = players.map((name, playerIndex) => (
+    <PlayerColumn key={name} {...props} playerIndex={playerIndex} />
   ));
   return (
     <View style={styles.grid}>
-      {playerColumns.slice(0, keyColumnIndex)}
-      <KeyColumn {...columnProps} input={input} />
-      {playerColumns.slice(keyColumnIndex)}
+      {playerColumns.slice(0, splitIndex)}
+      <NumberColumn {...props} />
+      {playerColumns.slice(splitIndex)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexGrow: 1, flexDirection: 'row', gap: KEY_GAP },
-  column: { gap: ROW_GAP },
-  playerColumn: { flex: 1 },
+  column: { flex: 1, gap: ROW_GAP },
   keyColumn: { minWidth: 2 * MIN_TOUCH_SIZE + ROW_GAP },
   background: {
     ...StyleSheet.absoluteFill,
@@ -167,26 +175,17 @@ const styles = StyleSheet.create({
     borderColor: colors.accentLight,
     backgroundColor: colors.accentSurface,
   },
-  // The height is fixed so that the rows of every column line up.
   header: {
-    height: 72,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
   },
-  tallHeader: { height: 108 },
-  cell: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    gap: ROW_GAP,
-    height: MIN_TOUCH_SIZE,
-  },
+  cell: { flexGrow: 1, flexDirection: 'row', gap: ROW_GAP },
+  centered: { alignItems: 'center', justifyContent: 'center' },
   marksCell: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginHorizontal: spacing.sm,
+    marginHorizontal: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  dead: { opacity: 0.4 },
+  closedByAll: { opacity: 0.4 },
 });

@@ -1,22 +1,22 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Line } from 'react-native-svg';
 
-const SIZE = 36;
-
 interface CricketMarksProps {
   markCount: number;
+  size: number;
   color: string;
 }
 
 /** A slash for one mark, a cross for two, and a circled cross for a closed number. */
 export function CricketMarks({
   markCount,
+  size,
   color,
 }: CricketMarksProps): ReactElement {
   return (
     <Svg
-      width={SIZE}
-      height={SIZE}
+      width={size}
+      height={size}
       viewBox="0 0 36 36"
       fill="none"
       stroke={color}

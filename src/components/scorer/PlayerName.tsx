@@ -4,7 +4,7 @@ import type { ColorName, TextVariant } from '../../theme';
 import { AppText } from '../AppText';
 import { MAX_GAME_FONT_SCALE } from './PadKey';
 
-const NUMBERED_NAME = /^(.+?)( \d)?$/;
+const NUMBERED_NAME = /^(.+?)(?: (\d))?$/;
 
 interface PlayerNameProps {
   name: string;
@@ -35,6 +35,6 @@ export function PlayerName({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexShrink: 1, maxWidth: '100%' },
+  row: { flexDirection: 'row', gap: 3, flexShrink: 1, maxWidth: '100%' },
   baseName: { flexShrink: 1 },
 });

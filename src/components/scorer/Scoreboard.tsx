@@ -31,7 +31,7 @@ function FittedScore({ score, isActive }: FittedScoreProps): ReactElement {
           <AppText
             variant="counter"
             color={isActive ? 'text' : 'textMuted'}
-            style={{ fontSize, lineHeight: fontSize * 1.08 }}
+            style={{ fontSize, lineHeight: fontSize }}
           >
             {score}
           </AppText>
@@ -53,13 +53,16 @@ function PlayerCard({
   hasStatistic,
 }: PlayerCardProps): ReactElement {
   const isActive = playerIndex === game.playerIndex;
-  const pips = <LegPips game={game} playerIndex={playerIndex} />;
   return (
     <View
       accessible
       role="group"
       aria-label={describePlayer(game, playerIndex)}
-      style={[styles.card, isActive && styles.activeCard]}
+      style={[
+        styles.card,
+        game.players.length <= 2 && styles.tallCard,
+        isActive && styles.activeCard,
+      ]}
     >
       <View style={styles.line}>
         <PlayerName
@@ -67,25 +70,22 @@ function PlayerCard({
           variant={game.players.length > 2 ? 'label' : 'heading'}
           color={isActive ? 'text' : 'textMuted'}
         />
-        {!hasStatistic && pips}
+        <LegPips game={game} playerIndex={playerIndex} />
       </View>
       <FittedScore
         score={formatScore(game.type, game.standings[playerIndex].score)}
         isActive={isActive}
       />
       {hasStatistic && (
-        <View style={styles.line}>
-          <AppText
-            variant={game.players.length > 2 ? 'caption' : 'detail'}
-            color="textMuted"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
-            style={styles.statistic}
-          >
-            {formatRunningStatistic(game, playerIndex)}
-          </AppText>
-          {pips}
-        </View>
+        <AppText
+          variant="detail"
+          color="textMuted"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
+        >
+          {formatRunningStatistic(game, playerIndex)}
+        </AppText>
       )}
     </View>
   );
@@ -99,8 +99,7 @@ interface ScoreboardProps {
 
 export function Scoreboard({ game, isCompact }: ScoreboardProps): ReactElement {
   const indexes = [...game.players.keys()];
-  // An Around the Clock target is narrow enough for four in a row.
-  const hasTwoRows = indexes.length === 4 && game.type !== 'atc';
+  const hasTwoRows = indexes.length > 2;
   const rows = hasTwoRows ? [indexes.slice(0, 2), indexes.slice(2)] : [indexes];
   return (
     <View style={styles.board}>
@@ -132,6 +131,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  tallCard: { paddingVertical: spacing.sm },
   activeCard: {
     borderColor: colors.accentLight,
     backgroundColor: colors.accentSurface,
@@ -139,10 +139,9 @@ const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.xs,
+    justifyContent: 'center',
+    gap: spacing.sm,
   },
-  statistic: { flexShrink: 1 },
   scoreBox: { flexGrow: 1, minHeight: 32 },
   scoreLayer: {
     ...StyleSheet.absoluteFill,

@@ -13,7 +13,8 @@ import { isValidVisitTotal } from '../../scorer/x01';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
-import { KEY_GAP, MAX_GAME_FONT_SCALE } from './PadKey';
+import { KEY_GAP } from './PadKey';
+import { PlayerName } from './PlayerName';
 
 function DartSlots({ darts }: { darts: Dart[] }): ReactElement[] {
   return Array.from({ length: DARTS_PER_VISIT }, (_, index) => {
@@ -36,14 +37,22 @@ function DartSlots({ darts }: { darts: Dart[] }): ReactElement[] {
 }
 
 interface WideSlotProps {
+  player?: string;
   text: string;
   value: string;
   label?: string;
   tone: 'plain' | 'active' | 'error';
 }
 
-function WideSlot({ text, value, label, tone }: WideSlotProps): ReactElement {
+function WideSlot({
+  player,
+  text,
+  value,
+  label,
+  tone,
+}: WideSlotProps): ReactElement {
   const isError = tone === 'error';
+  const textColor = isError ? 'error' : 'textMuted';
   return (
     <View
       accessible
@@ -51,15 +60,19 @@ function WideSlot({ text, value, label, tone }: WideSlotProps): ReactElement {
       aria-label={label}
       style={[styles.slot, styles.wideSlot, styles[tone]]}
     >
-      <AppText
-        variant="label"
-        color={isError ? 'error' : 'textMuted'}
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
-        style={styles.text}
-      >
-        {text}
-      </AppText>
+      <View style={styles.text}>
+        {player !== undefined && (
+          <PlayerName name={player} variant="caption" color={textColor} />
+        )}
+        <AppText
+          variant="label"
+          color={textColor}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1}
+        >
+          {text}
+        </AppText>
+      </View>
       <AppText
         variant="numeralLarge"
         color={isError ? 'error' : 'text'}
@@ -102,6 +115,7 @@ function VisitSlots({ game, draft }: VisitBarProps): ReactElement {
   }
   return (
     <WideSlot
+      player={visit.player}
       text={visit.total === null ? formatVisitDarts(visit) : 'Last visit'}
       value={formatVisitResult(game.type, visit)}
       label={`Last visit: ${describeVisit(game.type, visit)}`}

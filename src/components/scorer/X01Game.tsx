@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { PadMode } from '../../hooks/scorer/useGamePlay';
 import { useTotalInput } from '../../hooks/scorer/useTotalInput';
 import { getCurrentScore } from '../../scorer/game';
@@ -13,6 +12,7 @@ import { DartPad } from './DartPad';
 import { GameLayout, type GameViewport } from './GameLayout';
 import { KEY_GAP } from './PadKey';
 import { Scoreboard } from './Scoreboard';
+import { TapGuard } from './TapGuard';
 import { TotalPad } from './TotalPad';
 import { VisitBar } from './VisitBar';
 
@@ -29,12 +29,12 @@ export function X01Game({
   padMode,
   onPadModeChange,
 }: X01GameProps): ReactElement {
-  const totalInput = useTotalInput(game);
-  const { typedTotal, checkoutTotal, clearInput } = totalInput;
   const isCompact = viewport !== 'regular';
   // A visit that has begun dart by dart also ends that way.
   const isTotalDeferred = padMode === 'total' && getOpenVisit(game) !== null;
   const isTotalPad = padMode === 'total' && !isTotalDeferred;
+  const totalInput = useTotalInput(game, isTotalPad);
+  const { typedTotal, checkoutTotal, clearInput } = totalInput;
   // Every pad has the height of the dart pad, so switching moves nothing.
   const padRowCount = isCompact ? 5 : 6;
   const padStyle = {
@@ -62,7 +62,7 @@ export function X01Game({
   return (
     <GameLayout
       viewport={viewport}
-      controlsGrowth={0.7}
+      controlsGrowth={game.players.length > 2 ? 0.2 : 0.7}
       display={
         <>
           <Scoreboard game={game} isCompact={isCompact} />
@@ -88,7 +88,9 @@ export function X01Game({
               onChange={onPadModeChange}
             />
           )}
-          <View style={padStyle}>{renderPad()}</View>
+          <TapGuard key={checkoutTotal} style={padStyle}>
+            {renderPad()}
+          </TapGuard>
         </>
       }
     />

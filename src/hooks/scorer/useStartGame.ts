@@ -1,30 +1,25 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef } from 'react';
 import { createGame } from '../../scorer/game';
 import type { GameSetup } from '../../scorer/types';
 import { saveNewGame } from '../../store/gameThunks';
 import { useAppDispatch } from '../useStore';
 
-interface GameStarter {
-  isStarting: boolean;
-  /** Stores a new game and replaces the calling screen with it. */
-  startGame(setup: GameSetup): Promise<void>;
-}
-
-export function useStartGame(): GameStarter {
+/** Returns a function that stores a new game and replaces the calling screen with it. */
+export function useStartGame(): (setup: GameSetup) => Promise<void> {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const [isStarting, setIsStarting] = useState(false);
-  return {
-    isStarting,
-    async startGame(setup) {
-      setIsStarting(true);
-      const game = createGame(setup);
-      if (await dispatch(saveNewGame(game))) {
-        navigation.dispatch(StackActions.replace('Game', { gameId: game.id }));
-      } else {
-        setIsStarting(false);
-      }
-    },
+  const isStartingRef = useRef(false);
+  return async setup => {
+    if (isStartingRef.current) {
+      return;
+    }
+    isStartingRef.current = true;
+    const game = createGame(setup);
+    if (await dispatch(saveNewGame(game))) {
+      navigation.dispatch(StackActions.replace('Game', { gameId: game.id }));
+    } else {
+      isStartingRef.current = false;
+    }
   };
 }

@@ -20,7 +20,8 @@ export interface TotalInput {
   clearInput(): void;
 }
 
-export function useTotalInput(game: Game): TotalInput {
+/** Unfinished input is discarded when the pad closes, because it may be another player's turn when it reopens. */
+export function useTotalInput(game: Game, isPadOpen: boolean): TotalInput {
   const { haptics } = useServices();
   const { submitEntry } = useGameEntry(game);
   const [digits, setDigits] = useState('');
@@ -29,6 +30,10 @@ export function useTotalInput(game: Game): TotalInput {
   function clearInput(): void {
     setDigits('');
     setCheckoutTotal(null);
+  }
+
+  if (!isPadOpen && (digits !== '' || checkoutTotal !== null)) {
+    clearInput();
   }
 
   return {
@@ -48,11 +53,9 @@ export function useTotalInput(game: Game): TotalInput {
     enterTotal(total) {
       clearInput();
       submitEntry(latestGame => {
-        if (isCheckoutTotal(total, getCurrentScore(latestGame))) {
-          setCheckoutTotal(total);
-          return latestGame;
-        }
-        return applyVisitTotal(latestGame, total);
+        const isCheckout = isCheckoutTotal(total, getCurrentScore(latestGame));
+        setCheckoutTotal(isCheckout ? total : null);
+        return isCheckout ? latestGame : applyVisitTotal(latestGame, total);
       });
     },
     enterBust() {
