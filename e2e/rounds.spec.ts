@@ -41,14 +41,15 @@ test('a deleted round leaves the list and its day summary', async ({
   await expect(getVisibleText(page, /^1 round$/)).toBeVisible();
 });
 
-test('the list draws only the visible part of a long history', async ({
-  page,
-}) => {
+test('a long list stays virtualised behind an open round', async ({ page }) => {
   await openApp(page, { seed: 'oneYear' });
-
   await openTab(page, 'Rounds');
 
-  const rows = getButton(page, /, consistency \d+/);
-  await expect(rows.first()).toBeVisible();
-  expect(await rows.count()).toBeLessThan(40);
+  await getButton(page, /, consistency \d+/)
+    .first()
+    .click();
+  await expect(getVisibleText(page, /^Your hand varied by/)).toBeVisible();
+
+  const mountedRows = page.locator('[aria-label*=", consistency "]');
+  expect(await mountedRows.count()).toBeLessThan(40);
 });

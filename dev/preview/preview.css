@@ -37,6 +37,15 @@ body {
   scrollbar-width: none;
 }
 
+/*
+ * A covered screen keeps its layout, as on a phone. Without it FlashList
+ * measures every row at zero height and mounts the whole list.
+ */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #panel {
   display: none;
 }
