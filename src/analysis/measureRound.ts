@@ -1,6 +1,6 @@
 import { computeConsistencyIndex, computeLevel } from './consistency';
 import { fitJoints } from './fit/joints';
-import { getStrokeStartMs } from './fit/stroke';
+import { getStrokeOnsetMs, getStrokeStartMs } from './fit/stroke';
 import { computeDistance } from './geometry';
 import { computeRoundMetrics } from './metrics';
 import { computeElbowAngleDeg } from './pose/arm';
@@ -73,7 +73,7 @@ function measureDart(
 ): { dart: Dart; motion: DartMotion } {
   const getJoints = fitJoints(sampledThrow.track, sampledThrow.stroke);
   const releaseMs = sampledThrow.stroke.centerMs;
-  const start = getJoints(startMs - 0);
+  const start = getJoints(startMs);
   const release = getJoints(releaseMs);
   return {
     dart: {
@@ -105,7 +105,7 @@ export function measureRound(
     const startMs =
       isFromBackswing && backswing
         ? backswing.startMs
-        : getStrokeStartMs(stroke);
+        : getStrokeOnsetMs(stroke);
     return measureDart(sampledThrow, index + 1, startMs);
   });
   const darts = measurements.map(({ dart }) => dart);

@@ -80,6 +80,12 @@ export const AIMING_PLAYER_WEIGHT = 1.5;
 /** The other arm's label is taken as a swap when that arm is this much further forward and up. */
 export const LABEL_SWAP_MARGIN_ARMS = 0.3;
 
+/** A wrist further than this from an elbow does not belong to it. */
+export const MAX_FOREARM_ARMS = 0.7;
+
+/** The same test, for when the arm length is not yet known. */
+export const MAX_FOREARM_TO_UPPER_ARM_RATIO = 1.3;
+
 /** The hand is known when this share of the throws' frames gives the arm the same label. */
 export const MIN_HAND_AGREEMENT = 0.9;
 
@@ -142,9 +148,12 @@ export const MIN_FOLLOW_THROUGH_MS = 100;
 export const MAX_RELEASE_GAP_MS = 180;
 
 /** A round's throws start with the forward stroke when the median backswing is shallower than this... */
-export const MIN_BACKSWING_DEPTH_ARMS = 0.06;
+export const MIN_BACKSWING_DEPTH_ARMS = 0.1;
 /** ...or ends longer than this before the stroke, which makes it part of the aim. */
-export const MAX_BACKSWING_PAUSE_MS = 400;
+export const MAX_BACKSWING_PAUSE_MS = 500;
+
+/** A longer retraction, such as one from a straight arm, counts as the backswing only over this last part. */
+export const MAX_BACKSWING_DEPTH_ARMS = 0.4;
 
 // Quality
 

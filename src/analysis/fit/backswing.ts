@@ -1,19 +1,28 @@
-import { OUTLIER_SCALE_ARMS } from '../thresholds';
-import { fitSigmoid, type Observation } from './sigmoid';
+import { createSequence, interpolate } from '../statistics';
+import { MAX_BACKSWING_DEPTH_ARMS, OUTLIER_SCALE_ARMS } from '../thresholds';
+import { fitCurve } from './curve';
 import { getStrokeStartMs, type Stroke } from './stroke';
-import { computeMedian } from '../statistics';
 
-/** The wrist rests when it retracts by less than this, in arm lengths, over `REST_DURATION_MS`. */
-const REST_TRAVEL_ARMS = 0.025;
-const REST_DURATION_MS = 220;
+const TIME_SCALE_MS = 330;
+const NOISE_RATIO = 0.06;
+const STEP_MS = 20;
+const MIN_SAMPLE_COUNT = 3;
 
-/** The longest pause between the backswing and the stroke that is searched. */
-const MAX_SEARCHED_PAUSE_MS = 600;
+/** A shallower retraction, in arm lengths, cannot be told from keypoint noise. */
+const NOISE_DEPTH_ARMS = 0.05;
 
-const WIDTH_LIMITS_MS: [number, number] = [20, 400];
+/** The wrist was aiming when it retracted at less than this share of its peak speed for `REST_DURATION_MS`. */
+const REST_SPEED_SHARE = 0.15;
+const REST_DURATION_MS = 200;
+
+/** The start is extrapolated from the times at which these shares of the depth remained. */
+const EARLY_SHARE = 0.85;
+const MIDDLE_SHARE = 0.5;
+const EXTRAPOLATION = 1;
 
 export interface Backswing {
   startMs: number;
+  /** When the wrist came within keypoint noise of its rearmost position. */
   endMs: number;
   /** In arm lengths. */
   depth: number;
@@ -21,64 +30,74 @@ export interface Backswing {
   isTruncated: boolean;
 }
 
-/** A running median of three, which removes single outliers and keeps a ramp. */
-function removeSpikes(observations: Observation[]): Observation[] {
-  return observations.map((observation, index) =>
-    index === 0 || index === observations.length - 1
-      ? observation
-      : {
-          ...observation,
-          value: computeMedian(
-            observations.slice(index - 1, index + 2).map(({ value }) => value),
-          ),
-        },
-  );
-}
-
-/** Walks back in time from the stroke, to the sample at which the last retraction began. */
-function findRetractionStart(latestFirst: Observation[]): Observation | null {
-  let deepest = latestFirst[0].value;
-  for (const sample of latestFirst) {
-    deepest = Math.min(deepest, sample.value);
-    const depth = sample.value - deepest;
-    if (depth < 2 * REST_TRAVEL_ARMS) {
-      if (latestFirst[0].t - sample.t > MAX_SEARCHED_PAUSE_MS) {
-        return null;
-      }
-      continue;
+/**
+ * Follows `values`, the wrist's position at steps back in time, over the last
+ * retraction. Returns the indexes of its rearmost and foremost positions.
+ */
+function findRetraction(values: number[]): {
+  rearIndex: number;
+  frontIndex: number;
+  isTruncated: boolean;
+} {
+  const restStepCount = Math.round(REST_DURATION_MS / STEP_MS);
+  let rearIndex = 0;
+  let peakGain = 0;
+  for (let index = 0; index + restStepCount < values.length; index++) {
+    if (values[index] < values[rearIndex]) {
+      rearIndex = index;
     }
-    const earlier = latestFirst.filter(
-      ({ t }) => t < sample.t && t >= sample.t - REST_DURATION_MS,
-    );
-    if (earlier.every(({ value }) => value - sample.value < REST_TRAVEL_ARMS)) {
-      return sample;
+    const depth = values[index] - values[rearIndex];
+    const gain = values[index + restStepCount] - values[index];
+    peakGain = Math.max(peakGain, gain);
+    if (
+      depth >= MAX_BACKSWING_DEPTH_ARMS ||
+      (depth >= NOISE_DEPTH_ARMS && gain < REST_SPEED_SHARE * peakGain)
+    ) {
+      return { rearIndex, frontIndex: index, isTruncated: false };
     }
   }
-  return null;
+  return { rearIndex, frontIndex: values.length - 1, isTruncated: true };
 }
 
 /** Fits the wrist's last retraction before the stroke. Returns null when there is none. */
 export function fitBackswing(stroke: Stroke): Backswing | null {
   const strokeStartMs = getStrokeStartMs(stroke);
-  const travel = stroke.travel.filter(({ t }) => t <= strokeStartMs);
-  const roughStart =
-    travel.length < 3
-      ? null
-      : findRetractionStart(removeSpikes(travel).reverse());
-  if (!roughStart) {
+  const positions = stroke.positions.filter(({ t }) => t <= strokeStartMs);
+  if (positions.length < MIN_SAMPLE_COUNT) {
     return null;
   }
-  const observations = travel.filter(({ t }) => t >= roughStart.t - 220);
-  const { centerMs, widthMs, amplitude } = fitSigmoid(observations, {
-    centerMs: [roughStart.t, strokeStartMs],
-    widthMs: WIDTH_LIMITS_MS,
-    outlierScale: OUTLIER_SCALE_ARMS,
-  });
-  const halfDurationMs = 2.5 * widthMs;
+  const curve = fitCurve(
+    positions.map(({ t, value }) => ({ s: t / TIME_SCALE_MS, x: value, y: 0 })),
+    { noiseRatio: NOISE_RATIO, outlierScale: OUTLIER_SCALE_ARMS },
+  );
+  const lastMs = positions[positions.length - 1].t;
+  const values = createSequence(0, lastMs - positions[0].t, STEP_MS).map(
+    offsetMs => curve((lastMs - offsetMs) / TIME_SCALE_MS).x,
+  );
+  const { rearIndex, frontIndex, isTruncated } = findRetraction(values);
+  const depth = values[frontIndex] - values[rearIndex];
+  if (depth < NOISE_DEPTH_ARMS) {
+    return null;
+  }
+
+  const findCrossingMs = (remainingDepth: number): number => {
+    const level = values[rearIndex] + remainingDepth;
+    const index = values.findIndex(
+      (value, i) => i > rearIndex && value >= level,
+    );
+    const overshoot =
+      (values[index] - level) / (values[index] - values[index - 1]);
+    return lastMs - (index - overshoot) * STEP_MS;
+  };
+  const startMs = interpolate(
+    findCrossingMs(EARLY_SHARE * depth),
+    findCrossingMs(MIDDLE_SHARE * depth),
+    -EXTRAPOLATION,
+  );
   return {
-    startMs: Math.max(observations[0].t, centerMs - halfDurationMs),
-    endMs: centerMs + halfDurationMs,
-    depth: -amplitude,
-    isTruncated: roughStart.t - travel[0].t < REST_DURATION_MS / 2,
+    startMs: Math.max(positions[0].t, startMs),
+    endMs: findCrossingMs(NOISE_DEPTH_ARMS / 2),
+    depth,
+    isTruncated,
   };
 }

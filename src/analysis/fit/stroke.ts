@@ -13,7 +13,7 @@ import type { ArmTrack } from './trackArm';
 
 /** The step is fitted to this period around the release, whose edges fade over `WINDOW_FADE_MS`. */
 const WINDOW_BEFORE_MS = 210;
-const WINDOW_AFTER_MS = 190;
+const WINDOW_AFTER_MS = 160;
 const WINDOW_FADE_MS = 80;
 
 const WIDTH_LIMITS_MS: [number, number] = [12, 120];
@@ -27,8 +27,8 @@ const CENTER_MARGIN_MS = 90;
 
 /** The forward stroke, as a step in the wrist's travel along its arc. Its centre is the release. */
 export interface Stroke extends Sigmoid {
-  /** The wrist's travel in arm lengths, at each time that shows the wrist. */
-  travel: Observation[];
+  /** The wrist's position toward the board in arm lengths, at each time that shows it. */
+  positions: Observation[];
   /** The peak forward speed above the baseline, in arm lengths a second. */
   peakSpeed: number;
   /** The time between the wrist positions on either side of the release. */
@@ -40,6 +40,11 @@ export function convertToMetersPerSecond(
   bodyHeightCm: number,
 ): number {
   return (armsPerSecond * ARM_TO_HEIGHT_RATIO * bodyHeightCm) / 100;
+}
+
+/** The wrist begins to move at this time. */
+export function getStrokeOnsetMs({ centerMs, widthMs }: Sigmoid): number {
+  return centerMs - 4.5 * widthMs;
 }
 
 /** The stroke's first 5% of travel is done by this time. */
@@ -102,32 +107,30 @@ function applyWindow(travel: Observation[], centerMs: number): Observation[] {
     .filter(({ weight }) => weight > 0);
 }
 
-/** The wrist's median forward speed before the stroke, such as that of a walk, in arm lengths a second. */
-function computeBaselineSpeed(
+function computePositions(
   { samples, armLength }: ArmTrack,
   direction: ThrowDirection,
-  endMs: number,
-): number {
-  const wrists = samples.flatMap(({ t, wrist }) =>
-    wrist && t <= endMs ? [{ t, x: wrist.x }] : [],
+): Observation[] {
+  return samples.flatMap(({ t, wrist }) =>
+    wrist ? [{ t, value: (direction * wrist.x) / armLength, weight: 1 }] : [],
   );
-  const speeds = wrists
+}
+
+/** The median forward speed of `positions`, such as that of a walk, in arm lengths a second. */
+function computeBaselineSpeed(positions: Observation[]): number {
+  const speeds = positions
     .slice(1)
-    .map(({ t, x }, index) => (x - wrists[index].x) / (t - wrists[index].t));
-  return speeds.length < 2
+    .map(
+      ({ t, value }, index) =>
+        (value - positions[index].value) / (t - positions[index].t),
+    );
+  return speeds.length < MIN_OBSERVATION_COUNT
     ? 0
-    : Math.max(0, (1000 * direction * computeMedian(speeds)) / armLength);
+    : Math.max(0, 1000 * computeMedian(speeds));
 }
 
 /** In arm lengths a second. */
-function computePeakForwardSpeed(
-  { samples, armLength }: ArmTrack,
-  direction: ThrowDirection,
-  releaseMs: number,
-): number {
-  const positions = samples.flatMap(({ t, wrist }) =>
-    wrist ? [{ t, value: (direction * wrist.x) / armLength, weight: 1 }] : [],
-  );
+function computePeakSpeed(positions: Observation[], releaseMs: number): number {
   const { amplitude, widthMs } = fitSigmoid(
     selectNearest(positions, releaseMs, WINDOW_BEFORE_MS),
     {
@@ -201,16 +204,17 @@ export function fitStroke(
   if (strokeEnds.length < 2) {
     return null;
   }
+  const positions = computePositions(track, direction);
   const nextIndex = travel.findIndex(({ t }) => t > centerMs);
   return {
     centerMs,
     widthMs,
     base,
     amplitude,
-    travel,
+    positions,
     peakSpeed:
-      computePeakForwardSpeed(track, direction, centerMs) -
-      computeBaselineSpeed(track, direction, startMs),
+      computePeakSpeed(positions, centerMs) -
+      computeBaselineSpeed(positions.filter(({ t }) => t <= startMs)),
     releaseGapMs: travel[nextIndex].t - travel[nextIndex - 1].t,
   };
 }

@@ -3,6 +3,7 @@ import { computeMean } from '../statistics';
 import {
   LABEL_SWAP_MARGIN_ARMS,
   MAX_AIM_BELOW_SHOULDER_ARMS,
+  MAX_FOREARM_ARMS,
   MIN_WRIST_ABOVE_ELBOW_ARMS,
 } from '../thresholds';
 import type {
@@ -76,15 +77,40 @@ export function isForearmRaised(
   );
 }
 
-/** How far forward and up the arm is, in pixels from an arbitrary origin. */
-function computeArmLead(
-  { elbow, wrist }: SideSample,
+/** How far forward and up the joints are, in pixels from an arbitrary origin. */
+function computeLead(
+  joints: (Point | undefined)[],
   direction: ThrowDirection,
 ): number {
-  const joints = [elbow, wrist].filter(joint => joint !== undefined);
-  return joints.length === 0
+  const points = joints.filter(joint => joint !== undefined);
+  return points.length === 0
     ? -Infinity
-    : computeMean(joints.map(({ x, y }) => direction * x - y));
+    : computeMean(points.map(({ x, y }) => direction * x - y));
+}
+
+/** The model often puts one arm's wrist label on the other arm. This gives the elbow the wrist that fits it. */
+export function getRepairedSide(
+  frame: PoseFrame,
+  hand: Hand,
+  armLength: number,
+): SideSample {
+  const side = getSide(frame, hand);
+  const { elbow } = side;
+  if (!elbow) {
+    return side;
+  }
+  const otherWrist = findKeypoint(
+    frame,
+    hand === 'L' ? 'rightWrist' : 'leftWrist',
+  );
+  // The idle hand often rests below the throwing elbow, holding the next darts.
+  const raisedOtherWrist =
+    otherWrist && otherWrist.y < elbow.y ? otherWrist : undefined;
+  const wrist = [side.wrist, raisedOtherWrist].find(
+    point =>
+      point && computeDistance(point, elbow) <= MAX_FOREARM_ARMS * armLength,
+  );
+  return { ...side, wrist };
 }
 
 /**
@@ -97,14 +123,17 @@ export function selectThrowingSide(
   expectedHand: Hand,
   armLength: number,
 ): SideSample {
-  const expected = getSide(frame, expectedHand);
-  const other = getSide(frame, expectedHand === 'L' ? 'R' : 'L');
-  const margin =
-    hasArm(other) && !hasArm(expected)
-      ? -LABEL_SWAP_MARGIN_ARMS
-      : LABEL_SWAP_MARGIN_ARMS;
-  return computeArmLead(other, direction) >
-    computeArmLead(expected, direction) + margin * armLength
-    ? other
-    : expected;
+  const expected = getRepairedSide(frame, expectedHand, armLength);
+  const other = getRepairedSide(
+    frame,
+    expectedHand === 'L' ? 'R' : 'L',
+    armLength,
+  );
+  const advantage =
+    computeLead([other.elbow, other.wrist], direction) -
+    computeLead([expected.elbow, expected.wrist], direction);
+  const margin = LABEL_SWAP_MARGIN_ARMS * armLength;
+  // A whole arm wins over a lone joint, which is usually a duplicate of one of its own.
+  const completeness = Number(hasArm(other)) - Number(hasArm(expected));
+  return advantage + 3 * margin * completeness > margin ? other : expected;
 }

@@ -8,6 +8,7 @@ import { computeMedian, computeSum } from '../statistics';
 import {
   AIMING_PLAYER_WEIGHT,
   ARM_TO_TORSO_RATIO,
+  MAX_FOREARM_TO_UPPER_ARM_RATIO,
   MIN_ARM_TO_PICTURE_RATIO,
   MIN_PERSON_CONFIDENCE_SUM,
   STANCE_TOLERANCE_ARMS,
@@ -25,6 +26,7 @@ import {
   getSide,
   hasArm,
   isForearmRaised,
+  type Arm,
 } from './arm';
 
 /** Where a person stands and how large they appear, in pixels. */
@@ -42,6 +44,14 @@ function computeConfidenceSum({ keypoints }: PoseFrame): number {
   return computeSum(keypoints.map(({ conf }) => conf));
 }
 
+/** False when the wrist belongs to the other arm. */
+function isProportionate({ shoulder, elbow, wrist }: Arm): boolean {
+  return (
+    computeDistance(elbow, wrist) <=
+    MAX_FOREARM_TO_UPPER_ARM_RATIO * computeDistance(shoulder, elbow)
+  );
+}
+
 function findMidpoint(frame: PoseFrame, names: KeypointName[]): Point | null {
   const points = names.flatMap(name => findKeypoint(frame, name) ?? []);
   return points.length > 0 ? computeCentroid(points) : null;
@@ -54,7 +64,9 @@ export function findBody(frame: PoseFrame): Body | null {
     return null;
   }
   const hips = findMidpoint(frame, ['leftHip', 'rightHip']);
-  const arms = HANDS.map(hand => getSide(frame, hand)).filter(hasArm);
+  const arms = HANDS.map(hand => getSide(frame, hand))
+    .filter(hasArm)
+    .filter(isProportionate);
   // Foreshortening only shortens a limb, so the longest estimate is the best.
   const armLength = Math.max(
     hips ? computeDistance(center, hips) * ARM_TO_TORSO_RATIO : 0,

@@ -1,6 +1,6 @@
 import {
   computeElbowAngleDeg,
-  getSide,
+  getRepairedSide,
   hasArm,
   isForearmRaised,
   selectThrowingSide,
@@ -154,7 +154,7 @@ export class CandidateDetector {
     stance: Stance,
   ): Candidate | null {
     const { armLength } = stance;
-    const arm = getSide(frame, hand);
+    const arm = getRepairedSide(frame, hand, armLength);
     if (!hasArm(arm)) {
       return null;
     }
