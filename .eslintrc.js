@@ -60,7 +60,7 @@ module.exports = {
     restrictImports(['App.tsx', 'src/**'], [TOOLING_IMPORTS, DEVICE_IMPORTS]),
     restrictImports(['index.js', 'src/device/**'], [TOOLING_IMPORTS]),
     restrictImports(
-      ['src/{analysis,coaching,scorer,subscription}/**'],
+      ['src/{analysis,capture,coaching,scorer,subscription}/**'],
       [TOOLING_IMPORTS, DEVICE_IMPORTS, REACT_IMPORTS],
     ),
   ],

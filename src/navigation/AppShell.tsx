@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { NoticeToast } from '../components/NoticeToast';
 import { BadgeCelebration } from '../components/progress/BadgeCelebration';
+import { PendingRecordingPrompt } from '../components/review/PendingRecordingPrompt';
 import { useEntitlementSync } from '../hooks/useEntitlementSync';
 import { useReminderSync } from '../hooks/useReminderSync';
 import { RootNavigator } from './RootNavigator';
@@ -12,6 +13,7 @@ export function AppShell(): ReactElement {
   return (
     <>
       <RootNavigator />
+      <PendingRecordingPrompt />
       <BadgeCelebration />
       <NoticeToast />
     </>

@@ -19,8 +19,8 @@ export type RootStackParamList = {
   Review: {
     recordingId: string;
     hintTimesMs: number[];
-    /** Whether the player chose to record several rounds. */
-    isMultiRound: boolean;
+    /** Whether recording stopped by itself after one round. */
+    hasOneRound: boolean;
   };
   RoundDetail: { roundId: string };
   Replay: { roundId: string };

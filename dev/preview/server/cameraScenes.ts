@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { SAMPLE_VIDEO_PATH } from '../../node/NodeFileService';
@@ -5,16 +6,17 @@ import { runFfmpeg } from '../../node/runFfmpeg';
 
 export type CameraScene = 'sample' | 'dimRoom' | 'emptyRoom' | 'file';
 
-/** The two rooms are the sample video, darkened or cropped to the wall beside the player. */
+const PLAYER_CROP = 'crop=ih*0.75:ih:ih*0.08:0';
+
+/** An upright phone films a portrait picture, so each room is a crop of the sample video. */
 const ROOM_FILTERS = {
-  dimRoom: 'lutyuv=y=16+(val-16)*0.35:u=128+(val-128)*0.5:v=128+(val-128)*0.5',
-  emptyRoom: 'crop=iw*0.4:ih*0.4:iw*0.6:ih*0.6,scale=iw*2.5:-2',
+  sample: PLAYER_CROP,
+  dimRoom: `${PLAYER_CROP},lutyuv=y=16+(val-16)*0.35:u=64+val/2:v=64+val/2`,
+  emptyRoom: 'crop=ih*0.75:ih:iw-ow:0',
 };
 
 function getScenePath(deviceDirectory: string, scene: CameraScene): string {
-  return scene === 'sample'
-    ? SAMPLE_VIDEO_PATH
-    : path.join(deviceDirectory, `${path.basename(scene)}.mp4`);
+  return path.join(deviceDirectory, `${path.basename(scene)}.mp4`);
 }
 
 function getUploadPath(deviceDirectory: string): string {
@@ -27,7 +29,7 @@ async function transcodeVideo(
   outputPath: string,
 ): Promise<void> {
   const encoderArgs =
-    '-an -c:v libx264 -preset ultrafast -pix_fmt yuv420p -vsync vfr -g 30'.split(
+    '-an -c:v libx264 -preset ultrafast -crf 16 -pix_fmt yuv420p -vsync vfr -g 30'.split(
       ' ',
     );
   await runFfmpeg('ffmpeg', [
@@ -61,8 +63,11 @@ export async function prepareScene(
   scene: CameraScene,
 ): Promise<string> {
   const scenePath = getScenePath(deviceDirectory, scene);
-  if (scene === 'dimRoom' || scene === 'emptyRoom') {
-    await transcodeVideo(SAMPLE_VIDEO_PATH, ROOM_FILTERS[scene], scenePath);
+  if (scene !== 'file' && !fs.existsSync(scenePath)) {
+    // A concurrent request must not find a partial file at `scenePath`.
+    const temporaryPath = path.join(deviceDirectory, `${randomUUID()}.mp4`);
+    await transcodeVideo(SAMPLE_VIDEO_PATH, ROOM_FILTERS[scene], temporaryPath);
+    await fs.promises.rename(temporaryPath, scenePath);
   }
   return scenePath;
 }

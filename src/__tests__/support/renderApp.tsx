@@ -50,7 +50,7 @@ export async function openScreen<Name extends keyof RootStackParamList>(
   name: Name,
   params?: RootStackParamList[Name],
 ) {
-  await act(async () => navigationRef.navigate({ name, params }));
+  await act(async () => navigationRef.navigate(name, params));
 }
 
 export async function pressButton(name: string | RegExp) {

@@ -1,0 +1,23 @@
+const MEGABYTE = 1_000_000;
+
+/** Below this, the player is warned before recording. */
+export const LOW_SPACE_BYTES = 500 * MEGABYTE;
+
+/** Recording leaves this free, for the analysis's temporary frames and for saving. */
+export const RESERVED_BYTES = 100 * MEGABYTE;
+
+/** About one round of video. */
+const MIN_VIDEO_BYTES = 50 * MEGABYTE;
+
+export type DiskSpaceLevel = 'enough' | 'low' | 'full';
+
+export function getDiskSpaceLevel(freeBytes: number): DiskSpaceLevel {
+  if (freeBytes < RESERVED_BYTES + MIN_VIDEO_BYTES) {
+    return 'full';
+  }
+  return freeBytes < LOW_SPACE_BYTES ? 'low' : 'enough';
+}
+
+export function formatMegabytes(bytes: number): string {
+  return `${Math.floor(bytes / MEGABYTE)}\u00A0MB`;
+}

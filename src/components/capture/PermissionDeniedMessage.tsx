@@ -1,0 +1,14 @@
+import { CameraOff } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StateMessage } from '../StateMessage';
+
+export function PermissionDeniedMessage(): ReactElement {
+  return (
+    <StateMessage
+      icon={CameraOff}
+      iconColor="warning"
+      title="Camera access is off"
+      message="Throwprint needs the camera to see your throw. Open Settings, allow Camera for Throwprint, then come back. Your videos never leave this phone."
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import { Info, RotateCcw, Scissors } from 'lucide-react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { AnalysisResult } from '../../analysis/types';
+import { formatCount } from '../../coaching/metricFormat';
+import type { Review } from '../../hooks/review/useReview';
+import type { ReviewExit } from '../../hooks/review/useReviewExit';
+import { spacing } from '../../theme';
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { AutoTrimCount } from '../capture/AutoTrimCount';
+import { Screen } from '../Screen';
+import { HandMismatchCard } from './HandMismatchCard';
+import { QualityReasonList } from './QualityReasonList';
+import { QualityVerdict } from './QualityVerdict';
+import { RoundChecklist } from './RoundChecklist';
+
+interface QualityResultViewProps {
+  result: AnalysisResult;
+  review: Review;
+  exit: ReviewExit;
+}
+
+export function QualityResultView({
+  result,
+  review,
+  exit,
+}: QualityResultViewProps): ReactElement {
+  const [selectedRounds, setSelectedRounds] = useState(result.rounds);
+  const isFailed = result.quality === 'failed';
+  const isManual = review.manualRange !== undefined;
+  const hasSeveralRounds = result.rounds.length > 1;
+
+  const footer = (
+    <>
+      {isManual && isFailed && (
+        <Button
+          label="Adjust the window"
+          icon={Scissors}
+          onPress={review.returnToTrim}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          label="Retry"
+          icon={RotateCcw}
+          variant={isFailed && !isManual ? 'primary' : 'secondary'}
+          onPress={hasSeveralRounds ? exit.requestDiscard : exit.retryRecording}
+        />
+        <Button
+          label={
+            hasSeveralRounds
+              ? `Save ${formatCount(selectedRounds.length, 'round')}`
+              : 'Save'
+          }
+          variant={isFailed ? 'secondary' : 'primary'}
+          disabled={isFailed || selectedRounds.length === 0}
+          isBusy={exit.isSaving}
+          onPress={() =>
+            exit.saveRounds({
+              result: { ...result, rounds: selectedRounds },
+              autoTrimmed: !isManual,
+            })
+          }
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Screen title="Your recording" footer={footer}>
+      <View style={styles.content}>
+        <QualityVerdict result={result} />
+        <QualityReasonList reasons={result.qualityReasons} />
+        <HandMismatchCard
+          detectedHand={result.detectedHand}
+          onSwitchHand={review.switchHand}
+        />
+        {!isFailed && result.incompleteVisitCount > 0 && (
+          <Banner
+            tone="info"
+            icon={Info}
+            title={`${formatCount(result.incompleteVisitCount, 'visit')} skipped`}
+            message="A round needs three clear darts in a row."
+          />
+        )}
+        {hasSeveralRounds && (
+          <RoundChecklist
+            rounds={result.rounds}
+            selectedRounds={selectedRounds}
+            onChange={setSelectedRounds}
+          />
+        )}
+      </View>
+      {!isManual && <AutoTrimCount />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
+});

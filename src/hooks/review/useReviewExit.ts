@@ -1,0 +1,80 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import type { RootScreenProps } from '../../navigation/routes';
+import {
+  discardRecording,
+  getRoundId,
+  saveRecording,
+  type SaveRecordingRequest,
+} from '../../store/captureThunks';
+import { useAppDispatch } from '../useStore';
+
+export interface ReviewExit {
+  isSaving: boolean;
+  isConfirmingDiscard: boolean;
+  /** Saves, and opens the round or the list of rounds. */
+  saveRounds(request: Omit<SaveRecordingRequest, 'recordingId'>): Promise<void>;
+  /** Removes the recording and opens the Setup guide. */
+  retryRecording(): void;
+  requestDiscard(): void;
+  cancelDiscard(): void;
+}
+
+/**
+ * The ways out of the Review screen. Each either saves or removes the pending
+ * recording. While `isWorthKeeping`, going back asks first.
+ */
+export function useReviewExit(
+  recordingId: string,
+  isWorthKeeping: boolean,
+): ReviewExit {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<RootScreenProps<'Review'>['navigation']>();
+  const [isSaving, setIsSaving] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const isLeaving = useRef(false);
+
+  usePreventRemove(true, ({ data }) => {
+    if (isLeaving.current) {
+      navigation.dispatch(data.action);
+    } else if (isWorthKeeping) {
+      setIsConfirmingDiscard(true);
+    } else {
+      dispatch(discardRecording(recordingId));
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return {
+    isSaving,
+    isConfirmingDiscard,
+    async saveRounds(request) {
+      if (isLeaving.current) {
+        return;
+      }
+      isLeaving.current = true;
+      setIsSaving(true);
+      if (!(await dispatch(saveRecording({ ...request, recordingId })))) {
+        isLeaving.current = false;
+        setIsSaving(false);
+      } else if (request.result.rounds.length === 1) {
+        navigation.replace('RoundDetail', {
+          roundId: getRoundId(recordingId, 0),
+        });
+      } else {
+        navigation.popTo('Tabs', { screen: 'Rounds' });
+      }
+    },
+    retryRecording() {
+      if (isLeaving.current) {
+        return;
+      }
+      isLeaving.current = true;
+      setIsConfirmingDiscard(false);
+      dispatch(discardRecording(recordingId));
+      navigation.replace('Capture');
+    },
+    requestDiscard: () => setIsConfirmingDiscard(true),
+    cancelDiscard: () => setIsConfirmingDiscard(false),
+  };
+}
