@@ -43,10 +43,13 @@ export async function openScreen<Name extends keyof RootStackParamList>(
   name: Name,
   params?: RootStackParamList[Name],
 ) {
-  await page.evaluate(route => window.preview.navigationRef.navigate(route), {
-    name,
-    params,
-  });
+  await page.evaluate(
+    route => window.preview.navigationRef.navigate(route.name, route.params),
+    {
+      name,
+      params,
+    },
+  );
 }
 
 export function getButton(page: Page, name: string | RegExp) {
