@@ -6,13 +6,17 @@ import {
   type PurchaseService,
 } from '../src/services/PurchaseService';
 
-/** How the store answers. `timeout` answers only after `completePurchase`. */
+/**
+ * How the store answers. With `timeout`, a purchase answers only after
+ * `completePurchase`. With `unresponsive`, no call ever answers.
+ */
 export const STORE_BEHAVIORS = [
   'succeed',
   'cancel',
   'refuse',
   'pending',
   'timeout',
+  'unresponsive',
   'unreachable',
 ] as const;
 export type StoreBehavior = (typeof STORE_BEHAVIORS)[number];
@@ -38,7 +42,7 @@ export class FakePurchaseService implements PurchaseService {
   private readonly listeners = new Set<(entitlement: Entitlement) => void>();
 
   async getProducts(): Promise<Product[]> {
-    this.assertReachable();
+    await this.connect();
     const trialDays = this.isTrialEligible ? TRIAL_DAYS : null;
     return [
       { id: 'monthly', displayPrice: '£3.99', trialDays: null },
@@ -48,7 +52,7 @@ export class FakePurchaseService implements PurchaseService {
   }
 
   async purchase(productId: ProductId): Promise<Entitlement> {
-    this.assertReachable();
+    await this.connect();
     switch (this.behavior) {
       case 'cancel':
         throw new PurchaseError('cancelled', 'The purchase was cancelled.');
@@ -71,7 +75,7 @@ export class FakePurchaseService implements PurchaseService {
   }
 
   async getEntitlement(): Promise<Entitlement> {
-    this.assertReachable();
+    await this.connect();
     return this.entitlement;
   }
 
@@ -107,7 +111,10 @@ export class FakePurchaseService implements PurchaseService {
     this.setPlan(isTrial ? 'trial' : productId);
   }
 
-  private assertReachable(): void {
+  private async connect(): Promise<void> {
+    if (this.behavior === 'unresponsive') {
+      await new Promise(() => {});
+    }
     if (this.behavior === 'unreachable') {
       throw new PurchaseError('unreachable', 'The store is unreachable.');
     }

@@ -1,14 +1,43 @@
-import { useEffect } from 'react';
-import { applyEntitlement } from '../store/subscriptionSlice';
+import { useEffect, useRef } from 'react';
+import { navigationRef } from '../navigation/navigationRef';
+import { noticeShown } from '../store/noticeSlice';
+import {
+  applyEntitlement,
+  refreshEntitlement,
+} from '../store/subscriptionSlice';
+import { isRenewing } from '../subscription/plans';
 import { useIsForeground } from './useIsForeground';
 import { useServices } from './useServices';
-import { useAppDispatch } from './useStore';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+/** Tells a subscriber to cancel when their lifetime purchase completes away from the paywall. */
+function useLifetimeUpgradeNotice(): void {
+  const dispatch = useAppDispatch();
+  const source = useAppSelector(state => state.subscription.source);
+  const previousSource = useRef(source);
+
+  useEffect(() => {
+    const isUpgrade =
+      source === 'lifetime' && isRenewing(previousSource.current);
+    previousSource.current = source;
+    if (isUpgrade && navigationRef.getCurrentRoute()?.name !== 'Paywall') {
+      dispatch(
+        noticeShown({
+          title: 'Cancel your subscription',
+          message:
+            'You now have Lifetime. In Settings, choose Manage subscription so that you are not billed again.',
+        }),
+      );
+    }
+  }, [dispatch, source]);
+}
 
 /** Follows the store's entitlement from launch, and refreshes it on return to the foreground. */
 export function useEntitlementSync(): void {
   const dispatch = useAppDispatch();
   const { purchases } = useServices();
   const isForeground = useIsForeground();
+  useLifetimeUpgradeNotice();
 
   useEffect(
     () =>
@@ -20,12 +49,9 @@ export function useEntitlementSync(): void {
 
   useEffect(() => {
     if (isForeground) {
-      purchases.getEntitlement().then(
-        entitlement => dispatch(applyEntitlement(entitlement)),
-        () => {
-          // An unreachable store leaves the cached entitlement in force.
-        },
-      );
+      dispatch(refreshEntitlement()).catch(() => {
+        // An unreachable store leaves the cached entitlement in force.
+      });
     }
-  }, [dispatch, isForeground, purchases]);
+  }, [dispatch, isForeground]);
 }

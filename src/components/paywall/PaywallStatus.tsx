@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { BadgeCheck } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import type { Paywall } from '../../hooks/paywall/usePaywall';
+import { useAppDispatch } from '../../hooks/useStore';
+import { openSubscriptionSettings } from '../../store/systemThunks';
+import { describePlan, isRenewing } from '../../subscription/plans';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Screen } from '../Screen';
+import { StateMessage } from '../StateMessage';
+import { CheckoutBanner } from './CheckoutBanner';
+import { CloseButton } from './CloseButton';
+import { PaywallActions } from './PaywallActions';
+import { PaywallLinks } from './PaywallLinks';
+import { ProductPicker } from './ProductPicker';
+
+/** The paywall as a player who opened it with PRO sees it. A subscriber can switch to lifetime. */
+export function PaywallStatus({ paywall }: { paywall: Paywall }): ReactElement {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { subscription, checkout } = paywall;
+  const isSubscriber = isRenewing(subscription.source);
+  return (
+    <Screen
+      variant="plain"
+      actions={<CloseButton />}
+      footer={
+        <>
+          {checkout.outcome && <CheckoutBanner outcome={checkout.outcome} />}
+          {isSubscriber || checkout.isSlow ? (
+            <PaywallActions paywall={paywall} />
+          ) : (
+            <Button label="Done" onPress={() => navigation.goBack()} />
+          )}
+          <PaywallLinks checkout={checkout} />
+        </>
+      }
+    >
+      <StateMessage
+        icon={BadgeCheck}
+        iconColor="success"
+        title="You have PRO"
+        message={`${describePlan(subscription, Date.now())}.`}
+      >
+        {isSubscriber && (
+          <Button
+            label="Manage subscription"
+            variant="secondary"
+            onPress={() => dispatch(openSubscriptionSettings())}
+          />
+        )}
+      </StateMessage>
+      {isSubscriber && (
+        <>
+          <AppText role="heading" variant="overline" color="textMuted">
+            Keep PRO for good
+          </AppText>
+          <ProductPicker paywall={paywall} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import { useRef, useState } from 'react';
+import {
+  PurchaseError,
+  type ProductId,
+  type PurchaseErrorCode,
+} from '../../services/PurchaseService';
+import {
+  purchaseProduct,
+  restorePurchases,
+} from '../../store/subscriptionSlice';
+import { useAppDispatch } from '../useStore';
+import { useIsSlow } from './useIsSlow';
+
+type Operation = 'purchase' | 'restore';
+
+/** How the last operation ended. A completed purchase has none, because the entitlement shows it. */
+export type CheckoutOutcome =
+  | PurchaseErrorCode
+  | 'abandoned'
+  | 'restored'
+  | 'restoreCancelled'
+  | 'nothingToRestore';
+
+export interface Checkout {
+  operation: Operation | null;
+  outcome: CheckoutOutcome | null;
+  isSlow: boolean;
+  purchase(productId: ProductId): void;
+  restore(): void;
+  /** Stops waiting. The store cannot abort, so a later success still unlocks PRO. */
+  cancel(): void;
+}
+
+function getFailureOutcome(
+  operation: Operation,
+  error: unknown,
+): CheckoutOutcome {
+  const code = error instanceof PurchaseError ? error.code : 'unreachable';
+  return operation === 'restore' && code === 'cancelled'
+    ? 'restoreCancelled'
+    : code;
+}
+
+/** Runs one purchase or restore at a time. */
+export function useCheckout(): Checkout {
+  const dispatch = useAppDispatch();
+  const [operation, setOperation] = useState<Operation | null>(null);
+  const [outcome, setOutcome] = useState<CheckoutOutcome | null>(null);
+  const activeRequest = useRef<Promise<unknown> | null>(null);
+
+  const finishOperation = (result: CheckoutOutcome | null): void => {
+    activeRequest.current = null;
+    setOperation(null);
+    setOutcome(result);
+  };
+
+  const runOperation = async (
+    name: Operation,
+    sendRequest: () => Promise<CheckoutOutcome | null>,
+  ): Promise<void> => {
+    if (activeRequest.current) {
+      return;
+    }
+    const request = sendRequest().catch(error =>
+      getFailureOutcome(name, error),
+    );
+    activeRequest.current = request;
+    setOperation(name);
+    setOutcome(null);
+    const result = await request;
+    if (activeRequest.current === request) {
+      finishOperation(result);
+    }
+  };
+
+  return {
+    operation,
+    outcome,
+    isSlow: useIsSlow(operation !== null),
+    purchase: productId =>
+      runOperation('purchase', async () => {
+        await dispatch(purchaseProduct(productId));
+        return null;
+      }),
+    restore: () =>
+      runOperation('restore', async () => {
+        const { isPro } = await dispatch(restorePurchases());
+        return isPro ? 'restored' : 'nothingToRestore';
+      }),
+    cancel: () =>
+      finishOperation(
+        operation === 'purchase' ? 'abandoned' : 'restoreCancelled',
+      ),
+  };
+}
