@@ -1,9 +1,9 @@
 import { CircleArrowUp, DatabaseZap } from 'lucide-react-native';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { useAppDispatch } from '../hooks/useStore';
 import { NewerSchemaError } from '../storage/schemaVersion';
-import { launchApp } from '../store/launchThunks';
+import { launchApp, removeOrphanFiles } from '../store/launchThunks';
 import { colors, spacing } from '../theme';
 import { Button } from './Button';
 import { StateMessage } from './StateMessage';
@@ -18,7 +18,10 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
   const startLaunch = useCallback(() => {
     setStatus('loading');
     dispatch(launchApp()).then(
-      () => setStatus('ready'),
+      () => {
+        setStatus('ready');
+        dispatch(removeOrphanFiles());
+      },
       error =>
         setStatus(error instanceof NewerSchemaError ? 'newerSchema' : 'failed'),
     );
@@ -30,7 +33,15 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
     return children;
   }
   return (
-    <View style={styles.screen}>
+    <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
+      {status === 'loading' && (
+        <ActivityIndicator
+          aria-label="Opening your rounds"
+          size="large"
+          color={colors.textMuted}
+          style={styles.spinner}
+        />
+      )}
       {status === 'newerSchema' && (
         <StateMessage
           icon={CircleArrowUp}
@@ -52,11 +63,13 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
           />
         </StateMessage>
       )}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, padding: spacing.lg, backgroundColor: colors.background },
+  screen: { backgroundColor: colors.background },
+  content: { flexGrow: 1, padding: spacing.lg },
+  spinner: { flex: 1 },
   retry: { minWidth: 200 },
 });

@@ -6,7 +6,7 @@ import {
   type Program,
 } from './coachingRecords';
 import { GAME_RECORD, type StoredGame } from './gameRecords';
-import { readRecord, readRecords, SINGLETON_ID } from './records';
+import { readRecords, type DamagedEntries, type RecordType } from './records';
 import {
   PENDING_RECORDING_RECORD,
   PROFILE_RECORD,
@@ -35,21 +35,34 @@ export interface StoredState {
   games: StoredGame[];
 }
 
-export async function loadState(storage: StorageService): Promise<StoredState> {
+export const EMPTY_STATE: StoredState = {
+  profile: null,
+  subscription: null,
+  recordings: [],
+  pendingRecordings: [],
+  rounds: [],
+  program: null,
+  badges: [],
+  games: [],
+};
+
+/** Changes no record. A damaged one is left out of the state and added to `damagedEntries`. */
+export async function loadState(
+  storage: StorageService,
+  damagedEntries: DamagedEntries = new Map(),
+): Promise<StoredState> {
   await checkSchemaVersion(storage);
   const keys = await storage.getAllKeys();
+  const readAll = <Value>(type: RecordType<Value>): Promise<Value[]> =>
+    readRecords(storage, type, keys, damagedEntries);
   return {
-    profile: await readRecord(storage, PROFILE_RECORD, SINGLETON_ID),
-    subscription: await readRecord(storage, SUBSCRIPTION_RECORD, SINGLETON_ID),
-    recordings: await readRecords(storage, RECORDING_RECORD, keys),
-    pendingRecordings: await readRecords(
-      storage,
-      PENDING_RECORDING_RECORD,
-      keys,
-    ),
-    rounds: await readRecords(storage, ROUND_RECORD, keys),
-    program: await readRecord(storage, PROGRAM_RECORD, SINGLETON_ID),
-    badges: await readRecords(storage, BADGE_RECORD, keys),
-    games: await readRecords(storage, GAME_RECORD, keys),
+    profile: (await readAll(PROFILE_RECORD))[0] ?? null,
+    subscription: (await readAll(SUBSCRIPTION_RECORD))[0] ?? null,
+    recordings: await readAll(RECORDING_RECORD),
+    pendingRecordings: await readAll(PENDING_RECORDING_RECORD),
+    rounds: await readAll(ROUND_RECORD),
+    program: (await readAll(PROGRAM_RECORD))[0] ?? null,
+    badges: await readAll(BADGE_RECORD),
+    games: await readAll(GAME_RECORD),
   };
 }

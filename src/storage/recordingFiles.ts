@@ -50,3 +50,25 @@ export async function removeRecordingFiles(
   await files.remove(getVideoPath(files, recordingId));
   await files.remove(getPoseFilePath(files, recordingId));
 }
+
+export interface RecordingFile {
+  recordingId: string;
+  isVideo: boolean;
+  path: string;
+  sizeBytes: number;
+}
+
+/** Lists the videos and pose files, and creates their directory if it is missing. */
+export async function listRecordingFiles(
+  files: FileService,
+): Promise<RecordingFile[]> {
+  const directory = resolveDataPath(files, RECORDINGS_DIRECTORY);
+  await files.makeDirectory(directory);
+  const entries = await files.listDirectory(directory);
+  return entries.map(({ name, sizeBytes }) => ({
+    recordingId: name.split('.')[0],
+    isVideo: name.endsWith('.mp4'),
+    path: `${directory}/${name}`,
+    sizeBytes,
+  }));
+}

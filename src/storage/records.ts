@@ -11,7 +11,7 @@ export interface RecordType<Value> {
 export const SINGLETON_ID = 'current';
 
 /** A record that fails validation is moved to `damaged:<key>:<epoch ms>`. */
-export const DAMAGED_KEY_PREFIX = 'damaged:';
+const DAMAGED_KEY_PREFIX = 'damaged:';
 
 export function getRecordKey(type: RecordType<unknown>, id: string): string {
   return `${type.name}:${id}`;
@@ -26,7 +26,24 @@ export function encodeRecord<Value>(
   return { [getRecordKey(type, id)]: JSON.stringify(type.schema.parse(value)) };
 }
 
-async function moveDamagedRecord(
+/** Returns the ids of the records of `type` among `keys`, including those that were moved aside. */
+export function listRecordIds(
+  type: RecordType<unknown>,
+  keys: string[],
+): string[] {
+  const prefix = getRecordKey(type, '');
+  return keys
+    .map(key =>
+      key.startsWith(DAMAGED_KEY_PREFIX)
+        ? key.slice(DAMAGED_KEY_PREFIX.length, key.lastIndexOf(':'))
+        : key,
+    )
+    .filter(key => key.startsWith(prefix))
+    .map(key => key.slice(prefix.length));
+}
+
+/** Copies before it removes, so an interruption loses nothing. */
+export async function moveDamagedRecord(
   storage: StorageService,
   key: string,
   json: string,
@@ -37,14 +54,15 @@ async function moveDamagedRecord(
   await storage.removeMany([key]);
 }
 
-/**
- * Reads the records of `type` among `keys`. A damaged record is moved aside
- * and left out, so that no later write replaces it.
- */
+/** The stored text of each record that failed validation, by key. */
+export type DamagedEntries = Map<string, string>;
+
+/** Reads the records of `type` among `keys`, and adds the invalid ones to `damagedEntries`. */
 export async function readRecords<Value>(
   storage: StorageService,
   type: RecordType<Value>,
   keys: string[],
+  damagedEntries: DamagedEntries,
 ): Promise<Value[]> {
   const prefix = getRecordKey(type, '');
   const entries = await storage.getMany(
@@ -56,19 +74,29 @@ export async function readRecords<Value>(
       continue;
     }
     try {
-      records.push(type.schema.parse(JSON.parse(json)));
+      // Immer traverses every object that enters the state, unless it is frozen.
+      records.push(Object.freeze(type.schema.parse(JSON.parse(json))));
     } catch {
-      await moveDamagedRecord(storage, key, json);
+      damagedEntries.set(key, json);
     }
   }
   return records;
 }
 
+/** Returns null for a missing record, and for a damaged one, which it moves aside. */
 export async function readRecord<Value>(
   storage: StorageService,
   type: RecordType<Value>,
   id: string,
 ): Promise<Value | null> {
-  const records = await readRecords(storage, type, [getRecordKey(type, id)]);
+  const damagedEntries: DamagedEntries = new Map();
+  const keys = [getRecordKey(type, id)];
+  const records = await readRecords(storage, type, keys, damagedEntries);
+  // On a full disk the record stays where it is, until the next read.
+  await Promise.allSettled(
+    [...damagedEntries].map(([key, json]) =>
+      moveDamagedRecord(storage, key, json),
+    ),
+  );
   return records[0] ?? null;
 }

@@ -7,6 +7,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Services } from '../services/Services';
+import { GuardedStorage } from '../storage/GuardedStorage';
 import { coachingSlice } from './coachingSlice';
 import { gamesSlice } from './gamesSlice';
 import { noticeSlice } from './noticeSlice';
@@ -25,6 +26,7 @@ const rootReducer = combineSlices(
 );
 
 export interface ThunkContext extends Services {
+  storage: GuardedStorage;
   writeQueue: TaskQueue;
 }
 
@@ -41,6 +43,7 @@ export type AppThunk<Result = void> = ThunkAction<
 export function createStore(services: Services): AppStore {
   const extraArgument: ThunkContext = {
     ...services,
+    storage: new GuardedStorage(services.storage),
     writeQueue: createTaskQueue(),
   };
   return configureStore({

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, current, type PayloadAction } from '@reduxjs/toolkit';
 import type { PendingRecording, Recording, Round } from '../storage/schemas';
 import { stateLoaded } from './actions';
 import type { RootState } from './createStore';
@@ -32,6 +32,18 @@ function replaceById<Item extends { id: string }>(
   return items.map(item => replacementsById.get(item.id) ?? item);
 }
 
+/**
+ * Passes the plain state to `getChanges` and freezes only the top of the
+ * result. Otherwise Immer creates a proxy for each of thousands of rounds.
+ */
+function updateState(
+  draft: RecordingsState,
+  getChanges: (state: RecordingsState) => Partial<RecordingsState>,
+): RecordingsState {
+  const state = current(draft);
+  return Object.freeze({ ...state, ...getChanges(state) });
+}
+
 export const recordingsSlice = createSlice({
   name: 'recordings',
   initialState: (): RecordingsState => ({
@@ -40,49 +52,58 @@ export const recordingsSlice = createSlice({
     pendingRecordings: [],
   }),
   reducers: {
-    pendingRecordingSaved(state, { payload }: PayloadAction<PendingRecording>) {
-      state.pendingRecordings = [
-        ...excludeIds(state.pendingRecordings, [payload.id]),
-        payload,
-      ];
-    },
-    pendingRecordingRemoved(state, { payload }: PayloadAction<string>) {
-      state.pendingRecordings = excludeIds(state.pendingRecordings, [payload]);
-    },
-    recordingSaved(
-      state,
+    pendingRecordingSaved: (
+      draft,
+      { payload }: PayloadAction<PendingRecording>,
+    ) =>
+      updateState(draft, state => ({
+        pendingRecordings: [
+          ...excludeIds(state.pendingRecordings, [payload.id]),
+          payload,
+        ],
+      })),
+    pendingRecordingRemoved: (draft, { payload }: PayloadAction<string>) =>
+      updateState(draft, state => ({
+        pendingRecordings: excludeIds(state.pendingRecordings, [payload]),
+      })),
+    recordingSaved: (
+      draft,
       { payload }: PayloadAction<{ recording: Recording; rounds: Round[] }>,
-    ) {
-      state.recordings.push(payload.recording);
-      state.rounds = [...state.rounds, ...payload.rounds].sort(
-        compareByCreation,
-      );
-      state.pendingRecordings = excludeIds(state.pendingRecordings, [
-        payload.recording.id,
-      ]);
-    },
-    recordingsUpdated(state, { payload }: PayloadAction<Recording[]>) {
-      state.recordings = replaceById(state.recordings, payload);
-    },
-    roundUpdated(state, { payload }: PayloadAction<Round>) {
-      state.rounds = replaceById(state.rounds, [payload]);
-    },
-    recordsDeleted(
-      state,
+    ) =>
+      updateState(draft, state => ({
+        recordings: [...state.recordings, payload.recording],
+        rounds: [...state.rounds, ...payload.rounds].sort(compareByCreation),
+        pendingRecordings: excludeIds(state.pendingRecordings, [
+          payload.recording.id,
+        ]),
+      })),
+    recordingsUpdated: (draft, { payload }: PayloadAction<Recording[]>) =>
+      updateState(draft, state => ({
+        recordings: replaceById(state.recordings, payload),
+      })),
+    roundUpdated: (draft, { payload }: PayloadAction<Round>) =>
+      updateState(draft, state => ({
+        rounds: replaceById(state.rounds, [payload]),
+      })),
+    recordsDeleted: (
+      draft,
       {
         payload,
       }: PayloadAction<{ roundIds: string[]; recordingIds: string[] }>,
-    ) {
-      state.rounds = excludeIds(state.rounds, payload.roundIds);
-      state.recordings = excludeIds(state.recordings, payload.recordingIds);
-    },
+    ) =>
+      updateState(draft, state => ({
+        rounds: excludeIds(state.rounds, payload.roundIds),
+        recordings: excludeIds(state.recordings, payload.recordingIds),
+      })),
   },
   extraReducers: builder => {
-    builder.addCase(stateLoaded, (_state, { payload }) => ({
-      recordings: payload.recordings,
-      rounds: [...payload.rounds].sort(compareByCreation),
-      pendingRecordings: payload.pendingRecordings,
-    }));
+    builder.addCase(stateLoaded, (draft, { payload }) =>
+      updateState(draft, () => ({
+        recordings: payload.recordings,
+        rounds: [...payload.rounds].sort(compareByCreation),
+        pendingRecordings: payload.pendingRecordings,
+      })),
+    );
   },
 });
 
