@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import packageJson from '../../../package.json';
+import { AppText } from '../AppText';
+import { ListCard } from '../ListCard';
+import { ListRow } from '../ListRow';
+import { SettingsSection } from './SettingsSection';
+
+export function AboutSection(): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <SettingsSection title="About">
+      <ListCard>
+        <ListRow
+          title="Privacy"
+          detail="Everything stays on this phone"
+          onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
+        />
+        <ListRow
+          title="Terms"
+          onPress={() => navigation.navigate('Legal', { document: 'terms' })}
+        />
+        <ListRow
+          title="Licences"
+          onPress={() => navigation.navigate('Licenses')}
+        />
+        <ListRow
+          title="Version"
+          accessory={<AppText color="textMuted">{packageJson.version}</AppText>}
+        />
+      </ListCard>
+    </SettingsSection>
+  );
+}
