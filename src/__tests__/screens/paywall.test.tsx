@@ -13,14 +13,14 @@ const TRIAL_BUTTON = 'Start 14-day free trial';
 
 async function openPaywall({ behavior = 'succeed', plan = null } = {}) {
   const services = await renderApp({ plan });
-  jest.useFakeTimers();
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
   services.purchases.behavior = behavior;
   await openScreen('Paywall');
   return services;
 }
 
 function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+  return act(async () => jest.advanceTimersByTime(durationMs));
 }
 
 afterEach(() => jest.useRealTimers());
