@@ -19,7 +19,7 @@ import {
 } from './thresholds';
 import type { PoseFrame } from './types';
 
-const THROW_RESOLUTION = 256;
+export const THROW_RESOLUTION = 256;
 const OVERVIEW_RESOLUTION = 180;
 
 /** Extraction costs far less than inference, so every frame that a stage may need is extracted at once. */

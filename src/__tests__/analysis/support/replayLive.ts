@@ -43,7 +43,8 @@ async function* readLiveFrames(videoPath) {
   }
 }
 
-const flushPromises = () => new Promise(resolve => setImmediate(resolve));
+export const flushPromises = () =>
+  new Promise(resolve => setImmediate(resolve));
 
 /**
  * Plays a video to a counting tracker on a simulated clock, on which each model
