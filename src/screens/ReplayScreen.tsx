@@ -31,11 +31,11 @@ function RoundReplay({ round }: { round: Round }): ReactElement {
           title="This round can’t be replayed"
           message="Its movement data can’t be read. Your numbers are still here."
         />
-        {round.darts.map(dart => (
+        {round.darts.map((dart, dartIndex) => (
           <DartMetrics
             key={dart.index}
-            dart={dart}
-            metersPerPixel={round.metersPerPixel}
+            round={round}
+            dartIndex={dartIndex}
             units={units}
           />
         ))}

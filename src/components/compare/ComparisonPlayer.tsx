@@ -57,10 +57,19 @@ export function ComparisonPlayer({
               drawPathOverlay(canvas, footages, size, frames)
             }
           />
-        <StatusChip playback={playback} />
-<View aria-hidden style={styles.legend}><RoundLetter roundIndex={0} /><RoundLetter roundIndex={1} /></View></View>
-        
-        <AppText variant="caption" color="textMuted" align="center" style={styles.caption}>
+          <StatusChip playback={playback} />
+          <View aria-hidden style={styles.legend}>
+            <RoundLetter roundIndex={0} />
+            <RoundLetter roundIndex={1} />
+          </View>
+        </View>
+
+        <AppText
+          variant="caption"
+          color="textMuted"
+          align="center"
+          style={styles.caption}
+        >
           Dots mark the release. Faint lines are the other darts.
           {isMirrored && ' Round B is mirrored to face the same way.'}
         </AppText>
@@ -73,10 +82,11 @@ const styles = StyleSheet.create({
   panes: { width: '100%', aspectRatio: 2 },
   overlayCard: { gap: 0, padding: 0, paddingTop: spacing.sm },
   overlay: { height: 200 },
-caption: { paddingHorizontal: spacing.sm, paddingBottom: spacing.md },
+  caption: { paddingHorizontal: spacing.sm, paddingBottom: spacing.md },
   legend: {
     position: 'absolute',
-    right: spacing.md, bottom: spacing.md,
+    right: spacing.md,
+    bottom: spacing.md,
     flexDirection: 'row',
     gap: spacing.xs,
   },

@@ -28,12 +28,21 @@ export function VideoOptions({
   hasWatermark,
 }: VideoOptionsProps): ReactElement {
   const [footage] = playback.footages;
-if (problem) {
-return <StateMessage icon={VideoOff} title={PROBLEM_TITLES[problem]} message={problem === 'diskFull' ? 'Free some space on your phone, then open this again.' : 'This round can only be exported as a data package.'} />;
-}
+  if (problem) {
+    return (
+      <StateMessage
+        icon={VideoOff}
+        title={PROBLEM_TITLES[problem]}
+        message={
+          problem === 'diskFull'
+            ? 'Free some space on your phone, then open this again.'
+            : 'This round can only be exported as a data package.'
+        }
+      />
+    );
+  }
   return (
     <>
-      
       <View style={styles.preview}>
         <PlaybackCanvas
           playback={playback}

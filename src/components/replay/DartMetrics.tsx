@@ -1,57 +1,51 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Dart, MetricName } from '../../analysis/types';
 import {
-  formatMetric,
-  formatNumber,
-  joinQuantity,
-  type Quantity,
-} from '../../coaching/metricFormat';
-import type { Units } from '../../storage/schemas';
+  formatTrait,
+  measureTraits,
+  type DartTraits,
+  type TraitName,
+} from '../../coaching/dartTraits';
+import { joinQuantity } from '../../coaching/metricFormat';
+import type { Round, Units } from '../../storage/schemas';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { DartBadge } from '../DartBadge';
 
 interface DartMetricsProps {
-  dart: Dart;
-  metersPerPixel: number;
+  round: Round;
+  dartIndex: number;
   units: Units;
 }
 
-function getMeasurements({
-  dart,
-  metersPerPixel,
-  units,
-}: DartMetricsProps): { label: string; quantity: Quantity | null }[] {
-  const { rhythmMs, elbowAngleDeg, elbowDriftPx, headDriftPx } = dart;
-  const format = (
-    metricName: MetricName,
-    value: number | null,
-    scale: number,
-  ): Quantity | null =>
-    value === null
-      ? null
-      : formatMetric(metricName, Math.abs(value) * scale, units);
-  const cmPerPixel = metersPerPixel * 100;
+function getColumns({ elbowLift }: DartTraits): [TraitName, string][] {
   return [
-    {
-      label: 'Time',
-      quantity: { amount: formatNumber(rhythmMs / 1000, 2), unit: 's' },
-    },
-    { label: 'Angle', quantity: format('elbowAngle', elbowAngleDeg, 1) },
-    {
-      label:
-        elbowDriftPx !== null && elbowDriftPx < 0 ? 'Elbow rise' : 'Elbow drop',
-      quantity: format('elbowDrift', elbowDriftPx, cmPerPixel),
-    },
-    { label: 'Head', quantity: format('headDrift', headDriftPx, cmPerPixel) },
+    ['duration', 'Time'],
+    ['elbowAngle', 'Angle'],
+    [
+      'elbowLift',
+      elbowLift !== null && elbowLift > 0 ? 'Elbow rise' : 'Elbow drop',
+    ],
+    ['headDrift', 'Head'],
   ];
 }
 
 /** One dart's measurements at release. */
-export function DartMetrics(props: DartMetricsProps): ReactElement {
-  const measurements = getMeasurements(props);
+export function DartMetrics({
+  round,
+  dartIndex,
+  units,
+}: DartMetricsProps): ReactElement {
+  const traits = measureTraits(round)[dartIndex];
+  const measurements = getColumns(traits).map(([traitName, label]) => {
+    const value = traits[traitName];
+    return {
+      label,
+      quantity:
+        value === null ? null : formatTrait(traitName, Math.abs(value), units),
+    };
+  });
   const summary = measurements
     .map(
       ({ label, quantity }) =>
@@ -62,10 +56,10 @@ export function DartMetrics(props: DartMetricsProps): ReactElement {
     <Card
       accessible
       role="group"
-      aria-label={`Dart ${props.dart.index}: ${summary}`}
+      aria-label={`Dart ${dartIndex + 1}: ${summary}`}
       style={stripStyles.strip}
     >
-      <DartBadge dartNumber={props.dart.index} />
+      <DartBadge dartNumber={dartIndex + 1} />
       <View style={styles.cells}>
         {measurements.map(({ label, quantity }, index) => (
           <View key={index} style={styles.cell}>

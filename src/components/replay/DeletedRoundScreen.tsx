@@ -14,8 +14,8 @@ export function DeletedRoundScreen({ title }: { title: string }): ReactElement {
     >
       <StateMessage
         icon={SearchX}
-        title="This round was deleted"
-        message="Choose another one from Rounds."
+        title="This round is gone"
+        message="It has been deleted from this phone."
       />
     </Screen>
   );

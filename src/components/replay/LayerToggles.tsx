@@ -57,7 +57,8 @@ export function LayerToggles({
   toggleLayer,
 }: LayerControls): ReactElement {
   const flexBasis = MIN_TOGGLE_WIDTH * useWindowDimensions().fontScale;
-return ( <View role="group" aria-label="Layers" style={styles.row}>
+  return (
+    <View role="group" aria-label="Layers" style={styles.row}>
       {TOGGLES.map(({ layer, icon: Icon, label, shortLabel }) => {
         const isOn = layers.includes(layer);
         const color = isOn ? 'text' : 'textMuted';
@@ -86,7 +87,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },
   toggle: {
     flexGrow: 1,
-    
+
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,

@@ -5,18 +5,16 @@ import { useLayers } from '../../hooks/replay/useLayers';
 import { usePlaybackValue } from '../../hooks/replay/usePlayback';
 import { useElementSize } from '../../hooks/useElementSize';
 import { useProFeature } from '../../hooks/useProFeature';
-import { describeReleases } from '../../replay/oddDart';
 import type { Playback } from '../../replay/playback/Playback';
 import { SAMPLE_ID } from '../../storage/sample';
 import type { Round, Units } from '../../storage/schemas';
 import { colors, DART_COLORS, spacing } from '../../theme';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Card } from '../Card';
-import { DartMetrics, stripStyles } from './DartMetrics';
+import { DartMetrics } from './DartMetrics';
 import { DartSelector } from './DartSelector';
 import { LayerToggles } from './LayerToggles';
 import { ReplayStage } from './ReplayStage';
+import { RoundFinding } from './RoundFinding';
 import { Scrubber } from './Scrubber';
 import { TransportBar } from './TransportBar';
 import { VideoProblemBanner } from './VideoProblemBanner';
@@ -61,17 +59,9 @@ export function ReplayPlayer({
           {!isWide && stage}
           <LayerToggles {...layerControls} />
           {selection === 'all' ? (
-            <Card style={stripStyles.strip}>
-              <AppText variant="bodyStrong" style={styles.finding}>
-                {describeReleases(round, units)}
-              </AppText>
-            </Card>
+            <RoundFinding round={round} units={units} />
           ) : (
-            <DartMetrics
-              dart={round.darts[selection]}
-              metersPerPixel={round.metersPerPixel}
-              units={units}
-            />
+            <DartMetrics round={round} dartIndex={selection} units={units} />
           )}
           {!frameByFrame.isUnlocked && (
             <Button
@@ -111,6 +101,5 @@ const styles = StyleSheet.create({
   widePicture: { flex: 1 },
   column: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.sm },
-  finding: { flex: 1 },
   controls: { gap: spacing.sm, paddingTop: spacing.sm },
 });

@@ -94,5 +94,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  zoomButton: { position: 'absolute', bottom: 0, right: 0, padding: spacing.sm },
+  zoomButton: {
+    position: 'absolute',
+    bottom: 0,
+    right: 0,
+    padding: spacing.sm,
+  },
 });

@@ -8,13 +8,11 @@ interface VideoProblemBannerProps {
   problem: VideoProblem;
   /** Names the round where two are on screen. */
   roundLetter?: string;
-  
 }
 
 export function VideoProblemBanner({
   problem,
   roundLetter,
-  
 }: VideoProblemBannerProps): ReactElement {
   const isDiskFull = problem === 'diskFull';
   return (
@@ -29,7 +27,8 @@ export function VideoProblemBanner({
       message={
         isDiskFull
           ? 'Free some space on your phone, then open this again.'
-          : 'The skeleton and your numbers are still here.' }
+          : 'The skeleton and your numbers are still here.'
+      }
     />
   );
 }

@@ -1,4 +1,5 @@
 import { formatNumber } from '../../coaching/metricFormat';
+import { addPlusSign } from '../../coaching/roundDeltas';
 import type { VideoProblem } from '../../replay/playback/FrameCache';
 import type { Phase } from '../../replay/timeline';
 
@@ -19,5 +20,5 @@ export const PROBLEM_TITLES: Record<VideoProblem, string> = {
 
 /** Formats a time from the release with its sign: "−120 ms", "0 ms", "+8 ms". */
 export function formatOffset(offsetMs: number): string {
-  return `${Math.round(offsetMs) > 0 ? '+' : ''}${formatNumber(offsetMs, 0)} ms`;
+  return `${addPlusSign(formatNumber(offsetMs, 0))} ms`;
 }

@@ -89,6 +89,8 @@ export function drawPathOverlay(
     .forEach(figure => drawStroke(canvas, { ...figure, weight: 0.45 }, 0.4));
   selectedFigures.forEach(figure => drawStroke(canvas, figure, 1));
   // The first arm is wider, so that it shows where the second covers it.
-selectedFigures.forEach((figure, index) => drawArm(canvas, { ...figure, weight: ARM_WEIGHTS[index] }));
+  selectedFigures.forEach((figure, index) =>
+    drawArm(canvas, { ...figure, weight: ARM_WEIGHTS[index] }),
+  );
   selectedFigures.forEach(figure => drawReleaseDot(canvas, figure));
 }

@@ -39,8 +39,17 @@ export function getReleasePoint({ clip, transform }: Figure): Point {
 }
 
 /** The dark edge keeps the line visible on a bright wall. */
-function drawOutlinedLine(canvas: SkCanvas, points: Point[], brush: Brush & { strokeWidth: number }): void {
-  drawPolyline(canvas, points, { ...brush, color: colors.background, opacity: 0.45, strokeWidth: brush.strokeWidth + 2.5 });
+function drawOutlinedLine(
+  canvas: SkCanvas,
+  points: Point[],
+  brush: Brush & { strokeWidth: number },
+): void {
+  drawPolyline(canvas, points, {
+    ...brush,
+    color: colors.background,
+    opacity: 0.45,
+    strokeWidth: brush.strokeWidth + 2.5,
+  });
   drawPolyline(canvas, points, brush);
 }
 
@@ -56,7 +65,10 @@ function drawJoint(
 
 export function drawArm(canvas: SkCanvas, figure: Figure): void {
   const arm = getArm(figure);
-  drawOutlinedLine(canvas, arm, { color: figure.color, strokeWidth: 4 * figure.weight });
+  drawOutlinedLine(canvas, arm, {
+    color: figure.color,
+    strokeWidth: 4 * figure.weight,
+  });
   arm.forEach(joint => drawJoint(canvas, joint, figure.color, figure.weight));
 }
 
@@ -102,7 +114,7 @@ export function drawHandPath(canvas: SkCanvas, figure: Figure): void {
     },
   );
   // Dots start at the path's end, so that they stay still while the hand advances.
-drawOutlinedLine(
+  drawOutlinedLine(
     canvas,
     projectHandPath(
       figure,
@@ -115,10 +127,10 @@ drawOutlinedLine(
       dotSpacing: 8 * weight,
     },
   );
-  drawOutlinedLine(
-    canvas,
-    projectHandPath(figure, strokeOffsetMs, offsetMs), { color, strokeWidth: 4 * weight },
-  );
+  drawOutlinedLine(canvas, projectHandPath(figure, strokeOffsetMs, offsetMs), {
+    color,
+    strokeWidth: 4 * weight,
+  });
 }
 
 /** Draws the whole forward stroke as one thin line. */

@@ -46,12 +46,13 @@ export class FrameCache {
     this.directory = `${services.files.cacheDirectory}/replay/${createDirectoryName()}`;
   }
 
-  /** Extracts whatever the current demand lacks. */
-  fill(): void {
+  /** Extracts whatever the current demand lacks, and resolves when it lacks nothing. */
+  fill(): Promise<void> {
     const { videoPath } = this.footage;
     if (videoPath !== null && this.problem === null && !this.isExtracting) {
       this.extraction = this.extractMissingFrames(videoPath);
     }
+    return this.extraction;
   }
 
   isLoading(dartIndex: number): boolean {
