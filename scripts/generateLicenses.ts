@@ -1,4 +1,4 @@
-/** Writes the notices that the Licences screen shows. Run it after a dependency changes. */
+/** Writes the notices that the Licences screen shows. Run `npm run licenses` after a dependency changes. */
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
@@ -11,7 +11,9 @@ const BUNDLE_DIRECTORY = '.cache/licenses';
 interface Manifest {
   name: string;
   version: string;
-  license: string;
+  license?: string;
+  /** The older form of `license`. */
+  licenses?: { type: string }[];
   author?: string | { name: string };
   repository?: string | { url: string };
 }
@@ -81,10 +83,14 @@ function readPackageNotice(directory: string): LicenseNotice {
     .readdirSync(directory)
     .filter(name => /^(licen[cs]e|notice|copying)/i.test(name))
     .map(name => readParagraphs(path.join(directory, name)));
+  const license = manifest.license ?? manifest.licenses?.[0].type;
+  if (license === undefined) {
+    throw new Error(`Package ${manifest.name} declares no license.`);
+  }
   return {
     name: manifest.name,
     version: manifest.version,
-    license: manifest.license,
+    license,
     text: texts.length > 0 ? texts.join('\n\n') : describeManifest(manifest),
   };
 }

@@ -87,7 +87,7 @@ test('paywall with PRO', async ({ page }) => {
   await openScreen(page, 'Paywall');
   await captureState(page, 'paywall-subscriber');
 
-  await pressButton(page, 'Buy for £59.99');
+  await pressButton(page, 'Buy Lifetime for £59.99');
   await captureState(page, 'paywall-upgraded');
 
   await pressButton(page, 'Done');

@@ -1,18 +1,17 @@
-import type { ProFeature } from './proFeatures';
+import { PRO_FEATURES, type ProFeature } from './proFeatures';
 
 const HISTORY_BENEFIT = 'Your full history and baseline';
-const RECORDING_BENEFIT = 'Unlimited auto-trim, many rounds a take';
 const EXPORT_BENEFIT = 'Clean video and data exports';
 
 /** The paywall's line for each feature. Related features share one. */
 const BENEFITS: Record<ProFeature, string> = {
-  compare: 'Compare any two rounds',
-  frameByFrame: 'Frame-by-frame analysis',
+  compare: PRO_FEATURES.compare.title,
+  frameByFrame: PRO_FEATURES.frameByFrame.title,
   fullHistory: HISTORY_BENEFIT,
   baselineDeltas: HISTORY_BENEFIT,
-  fullProgram: 'The whole 4-week program',
-  unlimitedAutoTrim: RECORDING_BENEFIT,
-  multipleRounds: RECORDING_BENEFIT,
+  fullProgram: PRO_FEATURES.fullProgram.title,
+  unlimitedAutoTrim: PRO_FEATURES.unlimitedAutoTrim.title,
+  multipleRounds: PRO_FEATURES.multipleRounds.title,
   cleanVideoExport: EXPORT_BENEFIT,
   dataExport: EXPORT_BENEFIT,
 };

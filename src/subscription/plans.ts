@@ -50,7 +50,7 @@ export function describeProduct(
     return {
       title,
       detail: 'Pay once',
-      action: `Buy for ${displayPrice}`,
+      action: `Buy Lifetime for ${displayPrice}`,
       terms: isRenewing(source)
         ? 'One payment. It does not end your subscription, so cancel that afterwards.'
         : 'One payment, and PRO is yours for good. Nothing renews.',
@@ -68,7 +68,7 @@ export function describeProduct(
   }
   return {
     title,
-    detail: `${trialDays} days free, then billed ${id}`,
+    detail: `${trialDays} days free, then ${id}`,
     action: `Start ${trialDays}-day free trial`,
     terms: `Then ${rate}. ${renewal}, at least 24 hours before a payment.`,
   };
@@ -88,7 +88,7 @@ export function describePlan(
   if (expiresAt === null || Date.parse(expiresAt) <= nowMs) {
     return title;
   }
-  const date = moment(expiresAt).format('D MMMM YYYY');
+  const date = moment(expiresAt).format('D MMM YYYY');
   return source === 'trial'
     ? `${title} until ${date}`
     : `${title}, active until ${date}`;

@@ -194,7 +194,7 @@ describe('a player with PRO', () => {
   it('is told to cancel the subscription after buying lifetime', async () => {
     await openPaywall({ plan: 'monthly' });
 
-    await pressButton('Buy for £59.99');
+    await pressButton('Buy Lifetime for £59.99');
     await advanceTime(5_000);
 
     expect(screen.getByText('Now cancel your subscription')).toBeOnTheScreen();

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { BadgeCheck } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import type { Paywall } from '../../hooks/paywall/usePaywall';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -8,11 +7,11 @@ import { describePlan, isRenewing } from '../../subscription/plans';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Screen } from '../Screen';
-import { StateMessage } from '../StateMessage';
 import { CheckoutBanner } from './CheckoutBanner';
 import { CloseButton } from './CloseButton';
 import { PaywallActions } from './PaywallActions';
 import { PaywallLinks } from './PaywallLinks';
+import { PlanHero } from './PlanHero';
 import { ProductPicker } from './ProductPicker';
 
 /** The paywall as a player who opened it with PRO sees it. A subscriber can switch to lifetime. */
@@ -37,20 +36,18 @@ export function PaywallStatus({ paywall }: { paywall: Paywall }): ReactElement {
         </>
       }
     >
-      <StateMessage
-        icon={BadgeCheck}
-        iconColor="success"
+      <PlanHero
         title="You have PRO"
-        message={`${describePlan(subscription, Date.now())}.`}
+        planText={describePlan(subscription, Date.now())}
       >
         {isSubscriber && (
           <Button
             label="Manage subscription"
-            variant="secondary"
+            variant="link"
             onPress={() => dispatch(openSubscriptionSettings())}
           />
         )}
-      </StateMessage>
+      </PlanHero>
       {isSubscriber && (
         <>
           <AppText role="heading" variant="overline" color="textMuted">

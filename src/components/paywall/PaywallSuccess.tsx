@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { Check, TriangleAlert } from 'lucide-react-native';
+import { TriangleAlert } from 'lucide-react-native';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useAppDispatch } from '../../hooks/useStore';
 import { openSubscriptionSettings } from '../../store/systemThunks';
-import { colors, spacing } from '../../theme';
-import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Screen } from '../Screen';
-import { SegmentRing } from '../SegmentRing';
 import { CloseButton } from './CloseButton';
+import { PlanHero } from './PlanHero';
 
 interface PaywallSuccessProps {
   planText: string;
@@ -48,22 +46,7 @@ export function PaywallSuccess({
       actions={<CloseButton />}
       footer={isUpgrade && cancellationActions}
     >
-      <View style={styles.content}>
-        <SegmentRing size={132} fraction={1} color={colors.success}>
-          <Check size={52} color={colors.success} />
-        </SegmentRing>
-        <AppText
-          role="heading"
-          variant="title"
-          align="center"
-          style={styles.title}
-        >
-          {title}
-        </AppText>
-        <AppText color="textMuted" align="center">
-          {planText}
-        </AppText>
-      </View>
+      <PlanHero title={title} planText={planText} />
       {isUpgrade && (
         <Banner
           tone="warning"
@@ -75,13 +58,3 @@ export function PaywallSuccess({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingBottom: spacing.xl,
-  },
-  title: { marginTop: spacing.xl },
-});

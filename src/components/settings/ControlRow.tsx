@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
+
+const CONTROL_WIDTH = 136;
 
 interface ControlRowProps {
   title: string;
@@ -15,6 +17,8 @@ export function ControlRow({
   detail,
   children,
 }: ControlRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const width = CONTROL_WIDTH * Math.max(1, fontScale);
   return (
     <View style={styles.row}>
       <View style={styles.text}>
@@ -25,7 +29,7 @@ export function ControlRow({
           </AppText>
         )}
       </View>
-      <View style={styles.control}>{children}</View>
+      <View style={[styles.control, { width }]}>{children}</View>
     </View>
   );
 }
@@ -41,7 +45,7 @@ const styles = StyleSheet.create({
   },
   text: { flexShrink: 1 },
   control: {
-    minWidth: 136,
+    maxWidth: '100%',
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.control + 1,

@@ -47,8 +47,8 @@ export function HeightForm({ onClose }: { onClose(): void }): ReactElement {
   return (
     <>
       <AppText color="textMuted">
-        It makes the distances in new rounds more accurate. Leave it empty to
-        use {formatBodyHeight(DEFAULT_BODY_HEIGHT_CM, units)}.
+        Your height makes the distances in new rounds more accurate. Without it,
+        Throwprint assumes {formatBodyHeight(DEFAULT_BODY_HEIGHT_CM, units)}.
       </AppText>
       <View style={styles.fields}>
         <ButtonRow>

@@ -65,7 +65,7 @@ export function PracticeSection(): ReactElement {
           title="Height"
           detail={
             bodyHeightCm === null
-              ? 'Optional, for more accurate distances'
+              ? 'Optional, improves accuracy'
               : formatBodyHeight(bodyHeightCm, preferences.units)
           }
           onPress={() => setOpenSheet('height')}

@@ -54,10 +54,10 @@ export function useCheckout(): Checkout {
     setOutcome(result);
   };
 
-  const runOperation = async (
+  const startOperation = (
     name: Operation,
     sendRequest: () => Promise<CheckoutOutcome | null>,
-  ): Promise<void> => {
+  ): void => {
     if (activeRequest.current) {
       return;
     }
@@ -67,10 +67,11 @@ export function useCheckout(): Checkout {
     activeRequest.current = request;
     setOperation(name);
     setOutcome(null);
-    const result = await request;
-    if (activeRequest.current === request) {
-      finishOperation(result);
-    }
+    request.then(result => {
+      if (activeRequest.current === request) {
+        finishOperation(result);
+      }
+    });
   };
 
   return {
@@ -78,12 +79,12 @@ export function useCheckout(): Checkout {
     outcome,
     isSlow: useIsSlow(operation !== null),
     purchase: productId =>
-      runOperation('purchase', async () => {
+      startOperation('purchase', async () => {
         await dispatch(purchaseProduct(productId));
         return null;
       }),
     restore: () =>
-      runOperation('restore', async () => {
+      startOperation('restore', async () => {
         const { isPro } = await dispatch(restorePurchases());
         return isPro ? 'restored' : 'nothingToRestore';
       }),
