@@ -1,5 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { isValidDart } from './darts';
+import { isValidDart, MISS } from './darts';
 import { createUniqueNames } from './playerNames';
 import { getOpenVisit, replayEntries } from './replay';
 import {
@@ -38,12 +38,13 @@ export function createGame({
   );
 }
 
-/** Throws when the dart is not on a board, or the game is finished. */
+/** A miss has no multiplier. Throws when the dart is not on a board, or the game is finished. */
 export function applyDart(game: Game, { seg, mult }: Dart): Game {
-  if (!isValidDart({ seg, mult })) {
+  const dart = seg === MISS.seg ? MISS : { seg, mult };
+  if (!isValidDart(dart)) {
     throw new RangeError(`No dart has seg ${seg} and mult ${mult}.`);
   }
-  return replayEntries(game, [...game.entries, { seg, mult }]);
+  return replayEntries(game, [...game.entries, dart]);
 }
 
 /**

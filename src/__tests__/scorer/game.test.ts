@@ -60,6 +60,12 @@ describe('applyDart', () => {
     expect(() => applyDart(createTestGame('501'), dart)).toThrow(/No dart/);
   });
 
+  it('does not count a miss with mult 2 as a double', () => {
+    const game = applyDart(createTestGame('501'), { seg: 0, mult: 2 });
+
+    expect(game.entries).toEqual([{ seg: 0, mult: 1 }]);
+  });
+
   it('refuses a dart after the win', () => {
     expect(() => throwDarts(createGameAt(40), 'D20 D20')).toThrow(/finished/);
   });
