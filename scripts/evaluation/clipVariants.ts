@@ -22,7 +22,7 @@ const MATRIX_OFFSET_BYTES = 44;
 const CLOCKWISE_MATRIX = [0, 0x10000, 0, -0x10000, 0];
 
 /** Edits the track header, since ffmpeg's option for the tag differs between versions. */
-async function writeRotationTag(videoPath: string): Promise<void> {
+export async function writeRotationTag(videoPath: string): Promise<void> {
   const bytes = await readFile(videoPath);
   const matrixOffset = bytes.indexOf('tkhd') + MATRIX_OFFSET_BYTES;
   CLOCKWISE_MATRIX.forEach((value, index) =>

@@ -12,7 +12,7 @@ import {
   MAX_CANDIDATE_DURATION_MS,
 } from './thresholds';
 import { ThrowSampler, type SampledThrow } from './ThrowSampler';
-import type { AnalysisOptions, AnalysisResult } from './types';
+import type { AnalysisOptions, AnalysisResult, TimeRange } from './types';
 
 /** The scan runs this far past a candidate before it is sampled, so that its extraction has finished. */
 const SAMPLING_DELAY_MS = 1200;
@@ -111,7 +111,7 @@ export class Analysis {
         firstProgress + (0.97 - firstProgress) * this.getRangeFraction(timeMs),
       );
 
-    await scanVideo(this.source, this.settings.range, {
+    await scanVideo(this.source, this.getScanRange(), {
       onSurvey: survey => {
         collector.addSurvey(survey);
         reportScanTime(survey.frame.t);
@@ -177,6 +177,18 @@ export class Analysis {
     if (round) {
       this.options.onRound?.(round);
     }
+  }
+
+  /** A release at the edge of a marked range needs samples on both sides. */
+  private getScanRange(): TimeRange {
+    const { range, video } = this.settings;
+    return {
+      startMs: Math.max(0, range.startMs - MAX_CANDIDATE_DURATION_MS),
+      endMs: Math.min(
+        video.durationMs,
+        range.endMs + MAX_CANDIDATE_DURATION_MS,
+      ),
+    };
   }
 
   private getRangeFraction(timeMs: number): number {

@@ -168,8 +168,8 @@ export const MIN_ARM_VISIBLE_SHARE = 0.5;
 
 /** The camera moved when the best shift of the background leaves at most this share of the mismatch... */
 export const MAX_SHIFTED_MISMATCH_RATIO = 0.7;
-/** ...or when the mismatch exceeds this share of the background's edge contrast. */
-export const MAX_BACKGROUND_MISMATCH = 0.5;
+/** ...or when less than this share of its horizontal, or of its vertical, edges is still there. */
+export const MIN_REMAINING_EDGE_SHARE = 0.35;
 
 // Live camera
 
@@ -184,7 +184,10 @@ export const LIVE_FRAME_INTERVALS_MS = {
 export const MAX_LIVE_RELEASE_GAP_MS = 350;
 
 /** The time constant of the live luma average. */
-export const LIVE_LUMA_SMOOTHING_MS = 1000;
+export const LIVE_LUMA_SMOOTHING_MS = 2000;
+
+/** The low-light state is first decided after this much live video. */
+export const LIVE_LUMA_WARM_UP_MS = 1000;
 
 /** The low-light state ends only this far above `LOW_LIGHT_LUMA`. */
 export const LOW_LIGHT_HYSTERESIS_LUMA = 8;

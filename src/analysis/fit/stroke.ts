@@ -19,6 +19,9 @@ const WINDOW_FADE_MS = 80;
 const WIDTH_LIMITS_MS: [number, number] = [12, 120];
 const MIN_OBSERVATION_COUNT = 4;
 
+/** The arm is taken to be cocked for this long before the stroke. */
+const COCKED_DURATION_MS = 300;
+
 /** The arm must be seen extended twice within this time after the release. */
 const FOLLOW_THROUGH_MS = 550;
 
@@ -75,18 +78,18 @@ function computeTravel(
   });
 }
 
-/** The observations within `radiusMs` of `centerMs`, or the nearest few when frames are sparse. */
-function selectNearest(
-  observations: Observation[],
+/** The samples within `radiusMs` of `centerMs`, or the nearest few when frames are sparse. */
+function selectNearest<Sample extends { t: number }>(
+  samples: Sample[],
   centerMs: number,
   radiusMs: number,
-): Observation[] {
-  const getOffset = ({ t }: Observation): number => Math.abs(t - centerMs);
-  return [...observations]
+): Sample[] {
+  const getOffset = ({ t }: Sample): number => Math.abs(t - centerMs);
+  return [...samples]
     .sort((a, b) => getOffset(a) - getOffset(b))
     .filter(
-      (observation, rank) =>
-        rank < MIN_OBSERVATION_COUNT || getOffset(observation) <= radiusMs,
+      (sample, rank) =>
+        rank < MIN_OBSERVATION_COUNT || getOffset(sample) <= radiusMs,
     );
 }
 
@@ -176,10 +179,14 @@ export function fitStroke(
 ): Stroke | null {
   const { direction, bentMs } = candidate;
   const arms = track.samples.filter(hasArm);
-  const bentArms = arms.filter(({ t }) => Math.abs(t - bentMs + 100) <= 150);
-  if (bentArms.length === 0) {
+  if (arms.length < MIN_OBSERVATION_COUNT) {
     return null;
   }
+  const bentArms = selectNearest(
+    arms,
+    bentMs - COCKED_DURATION_MS / 2,
+    COCKED_DURATION_MS / 2,
+  );
   const pivot = computeMedianPoint(bentArms.map(({ elbow }) => elbow));
   const radius = computeMedian(
     bentArms.map(({ wrist }) => computeDistance(wrist, pivot)),
@@ -192,7 +199,9 @@ export function fitStroke(
 
   const { centerMs, widthMs, base, amplitude } = sigmoid;
   const startMs = getStrokeStartMs(sigmoid);
-  const armsBefore = arms.filter(({ t }) => t < centerMs && t > startMs - 300);
+  const armsBefore = arms.filter(
+    ({ t }) => t < centerMs && t > startMs - COCKED_DURATION_MS,
+  );
   const armsAfter = arms.filter(
     ({ t }) => t > centerMs && t < centerMs + FOLLOW_THROUGH_MS,
   );

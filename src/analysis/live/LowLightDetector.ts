@@ -1,6 +1,7 @@
 import { interpolate } from '../statistics';
 import {
   LIVE_LUMA_SMOOTHING_MS,
+  LIVE_LUMA_WARM_UP_MS,
   LOW_LIGHT_HYSTERESIS_LUMA,
   LOW_LIGHT_LUMA,
 } from '../thresholds';
@@ -28,7 +29,7 @@ export class LowLightDetector {
       Math.max(1 / this.sampleCount, 1 - decay),
     );
     this.lastTimeMs = timeMs;
-    if (Math.abs(timeMs - this.firstTimeMs) >= LIVE_LUMA_SMOOTHING_MS) {
+    if (Math.abs(timeMs - this.firstTimeMs) >= LIVE_LUMA_WARM_UP_MS) {
       const margin = this.isLowLight ? LOW_LIGHT_HYSTERESIS_LUMA : 0;
       this.isLowLight = this.meanLuma < LOW_LIGHT_LUMA + margin;
     }

@@ -88,6 +88,18 @@ function computeLead(
     : computeMean(points.map(({ x, y }) => direction * x - y));
 }
 
+function isWristHeldUp(
+  { shoulder, wrist }: SideSample,
+  armLength: number,
+): boolean {
+  return Boolean(
+    shoulder &&
+    wrist &&
+    wrist.y < shoulder.y &&
+    computeDistance(wrist, shoulder) <= armLength,
+  );
+}
+
 /** The model often puts one arm's wrist label on the other arm. This gives the elbow the wrist that fits it. */
 export function getRepairedSide(
   frame: PoseFrame,
@@ -110,6 +122,10 @@ export function getRepairedSide(
     point =>
       point && computeDistance(point, elbow) <= MAX_FOREARM_ARMS * armLength,
   );
+  if (!wrist && isWristHeldUp(side, armLength)) {
+    // The elbow is the wrong joint, such as that of somebody behind the player.
+    return { ...side, elbow: undefined };
+  }
   return { ...side, wrist };
 }
 

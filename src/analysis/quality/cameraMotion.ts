@@ -1,14 +1,9 @@
 import type { Rect } from '../../services/VideoService';
 import type { Image } from '../frames/image';
+import { computeMean, computeMedian, createSequence } from '../statistics';
 import {
-  computeMean,
-  computeMedian,
-  createSequence,
-  findMinimum,
-} from '../statistics';
-import {
-  MAX_BACKGROUND_MISMATCH,
   MAX_SHIFTED_MISMATCH_RATIO,
+  MIN_REMAINING_EDGE_SHARE,
 } from '../thresholds';
 
 /** One edge point is taken from each square cell of this many pixels. */
@@ -19,28 +14,32 @@ const MAX_SHIFT = 2;
 const MIN_EDGE_CONTRAST = 16;
 const MIN_EDGE_COUNT = 12;
 
+/** An edge is still there while it keeps this share of its contrast. */
+const MIN_REMAINING_CONTRAST = 0.4;
+
 interface Edge {
   /** The index of the pixel's luma in the image data. */
   offset: number;
+  /** The index distance to the next pixel across the edge. */
+  stride: number;
   contrast: number;
 }
 
+function getGradient({ data }: Image, offset: number, stride: number): number {
+  return data[offset + stride] - data[offset - stride];
+}
+
 /** Finds the strongest edge along a cell's diagonal, which crosses both horizontal and vertical edges. */
-function findEdge(
-  { data, width, channelCount }: Image,
-  left: number,
-  top: number,
-): Edge {
-  const rowStride = width * channelCount;
-  let edge = { offset: 0, contrast: 0 };
+function findEdge(image: Image, left: number, top: number): Edge {
+  const strides = [image.channelCount, image.width * image.channelCount];
+  let edge = { offset: 0, stride: 0, contrast: 0 };
   for (let step = 0; step < CELL_SIZE; step++) {
-    const offset = (top + step) * rowStride + (left + step) * channelCount;
-    const contrast = Math.max(
-      Math.abs(data[offset + channelCount] - data[offset - channelCount]),
-      Math.abs(data[offset + rowStride] - data[offset - rowStride]),
-    );
-    if (contrast > edge.contrast) {
-      edge = { offset, contrast };
+    const offset = (left + step) * strides[0] + (top + step) * strides[1];
+    for (const stride of strides) {
+      const contrast = Math.abs(getGradient(image, offset, stride));
+      if (contrast > edge.contrast) {
+        edge = { offset, stride, contrast };
+      }
     }
   }
   return edge;
@@ -61,6 +60,50 @@ function findBackgroundEdges(image: Image, player: Rect): Edge[] {
     .filter(({ contrast }) => contrast >= MIN_EDGE_CONTRAST);
 }
 
+/** Detects a small movement: one shift of the whole picture explains most of the difference. */
+function isShifted(first: Image, second: Image, edges: Edge[]): boolean {
+  // Automatic exposure and mains flicker scale the whole picture.
+  const gain = computeMedian(
+    edges.map(
+      ({ offset }) => (first.data[offset] + 1) / (second.data[offset] + 1),
+    ),
+  );
+  const computeMismatch = (shift: number): number =>
+    computeMean(
+      edges.map(({ offset, contrast }) =>
+        Math.min(
+          1,
+          Math.abs(first.data[offset] - gain * second.data[offset + shift]) /
+            contrast,
+        ),
+      ),
+    );
+  const steps = createSequence(-MAX_SHIFT, MAX_SHIFT, 1);
+  const mismatches = steps.flatMap(y =>
+    steps.map(x => computeMismatch((y * first.width + x) * first.channelCount)),
+  );
+  return (
+    Math.min(...mismatches) < MAX_SHIFTED_MISMATCH_RATIO * computeMismatch(0)
+  );
+}
+
+/** Detects a large movement. A pan keeps horizontal edges in place, so each orientation is tested alone. */
+function areEdgesGone(first: Image, second: Image, edges: Edge[]): boolean {
+  return [first.channelCount, first.width * first.channelCount].some(stride => {
+    const parallelEdges = edges.filter(edge => edge.stride === stride);
+    const remainingEdges = parallelEdges.filter(
+      ({ offset }) =>
+        getGradient(second, offset, stride) /
+          getGradient(first, offset, stride) >
+        MIN_REMAINING_CONTRAST,
+    );
+    return (
+      parallelEdges.length >= MIN_EDGE_COUNT &&
+      remainingEdges.length < MIN_REMAINING_EDGE_SHARE * parallelEdges.length
+    );
+  });
+}
+
 /**
  * Compares the backgrounds of two YCbCr pictures. `player` is the area to
  * ignore, in their pixels. A passer-by changes a minority of the edges, and no
@@ -72,34 +115,8 @@ export function hasCameraMoved(
   player: Rect,
 ): boolean {
   const edges = findBackgroundEdges(first, player);
-  if (edges.length < MIN_EDGE_COUNT) {
-    return false;
-  }
-  // Automatic exposure and mains flicker scale the whole picture.
-  const gain = computeMedian(
-    edges.map(
-      ({ offset }) => (first.data[offset] + 1) / (second.data[offset] + 1),
-    ),
-  );
-  const getMismatches = (shift: number): number[] =>
-    edges.map(({ offset, contrast }) =>
-      Math.min(
-        1,
-        Math.abs(first.data[offset] - gain * second.data[offset + shift]) /
-          contrast,
-      ),
-    );
-  const steps = createSequence(-MAX_SHIFT, MAX_SHIFT, 1);
-  const shifts = steps.flatMap(y =>
-    steps.map(x => (y * first.width + x) * first.channelCount),
-  );
-  const bestShift = findMinimum(shifts, shift =>
-    computeMean(getMismatches(shift)),
-  );
-  const mismatches = getMismatches(0);
   return (
-    computeMean(getMismatches(bestShift)) <
-      MAX_SHIFTED_MISMATCH_RATIO * computeMean(mismatches) ||
-    computeMedian(mismatches) > MAX_BACKGROUND_MISMATCH
+    edges.length >= MIN_EDGE_COUNT &&
+    (isShifted(first, second, edges) || areEdgesGone(first, second, edges))
   );
 }

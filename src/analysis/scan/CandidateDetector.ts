@@ -111,16 +111,19 @@ function findHiddenAim(
   direction: ThrowDirection,
   armLength: number,
 ): SideSample | undefined {
-  const lastSide = earlierSides[earlierSides.length - 1];
+  // The very last sample may show the arm in the middle of the stroke.
+  const hiddenSide = earlierSides
+    .slice(-2)
+    .filter(side => !hasArm(side))
+    .pop();
   const isNewlyExtended =
     earlierSides.length >= MIN_HIDDEN_AIM_FRAME_COUNT &&
-    !hasArm(lastSide) &&
     !earlierSides.some(
       side => hasArm(side) && isExtended(side, direction, armLength),
     );
   const isHigh =
     arm.wrist.y - arm.shoulder.y <= MAX_AIM_BELOW_SHOULDER_ARMS * armLength;
-  return isNewlyExtended && isHigh ? lastSide : undefined;
+  return isNewlyExtended && isHigh ? hiddenSide : undefined;
 }
 
 /** Finds candidate throws in sparse poses, by either arm and in either direction. */

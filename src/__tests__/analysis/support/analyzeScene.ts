@@ -11,7 +11,7 @@ export function createBackground({ luma = 120, shiftPx = 0 } = {}) {
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       const tile = Math.sin(
-        Math.floor((x + shiftPx) / 13) * 12.9 + Math.floor(y / 11) * 78.2,
+        Math.floor((x + shiftPx) / 13) * 14.9 + Math.floor(y / 11) * 77.2,
       );
       data[(y * width + x) * 3] = luma * (1 + 0.6 * tile);
     }
