@@ -48,7 +48,9 @@ test('acceptance 7: a free player sees 30 days and the longer ranges are locked'
 
   await page.getByRole('radio', { name: '90 days' }).click();
 
-  expect(await getCurrentRoute(page)).toMatchObject({ name: 'Paywall' });
+  await expect
+    .poll(() => getCurrentRoute(page))
+    .toMatchObject({ name: 'Paywall' });
 });
 
 test('a tap on a dot opens its round', async ({ page }) => {

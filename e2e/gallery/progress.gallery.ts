@@ -26,3 +26,12 @@ test('progress-all-rounds', async ({ page }) => {
   await pressButton(page, /^Rhythm,/);
   await captureState(page, 'progress-metric-charts', { isTall: true });
 });
+
+test('progress-old-rounds', async ({ page }) => {
+  await openApp(page, { seed: 'oneWeek' });
+  await page.clock.setSystemTime(Date.now() + 40 * 86_400_000);
+  await page.reload();
+  await openTab(page, 'Progress');
+  await page.getByText('No rounds in 30 days').waitFor();
+  await captureState(page, 'progress-old-rounds');
+});

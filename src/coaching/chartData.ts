@@ -5,7 +5,7 @@ import type { PracticeDay } from './practiceDays';
 import type { Series } from './series';
 
 /** More dots than this overlap on a phone and cannot be tapped apart. */
-export const MAX_DOT_COUNT = 120;
+const MAX_DOT_COUNT = 120;
 const MAX_LINE_POINT_COUNT = 10;
 const MAX_TICK_INTERVAL_COUNT = 3;
 
@@ -75,12 +75,8 @@ export function buildChartData(
   };
 }
 
-/** Returns round axis values that enclose the non-negative `values` and span at least `minSpan`. */
-export function computeTicks(values: number[], minSpan: number): number[] {
-  const margin =
-    Math.max(0, minSpan - Math.max(...values) + Math.min(...values)) / 2;
-  const min = Math.max(0, Math.min(...values) - margin);
-  const max = Math.max(...values) + margin;
+/** Returns round axis values from at most `min` to at least `max`, which must be greater. */
+export function computeTicks(min: number, max: number): number[] {
   const minStep = (max - min) / MAX_TICK_INTERVAL_COUNT;
   const magnitude = 10 ** Math.floor(Math.log10(minStep));
   const factor = [1, 2, 5].find(value => value * magnitude >= minStep) ?? 10;

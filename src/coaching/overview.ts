@@ -16,7 +16,7 @@ import {
 import { computeCurrentStreak } from './streak';
 import { chooseTodaysDrill } from './todaysDrill';
 import { summarizeSeries, type SeriesSummary, type Trend } from './trend';
-import { countRoundsInWeek } from './weeklyGoal';
+import { countRoundsInWeek, listWeekDays } from './weeklyGoal';
 
 export interface SeriesReport extends SeriesSummary {
   series: Series;
@@ -28,6 +28,8 @@ export interface SeriesReport extends SeriesSummary {
 export interface HomeOverview {
   streak: number;
   weekRoundCount: number;
+  /** Monday to Sunday, including the days without rounds. */
+  weekDays: PracticeDay[];
   indexTrend: Trend;
   focusReport: SeriesReport;
   drill: Drill;
@@ -78,6 +80,7 @@ export function buildHomeOverview(
   return {
     streak: computeCurrentStreak(practiceDays, today),
     weekRoundCount: countRoundsInWeek(flattenRounds(recentDays), today),
+    weekDays: listWeekDays(recentDays, today),
     indexTrend: summarizeSeries(INDEX_SERIES, recentDays).trend,
     focusReport: buildSeriesReport(getFocusSeries(focus), recentDays),
     drill: chooseTodaysDrill(practiceDays, focus, today),

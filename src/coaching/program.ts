@@ -3,6 +3,7 @@ import type { Round } from '../storage/schemas';
 import { METRIC_AREAS } from './areas';
 import { getDrillsForArea } from './drills';
 import type { Focus } from './focus';
+import type { LocalDay } from './localDay';
 import { groupPracticeDays } from './practiceDays';
 import {
   DEFAULT_PRIORITY_METRIC,
@@ -52,7 +53,7 @@ export const PROGRAM_WEEKS: readonly ProgramWeek[] = [
 export function createProgram(
   goal: Focus,
   rounds: readonly Round[],
-  startedAt: string,
+  startDay: LocalDay,
 ): Program {
   const metricName =
     getFocusSeries(goal).metricName ??
@@ -68,7 +69,7 @@ export function createProgram(
       doneAt: null,
     })),
   );
-  return { goal, metricName, startedAt, sessions };
+  return { goal, metricName, startDay, sessions };
 }
 
 export function setSessionDoneAt(

@@ -24,8 +24,8 @@ export function getProgramSeries({ goal, metricName }: Program): MetricSeries {
 }
 
 /**
- * The mean of the last rounds before the program started or, for a player who
- * had too few, of their first rounds. Null until those exist.
+ * The mean of the last rounds before the program's first day or, for a player
+ * who had too few, of their first rounds. Null until those exist.
  */
 export function computeStartingLevel(
   program: Program,
@@ -37,7 +37,7 @@ export function computeStartingLevel(
     return null;
   }
   const earlierCount = measuredRounds.filter(
-    ({ createdAt }) => createdAt <= program.startedAt,
+    ({ localDay }) => localDay < program.startDay,
   ).length;
   return computeMean(
     measuredRounds

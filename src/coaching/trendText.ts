@@ -23,17 +23,6 @@ export function describeTrend(series: Series, trend: Trend): string {
   }
 }
 
-/** A sentence that states everything that a trend still needs. */
-export function describeMissingData({
-  missingRoundCount,
-  missingDayCount,
-}: PendingTrend): string {
-  const rounds = formatCount(missingRoundCount, 'more round');
-  return missingDayCount > 0
-    ? `A trend needs ${rounds}, on ${formatCount(missingDayCount, 'more day')}.`
-    : `A trend needs ${rounds}.`;
-}
-
 export function describeThrowDuration(durationMs: number): string {
   return `${(durationMs / 1000).toFixed(2)}\u00A0s a throw`;
 }

@@ -10,6 +10,7 @@ import { RecordButton } from '../components/home/RecordButton';
 import { Shortcuts } from '../components/home/Shortcuts';
 import { StreakChip } from '../components/home/StreakChip';
 import { WeeklyGoalCard } from '../components/home/WeeklyGoalCard';
+import { WeekStrip } from '../components/home/WeekStrip';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { useHome } from '../hooks/home/useHome';
@@ -54,6 +55,9 @@ export function HomeScreen(): ReactElement {
       )}
       <DrillCard drill={home.drill} heading="Today’s drill" />
       <Shortcuts />
+      {home.latestRound && (
+        <WeekStrip days={home.weekDays} today={home.today} />
+      )}
     </Screen>
   );
 }

@@ -6,12 +6,12 @@ import { Card } from '../components/Card';
 import { RecordButton } from '../components/home/RecordButton';
 import { ListCard } from '../components/ListCard';
 import { BadgeList } from '../components/progress/BadgeList';
-import { MetricRow } from '../components/progress/MetricRow';
+import { HistoryPrompt } from '../components/progress/HistoryPrompt';
 import { MonthlySummaryList } from '../components/progress/MonthlySummaryList';
 import { PriorityCard } from '../components/progress/PriorityCard';
 import { RangePicker } from '../components/progress/RangePicker';
 import { SeriesChart } from '../components/progress/SeriesChart';
-import { ProPrompt } from '../components/ProPrompt';
+import { SeriesRow } from '../components/progress/SeriesRow';
 import { Screen } from '../components/Screen';
 import { StateMessage } from '../components/StateMessage';
 import { useProgress } from '../hooks/progress/useProgress';
@@ -36,7 +36,7 @@ export function ProgressScreen(): ReactElement {
           <PriorityCard metricName={progress.priorityMetric} />
           <ListCard>
             {progress.metricReports.map(report => (
-              <MetricRow
+              <SeriesRow
                 key={report.series.title}
                 report={report}
                 isFocus={report.series === getFocusSeries(progress.focus)}
@@ -59,7 +59,7 @@ export function ProgressScreen(): ReactElement {
         </Card>
       )}
       {progress.hasOlderRounds && !progress.isHistoryUnlocked && (
-        <ProPrompt feature="fullHistory" />
+        <HistoryPrompt />
       )}
       <BadgeList />
       <MonthlySummaryList />

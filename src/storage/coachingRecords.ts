@@ -17,7 +17,7 @@ const programSchema = z.object({
   goal: z.enum(FOCUSES),
   /** The metric that the program trains. It does not change after the start. */
   metricName: z.enum(METRIC_NAMES),
-  startedAt: timestampSchema,
+  startDay: z.iso.date(),
   sessions: z.array(programSessionSchema),
 });
 export type Program = z.infer<typeof programSchema>;

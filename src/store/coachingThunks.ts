@@ -1,5 +1,6 @@
 import { findQualifiedBadges } from '../coaching/badges';
 import type { Focus } from '../coaching/focus';
+import { getLocalDay } from '../coaching/localDay';
 import { createProgram, setSessionDoneAt } from '../coaching/program';
 import {
   BADGE_RECORD,
@@ -13,13 +14,15 @@ import { createWriteThunk, type WriteThunk } from './createWriteThunk';
 import { selectPreferences } from './profileSlice';
 import { selectRounds } from './recordingsSlice';
 
-function saveProgram(
-  buildProgram: (state: RootState, now: string) => Program,
-): WriteThunk {
+function createProgramFromToday(state: RootState, goal: Focus): Program {
+  return createProgram(goal, selectRounds(state), getLocalDay(Date.now()));
+}
+
+function saveProgram(buildProgram: (state: RootState) => Program): WriteThunk {
   return createWriteThunk(
     'Your program was not saved',
     async (dispatch, getState, { storage }) => {
-      const program = buildProgram(getState(), new Date().toISOString());
+      const program = buildProgram(getState());
       await storage.setMany(
         encodeRecord(PROGRAM_RECORD, SINGLETON_ID, program),
       );
@@ -30,19 +33,19 @@ function saveProgram(
 
 /** Replaces the program, and with it every done session. */
 export function startProgram(goal: Focus): WriteThunk {
-  return saveProgram((state, now) =>
-    createProgram(goal, selectRounds(state), now),
-  );
+  return saveProgram(state => createProgramFromToday(state, goal));
 }
 
 /** Starts a program for the player's focus when none is stored. */
 export function markSession(sessionId: string, isDone: boolean): WriteThunk {
-  return saveProgram((state, now) => {
-    const program =
+  return saveProgram(state =>
+    setSessionDoneAt(
       state.coaching.program ??
-      createProgram(selectPreferences(state).focus, selectRounds(state), now);
-    return setSessionDoneAt(program, sessionId, isDone ? now : null);
-  });
+        createProgramFromToday(state, selectPreferences(state).focus),
+      sessionId,
+      isDone ? new Date().toISOString() : null,
+    ),
+  );
 }
 
 /** Stores every badge that the history qualifies for and the player does not have yet. */

@@ -35,7 +35,7 @@ export function WeeklyGoalCard({
             size={48}
             thickness={6}
             borderWidth={0}
-            strokeCap="round"
+            strokeCap={roundCount > 0 ? 'round' : 'butt'}
             fill="none"
             progress={Math.min(1, roundCount / goal)}
             color={colors.success}

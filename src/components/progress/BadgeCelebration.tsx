@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BADGE_TEXT } from '../../coaching/badges';
 import { useBadgeCelebration } from '../../hooks/progress/useBadgeCelebration';
+import { navigationRef } from '../../navigation/navigationRef';
 import {
   colors,
   MAX_CONTENT_WIDTH,
@@ -16,16 +17,27 @@ import { BadgeMedal } from './BadgeMedal';
 
 const ANIMATION_DURATION_MS = 250;
 
+function subscribeToNavigation(onChange: () => void): () => void {
+  return navigationRef.addListener('state', onChange);
+}
+
+function isTabScreenOpen(): boolean {
+  return navigationRef.isReady() && navigationRef.getRootState()?.index === 0;
+}
+
 /** Announces a new badge in place of the header's title, between its buttons. It takes no touches. */
 export function BadgeCelebration(): ReactElement | null {
   const badgeId = useBadgeCelebration();
   const { top, left, right } = useSafeAreaInsets();
+  const isOnTab = useSyncExternalStore(subscribeToNavigation, isTabScreenOpen);
   if (!badgeId) {
     return null;
   }
   return (
     <View style={[styles.overlay, { top, left, right }]}>
-      <View style={styles.header}>
+      <View
+        style={[styles.header, isOnTab ? styles.tabHeader : styles.stackHeader]}
+      >
         <Animated.View
           key={badgeId}
           entering={FadeInUp.duration(ANIMATION_DURATION_MS)}
@@ -58,6 +70,13 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
+  },
+  tabHeader: {
+    paddingTop: 6,
+    paddingLeft: spacing.sm,
+    paddingRight: 3 * MIN_TOUCH_SIZE,
+  },
+  stackHeader: {
     paddingTop: 2,
     paddingLeft: MIN_TOUCH_SIZE + spacing.xs,
     paddingRight: 2 * MIN_TOUCH_SIZE + spacing.sm,

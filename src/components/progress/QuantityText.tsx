@@ -16,10 +16,10 @@ export function QuantityText({
   return (
     <AppText variant={variant}>
       {amount}
-      {unit !== '' && (
-        <AppText variant="detail" color="textMuted">
-          {unit === '°' ? unit : `\u00A0${unit}`}
-        </AppText>
+      {unit === '' || unit === '°' ? (
+        unit
+      ) : (
+        <AppText variant="detail" color="textMuted">{`\u00A0${unit}`}</AppText>
       )}
     </AppText>
   );

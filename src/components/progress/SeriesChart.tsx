@@ -3,11 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../coaching/localDay';
 import { formatCount, joinQuantity } from '../../coaching/metricFormat';
 import type { SeriesReport } from '../../coaching/overview';
-import {
-  describeMissingData,
-  describeThrowDuration,
-  describeTrend,
-} from '../../coaching/trendText';
+import { describeThrowDuration, describeTrend } from '../../coaching/trendText';
 import { useSeriesFormat } from '../../hooks/progress/useSeriesFormat';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme';
@@ -39,16 +35,17 @@ export function SeriesChart({
     'isRising' in trend
       ? `${trend.isRising ? 'Up' : 'Down'} from ${joinQuantity(formatValue(trend.earlierAverage))}`
       : describeTrend(series, trend);
-  const period = `Average since ${formatDate(level.firstDay, today)}`;
+  const period =
+    level.firstDay === today
+      ? 'Average today'
+      : `Average since ${formatDate(level.firstDay, today)}`;
   const roundCountText = formatCount(chart.roundCount, 'round');
   return (
     <View style={styles.container}>
       <View>
         <View style={styles.headline}>
           <QuantityText quantity={average} variant="title" />
-          {trend.status !== 'pending' && (
-            <TrendLabel series={series} trend={trend} text={trendText} />
-          )}
+          <TrendLabel series={series} trend={trend} text={trendText} />
         </View>
         <AppText variant="detail" color="textMuted">
           {period}
@@ -60,12 +57,17 @@ export function SeriesChart({
         report={report}
         summary={`${series.title} chart of ${roundCountText}. ${period}: ${joinQuantity(average)}. ${trendText}.`}
       />
+      {trend.status === 'pending' && trend.missingDayCount > 0 && (
+        <AppText variant="caption" color="textMuted">
+          A trend compares days, so it needs rounds on{' '}
+          {formatCount(trend.missingDayCount, 'more day')}.
+        </AppText>
+      )}
       <AppText variant="caption" color="textMuted">
         {series.metricName ? 'Lower' : 'Higher'} is better.{' '}
         {chart.dots.length < chart.roundCount
           ? `The dots show ${chart.dots.length} of ${roundCountText}. Tap one to open it.`
           : 'Tap a dot to open its round.'}
-        {trend.status === 'pending' && ` ${describeMissingData(trend)}`}
       </AppText>
     </View>
   );

@@ -6,7 +6,7 @@ import type { Trend } from '../../coaching/trend';
 import { colors } from '../../theme';
 import { createScale, formatPoints, getExtent } from './chartGeometry';
 
-const HEIGHT = 28;
+const DEFAULT_HEIGHT = 28;
 const STROKE_WIDTH = 2;
 
 const LINE_COLORS: Record<Trend['status'], string> = {
@@ -19,12 +19,14 @@ const LINE_COLORS: Record<Trend['status'], string> = {
 interface SparklineProps {
   report: SeriesReport;
   width: number;
+  height?: number;
 }
 
-/** The chart's line in miniature. Its scale starts at zero, so that noise looks flat. */
+/** The chart's line in miniature. Its scale is as tall as the largest value, so that noise looks flat. */
 export function Sparkline({
   report: { chart, trend },
   width,
+  height = DEFAULT_HEIGHT,
 }: SparklineProps): ReactElement | null {
   if (chart.line.length < 2) {
     return null;
@@ -33,13 +35,14 @@ export function Sparkline({
     STROKE_WIDTH,
     width - STROKE_WIDTH,
   ]);
-  const scaleY = createScale(getExtent([0, ...chart.line.map(({ y }) => y)]), [
-    HEIGHT - STROKE_WIDTH,
-    STROKE_WIDTH,
-  ]);
+  const [minY, maxY] = getExtent(chart.line.map(({ y }) => y));
+  const scaleY = createScale(
+    [minY / 2, maxY + minY / 2],
+    [height - STROKE_WIDTH, STROKE_WIDTH],
+  );
   return (
     <View aria-hidden>
-      <Svg width={width} height={HEIGHT} fill="none">
+      <Svg width={width} height={height} fill="none">
         <Polyline
           points={formatPoints(
             chart.line.map(({ x, y }) => ({ x: scaleX(x), y: scaleY(y) })),

@@ -1,4 +1,5 @@
 import { findMinimum } from '../../analysis/statistics';
+import { SPREAD_LIMITS } from '../../analysis/thresholds';
 import type { Point } from '../../analysis/types';
 import {
   computeTicks,
@@ -14,8 +15,10 @@ import { createScale, getExtent } from './chartGeometry';
 export const CHART_HEIGHT = 184;
 export const PLOT_INSETS = { left: 32, right: 6, top: 10, bottom: 30 };
 
-/** The value axis spans at least this many display steps, so that tiny differences look tiny. */
-const MIN_AXIS_STEP_COUNT = 6;
+const MAX_INDEX = 100;
+
+/** The value axis covers at least this share of the full scale, so that small differences look small. */
+const MIN_AXIS_FRACTION = 0.2;
 
 /** From this many days on, the date axis names months and years. */
 const MIN_LONG_SPAN_DAYS = 180;
@@ -32,6 +35,17 @@ export interface ChartLayout {
   line: Point[];
   ticks: { text: string; y: number }[];
   dateLabels: DateLabel[];
+}
+
+function computeValueDomain(
+  { metricName }: Series,
+  points: Point[],
+): [number, number] {
+  const fullScale = metricName ? SPREAD_LIMITS[metricName] : MAX_INDEX;
+  const upperLimit = metricName ? Infinity : MAX_INDEX;
+  const [min, max] = getExtent(points.map(({ y }) => y));
+  const margin = Math.max(0, MIN_AXIS_FRACTION * fullScale - (max - min)) / 2;
+  return [Math.max(0, min - margin), Math.min(upperLimit, max + margin)];
 }
 
 function layOutDateLabels(
@@ -66,10 +80,8 @@ export function layOutChart(
 ): ChartLayout {
   const convert = (value: number): number =>
     convertSeriesValue(series, value, units);
-  const tickValues = computeTicks(
-    [...dots, ...line].map(({ y }) => convert(y)),
-    convert(MIN_AXIS_STEP_COUNT * series.resolution),
-  );
+  const [minY, maxY] = computeValueDomain(series, [...dots, ...line]);
+  const tickValues = computeTicks(convert(minY), convert(maxY));
   const horizontalRange: [number, number] = [
     PLOT_INSETS.left,
     width - PLOT_INSETS.right,

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import {
   countDoneSessions,
+  createProgram,
   findNextSession,
   FREE_PROGRAM_WEEK,
 } from '../../coaching/program';
@@ -11,14 +12,15 @@ import {
 } from '../../coaching/programTargets';
 import type { Focus } from '../../coaching/focus';
 import type { Program, ProgramSession } from '../../storage/coachingRecords';
-import { selectProgram } from '../../store/coachingSelectors';
 import { markSession, startProgram } from '../../store/coachingThunks';
 import { selectPreferences } from '../../store/profileSlice';
 import { selectRounds } from '../../store/recordingsSlice';
 import { useProFeature } from '../useProFeature';
 import { useAppDispatch, useAppSelector } from '../useStore';
+import { useToday } from '../useToday';
 
 interface ProgramState {
+  /** The stored program or, until there is one, a draft for the player's focus. */
   program: Program;
   startingLevel: number | null;
   doneCount: number;
@@ -34,9 +36,14 @@ interface ProgramState {
 
 export function useProgram(): ProgramState {
   const dispatch = useAppDispatch();
-  const program = useAppSelector(selectProgram);
+  const today = useToday();
+  const storedProgram = useAppSelector(state => state.coaching.program);
   const rounds = useAppSelector(selectRounds);
-  const { units } = useAppSelector(selectPreferences);
+  const { focus, units } = useAppSelector(selectPreferences);
+  const program = useMemo(
+    () => storedProgram ?? createProgram(focus, rounds, today),
+    [storedProgram, focus, rounds, today],
+  );
   const { isUnlocked } = useProFeature('fullProgram');
   const nextSession = findNextSession(program);
   const [week, selectWeek] = useState(

@@ -17,19 +17,29 @@ import { TrendLabel } from './TrendLabel';
 const SPARKLINE_WIDTH = 56;
 const MIN_ROW_WIDTH_WITH_SPARKLINE = 300;
 
-interface MetricRowProps {
+/** The chart says what a pending trend needs, so that the rows do not all repeat it. */
+function describeStatus({ series, level, trend }: SeriesReport): string {
+  if (!level) {
+    return 'Not measured';
+  }
+  return trend.status === 'pending'
+    ? 'No trend yet'
+    : describeTrend(series, trend);
+}
+
+interface SeriesRowProps {
   report: SeriesReport;
   isFocus: boolean;
 }
 
 /** One metric's level and trend. It expands to the metric's chart. */
-export function MetricRow({ report, isFocus }: MetricRowProps): ReactElement {
+export function SeriesRow({ report, isFocus }: SeriesRowProps): ReactElement {
   const { series, level, trend } = report;
   const [isExpanded, setIsExpanded] = useState(false);
   const [{ width }, onLayout] = useElementSize();
   const formatValue = useSeriesFormat(series);
   const average = level && formatValue(level.average);
-  const trendText = level ? describeTrend(series, trend) : 'Not measured';
+  const trendText = describeStatus(report);
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
   const label = [
     series.title,
