@@ -161,8 +161,13 @@ function fitStep(
     if (observations.length < MIN_OBSERVATION_COUNT) {
       break;
     }
+    // Without a sample before the stroke, its tail alone would fit a release at any earlier time.
+    const earliestMs = Math.max(
+      centerMs - radiusMs,
+      travel[0].t + 2 * WIDTH_LIMITS_MS[0],
+    );
     sigmoid = fitSigmoid(observations, {
-      centerMs: [centerMs - radiusMs, centerMs + radiusMs],
+      centerMs: [earliestMs, Math.max(earliestMs, centerMs + radiusMs)],
       widthMs: WIDTH_LIMITS_MS,
       outlierScale: OUTLIER_SCALE_ARMS,
     });

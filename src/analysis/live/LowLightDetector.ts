@@ -29,9 +29,20 @@ export class LowLightDetector {
       Math.max(1 / this.sampleCount, 1 - decay),
     );
     this.lastTimeMs = timeMs;
-    if (Math.abs(timeMs - this.firstTimeMs) >= LIVE_LUMA_WARM_UP_MS) {
-      const margin = this.isLowLight ? LOW_LIGHT_HYSTERESIS_LUMA : 0;
-      this.isLowLight = this.meanLuma < LOW_LIGHT_LUMA + margin;
+    this.isLowLight =
+      this.meanLuma < this.getThreshold(Math.abs(timeMs - this.firstTimeMs));
+  }
+
+  private getThreshold(elapsedMs: number): number {
+    if (this.isLowLight) {
+      return LOW_LIGHT_LUMA + LOW_LIGHT_HYSTERESIS_LUMA;
     }
+    if (elapsedMs < LIVE_LUMA_WARM_UP_MS) {
+      return 0;
+    }
+    // An early average may cover only the dark half of a slow flicker.
+    return elapsedMs < LIVE_LUMA_SMOOTHING_MS
+      ? LOW_LIGHT_LUMA - LOW_LIGHT_HYSTERESIS_LUMA
+      : LOW_LIGHT_LUMA;
   }
 }
