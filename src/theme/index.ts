@@ -17,6 +17,8 @@ export const colors = {
   warningSurface: '#3A2B13',
   error: '#FF6B6B',
   errorSurface: '#3A1B1D',
+  /** The heatmap's cells. It differs from every dart's colour. */
+  heat: '#F2762E',
   /** Behind text that is drawn over video. */
   scrim: 'rgba(17, 18, 20, 0.86)',
 } as const;

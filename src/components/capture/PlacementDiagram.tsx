@@ -26,6 +26,7 @@ export function PlacementDiagram({
   width,
 }: PlacementDiagramProps): ReactElement {
   const isRightHanded = hand === 'R';
+  const mirrorX = (x: number): number => (isRightHanded ? x : WIDTH - x);
   return (
     <View
       accessible
@@ -88,16 +89,22 @@ export function PlacementDiagram({
             fill={colors.accentLight}
           />
         </G>
-        <Text
-          x={isRightHanded ? 76 : WIDTH - 76}
-          y={66}
-          textAnchor="middle"
+        <G
           fontFamily={fonts.semiBold}
-          fontSize={13}
-          fill={colors.text}
+          textAnchor="middle"
+          fill={colors.textMuted}
+          fontSize={9.5}
         >
-          2–3 m
-        </Text>
+          <Text x={mirrorX(34)} y={62} fontSize={12} fill={colors.text}>
+            2–3 m
+          </Text>
+          <Text x={mirrorX(66)} y={93}>
+            Phone
+          </Text>
+          <Text x={mirrorX(118)} y={49}>
+            Board
+          </Text>
+        </G>
       </Svg>
     </View>
   );

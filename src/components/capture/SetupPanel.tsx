@@ -47,7 +47,7 @@ export function SetupPanel({
           />
         )}
         <Card style={styles.placement}>
-          <PlacementDiagram hand={hand} width={112} />
+          <PlacementDiagram hand={hand} width={104} />
           <View style={styles.placementText}>
             <AppText variant="bodyStrong">Side-on, hip height</AppText>
             <AppText variant="detail" color="textMuted">
@@ -95,8 +95,8 @@ const styles = StyleSheet.create({
   placement: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.lg,
-    paddingVertical: spacing.md,
+    gap: spacing.md,
+    padding: spacing.md,
   },
   placementText: { flex: 1, gap: 2 },
 });

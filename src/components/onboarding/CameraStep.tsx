@@ -19,7 +19,7 @@ export function CameraStep({ hand }: { hand: Hand }): ReactElement {
         Your phone films you from the side, at hip height, and follows your arm.
       </AppText>
       <Card style={styles.diagram}>
-        <PlacementDiagram hand={hand} width={220} />
+        <PlacementDiagram hand={hand} width={250} />
       </Card>
       <ListCard>
         <ListRow icon={ShieldCheck} title="Videos stay on this phone" />

@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingBottom: spacing.lg,
   },
-  tagline: { maxWidth: 300, alignSelf: 'center' },
+  tagline: { maxWidth: 270, alignSelf: 'center' },
 });

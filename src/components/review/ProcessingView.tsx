@@ -34,7 +34,7 @@ export function ProcessingView({
             Measuring your throws
           </AppText>
           <AppText color="textMuted" align="center">
-            Go and fetch your darts. Everything stays on this phone.
+            Time to fetch your darts.
           </AppText>
         </View>
         <View

@@ -11,6 +11,7 @@ import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { AutoTrimCount } from '../capture/AutoTrimCount';
 import { Screen } from '../Screen';
+import { DartTimeList } from './DartTimeList';
 import { HandMismatchCard } from './HandMismatchCard';
 import { QualityReasonList } from './QualityReasonList';
 import { QualityVerdict } from './QualityVerdict';
@@ -73,6 +74,9 @@ export function QualityResultView({
       <View style={styles.content}>
         <QualityVerdict result={result} />
         <QualityReasonList reasons={result.qualityReasons} />
+        {result.rounds.length === 1 && (
+          <DartTimeList darts={result.rounds[0].darts} />
+        )}
         <HandMismatchCard
           detectedHand={result.detectedHand}
           onSwitchHand={review.switchHand}

@@ -1,7 +1,6 @@
 import { Check, TriangleAlert, X } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DARTS_PER_ROUND } from '../../analysis/thresholds';
 import type { AnalysisResult } from '../../analysis/types';
 import { formatCount } from '../../coaching/metricFormat';
 import { QUALITY_LABELS } from '../../coaching/qualityText';
@@ -22,7 +21,7 @@ function describeResult({ quality, rounds, throws }: AnalysisResult): string {
       throws.length === 0
         ? 'No throw was found'
         : `${formatCount(throws.length, 'throw')} found`;
-    return `${found}. A round needs ${DARTS_PER_ROUND} clear darts in a row.`;
+    return `${found}.\nA round needs three clear darts.`;
   }
   const subject =
     rounds.length === 1
@@ -47,7 +46,7 @@ export function QualityVerdict({
         <IndexRing
           consistencyIndex={onlyRound.consistencyIndex}
           level={onlyRound.level}
-          size={result.quality === 'good' ? 200 : 132}
+          size={result.quality === 'good' ? 180 : 132}
         />
       ) : (
         <SegmentRing

@@ -54,7 +54,7 @@ export function HeatmapCanvas({
           width={side}
           height={side}
           r={2}
-          color={colors.warning}
+          color={colors.heat}
           opacity={getCellOpacity(intensity)}
         />
       ))}

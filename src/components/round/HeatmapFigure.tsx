@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     width: 9,
     height: 9,
     borderRadius: 2,
-    backgroundColor: colors.warning,
+    backgroundColor: colors.heat,
   },
   releaseDot: {
     width: 8,

@@ -1,11 +1,12 @@
 import { useSyncExternalStore } from 'react';
+import { LIVE_FRAME_INTERVALS_MS } from '../../analysis/thresholds';
 import type { LiveStatus } from '../../analysis/types';
 
 const INITIAL_STATUS: LiveStatus = {
   joints: {},
   aspectRatio: null,
   isLowLight: false,
-  frameIntervalMs: 100,
+  frameIntervalMs: LIVE_FRAME_INTERVALS_MS.empty,
 };
 
 /** Holds the live status outside React, so that a camera frame re-renders only the views that read it. */

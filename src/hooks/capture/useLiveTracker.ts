@@ -36,6 +36,8 @@ export function useLiveTracker(hand: Hand, isCounting: boolean): LiveTracking {
     const tracker = createLiveTracker(inference, {
       hand,
       onStatus: statusStore.setStatus,
+      // Recording works without live tracking, and the analysis reports a broken model.
+      onError: console.warn,
       onThrow(releaseTimeMs) {
         const liveThrow = {
           releaseMs: releaseTimeMs - (countingStartMs.current ?? releaseTimeMs),
