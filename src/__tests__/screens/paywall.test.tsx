@@ -6,8 +6,8 @@ import {
   openScreen,
   pressButton,
   renderApp,
-  restartApp,
 } from '../support/renderApp';
+import { setAppState } from '../support/setAppState';
 
 const TRIAL_BUTTON = 'Start 14-day free trial';
 
@@ -227,13 +227,14 @@ describe('a player with PRO', () => {
     expect(screen.getByText('You have PRO')).toBeOnTheScreen();
   });
 
-  it('loses PRO at a launch after the plan lapsed', async () => {
+  it('loses PRO on return to the foreground after a lapse', async () => {
     const services = await renderApp({ plan: 'monthly' });
     jest
       .spyOn(services.purchases, 'getEntitlement')
       .mockResolvedValue({ isPro: false, source: null, expiresAt: null });
 
-    await restartApp(services);
+    await setAppState('background');
+    await setAppState('active');
 
     await openScreen('Paywall');
     expect(screen.getByText(TRIAL_BUTTON)).toBeOnTheScreen();

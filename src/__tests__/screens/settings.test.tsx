@@ -10,6 +10,7 @@ import {
   pressButton,
   renderApp,
 } from '../support/renderApp';
+import { setAppState } from '../support/setAppState';
 
 async function openSettings(options = {}) {
   const services = await renderApp(options);
@@ -138,6 +139,17 @@ describe('reminders', () => {
 
     expect(screen.getByRole('switch', { name: /^Weekly/ })).not.toBeChecked();
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+  });
+
+  it('schedules on return from the system settings with the permission', async () => {
+    const services = createDeniedServices();
+    await openSettings({ services, preferences });
+    await setAppState('background');
+
+    services.notifications.isAllowed = true;
+    await setAppState('active');
+
+    expect(services.notifications.reminders).not.toEqual([]);
   });
 
   it('explains when the permission was revoked later', async () => {

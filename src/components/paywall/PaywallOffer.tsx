@@ -5,10 +5,9 @@ import { useElementSize } from '../../hooks/useElementSize';
 import type { ProFeature } from '../../subscription/proFeatures';
 import { spacing } from '../../theme';
 import { HandPathsArt } from '../HandPathsArt';
-import { Screen } from '../Screen';
 import { CheckoutBanner } from './CheckoutBanner';
-import { CloseButton } from './CloseButton';
 import { PaywallActions } from './PaywallActions';
+import { PaywallFrame } from './PaywallFrame';
 import { PaywallLinks } from './PaywallLinks';
 import { BenefitList, PaywallTitle } from './PaywallPitch';
 import { ProductPicker } from './ProductPicker';
@@ -38,9 +37,7 @@ export function PaywallOffer({
 
   return (
     <View style={styles.screen} onLayout={onScreenLayout}>
-      <Screen
-        variant="plain"
-        actions={<CloseButton />}
+      <PaywallFrame
         footer={
           <>
             {checkout.outcome && <CheckoutBanner outcome={checkout.outcome} />}
@@ -61,7 +58,7 @@ export function PaywallOffer({
         <ProductPicker paywall={paywall} />
         {isCompact && benefits}
         {isCompact && links}
-      </Screen>
+      </PaywallFrame>
     </View>
   );
 }

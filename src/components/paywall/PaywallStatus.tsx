@@ -6,10 +6,9 @@ import { openSubscriptionSettings } from '../../store/systemThunks';
 import { describePlan, isRenewing } from '../../subscription/plans';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { Screen } from '../Screen';
 import { CheckoutBanner } from './CheckoutBanner';
-import { CloseButton } from './CloseButton';
 import { PaywallActions } from './PaywallActions';
+import { PaywallFrame } from './PaywallFrame';
 import { PaywallLinks } from './PaywallLinks';
 import { PlanHero } from './PlanHero';
 import { ProductPicker } from './ProductPicker';
@@ -21,9 +20,7 @@ export function PaywallStatus({ paywall }: { paywall: Paywall }): ReactElement {
   const { subscription, checkout } = paywall;
   const isSubscriber = isRenewing(subscription.source);
   return (
-    <Screen
-      variant="plain"
-      actions={<CloseButton />}
+    <PaywallFrame
       footer={
         <>
           {checkout.outcome && <CheckoutBanner outcome={checkout.outcome} />}
@@ -56,6 +53,6 @@ export function PaywallStatus({ paywall }: { paywall: Paywall }): ReactElement {
           <ProductPicker paywall={paywall} />
         </>
       )}
-    </Screen>
+    </PaywallFrame>
   );
 }

@@ -6,8 +6,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import { openSubscriptionSettings } from '../../store/systemThunks';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { Screen } from '../Screen';
-import { CloseButton } from './CloseButton';
+import { PaywallFrame } from './PaywallFrame';
 import { PlanHero } from './PlanHero';
 
 interface PaywallSuccessProps {
@@ -41,11 +40,7 @@ export function PaywallSuccess({
     </>
   );
   return (
-    <Screen
-      variant="plain"
-      actions={<CloseButton />}
-      footer={isUpgrade && cancellationActions}
-    >
+    <PaywallFrame footer={isUpgrade && cancellationActions}>
       <PlanHero title={title} planText={planText} />
       {isUpgrade && (
         <Banner
@@ -55,6 +50,6 @@ export function PaywallSuccess({
           message="The store keeps billing you for it until you do."
         />
       )}
-    </Screen>
+    </PaywallFrame>
   );
 }
