@@ -1,3 +1,4 @@
+import { formatCount } from '../coaching/metricFormat';
 import { getClockTarget } from './aroundTheClock';
 import { BULL_SEGMENT, formatDart } from './darts';
 import { getVisitPoints } from './gameStatistics';
@@ -12,10 +13,6 @@ export const GAME_NAMES: Record<GameType, string> = {
 };
 
 const NO_VALUE = '–';
-
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 export function formatStatistic(value: number | null, digitCount = 0): string {
   return value === null ? NO_VALUE : value.toFixed(digitCount);

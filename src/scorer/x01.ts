@@ -11,7 +11,7 @@ import {
   type VisitTotal,
 } from './types';
 
-export const MAX_VISIT_TOTAL = 180;
+const MAX_VISIT_TOTAL = 180;
 
 /** No three darts sum to these. */
 const IMPOSSIBLE_TOTALS = [163, 166, 169, 172, 173, 175, 176, 178, 179];

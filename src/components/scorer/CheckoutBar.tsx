@@ -1,10 +1,10 @@
 import { ChevronRight } from 'lucide-react-native';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../coaching/metricFormat';
 import { suggestCheckout } from '../../scorer/checkout';
 import { formatDart } from '../../scorer/darts';
 import { getCurrentScore, getRemainingDartCount } from '../../scorer/game';
-import { formatCount } from '../../scorer/gameText';
 import type { Game } from '../../scorer/types';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';

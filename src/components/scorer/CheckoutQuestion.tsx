@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../coaching/metricFormat';
 import { getCheckoutDartCounts } from '../../scorer/checkout';
-import { formatCount } from '../../scorer/gameText';
 import { DARTS_PER_VISIT, type VisitTotal } from '../../scorer/types';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';

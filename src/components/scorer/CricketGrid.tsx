@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatCount } from '../../coaching/metricFormat';
 import type { DartInput } from '../../hooks/scorer/useDartInput';
 import {
   CRICKET_SEGMENTS,
@@ -7,11 +8,7 @@ import {
   isClosedByAll,
 } from '../../scorer/cricket';
 import { getRoundNumber } from '../../scorer/game';
-import {
-  describePlayer,
-  formatCount,
-  formatSegment,
-} from '../../scorer/gameText';
+import { describePlayer, formatSegment } from '../../scorer/gameText';
 import type { Game } from '../../scorer/types';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';

@@ -3,7 +3,7 @@ import type { Game } from '../../scorer/types';
 import { updateGame } from '../../store/gameThunks';
 import { useAppDispatch } from '../useStore';
 
-export interface GameEntry {
+interface GameEntry {
   /** `applyEntry` receives the latest game, which can be ahead of the rendered one. */
   submitEntry(applyEntry: (game: Game) => Game): void;
   undoLastEntry(): void;
