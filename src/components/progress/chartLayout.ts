@@ -30,7 +30,7 @@ interface DateLabel {
 }
 
 /** A chart's parts in pixels from its top left corner. */
-export interface ChartLayout {
+interface ChartLayout {
   dots: RoundPoint[];
   line: Point[];
   ticks: { text: string; y: number }[];
