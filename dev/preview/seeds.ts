@@ -4,6 +4,7 @@ import {
   resolveDataPath,
 } from '../../src/storage/recordingFiles';
 import { createEntitlement } from '../FakePurchaseService';
+import { createGames } from '../scenarios/createGames';
 import { createHistory } from '../scenarios/createHistory';
 import { seedStorage } from '../scenarios/seedStorage';
 import type { PreviewServices } from './createPreviewServices';
@@ -28,6 +29,7 @@ export interface SeedParameters {
 }
 
 const VIDEO_COUNT = 3;
+const ROUNDS_PER_GAME = 5;
 
 /** Applies the page's `SeedParameters`, and removes them so that a reload keeps the data. */
 export async function applySeedParameters(
@@ -55,6 +57,10 @@ export async function applySeedParameters(
       },
       rounds: createHistory({ ...historySize, nowMs: Date.now() }),
       videoCount: VIDEO_COUNT,
+      games: createGames({
+        gameCount: Math.floor(historySize.roundCount / ROUNDS_PER_GAME),
+        nowMs: Date.now(),
+      }),
     });
   }
   ['seed', 'plan', 'autoTrimsUsed'].forEach(name =>

@@ -1,5 +1,6 @@
 import type { DartMotion, Point } from '../../src/analysis/types';
 import type { Services } from '../../src/services/Services';
+import { GAME_RECORD, type StoredGame } from '../../src/storage/gameRecords';
 import {
   getVideoPath,
   getVideoUri,
@@ -33,6 +34,7 @@ export interface SeedData {
   rounds?: Round[];
   /** This many of the latest rounds get a copy of the sample video. */
   videoCount?: number;
+  games?: StoredGame[];
 }
 
 /** Moves each of the sample's hand paths so that it passes through the round's release point. */
@@ -52,7 +54,13 @@ function createMotions(round: Round): DartMotion[] {
 /** Stores a player who has finished onboarding, with the given rounds. */
 export async function seedStorage(
   { storage, files }: Pick<Services, 'storage' | 'files'>,
-  { preferences, subscription, rounds = [], videoCount = 0 }: SeedData,
+  {
+    preferences,
+    subscription,
+    rounds = [],
+    videoCount = 0,
+    games = [],
+  }: SeedData,
 ): Promise<void> {
   const sample = getSample();
   const entries = {
@@ -91,6 +99,9 @@ export async function seedStorage(
       await files.writeBase64(getVideoPath(files, recordingId), video);
       await writePoseFrames(files, recordingId, sample.poseFrames);
     }
+  }
+  for (const game of games) {
+    Object.assign(entries, encodeRecord(GAME_RECORD, game.id, game));
   }
   await storage.setMany(entries);
 }
