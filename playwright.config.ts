@@ -26,6 +26,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '**/*.spec.ts' },
     { name: 'gallery', testMatch: '**/*.gallery.ts' },
+    { name: 'benchmark', testMatch: '**/*.benchmark.ts' },
   ],
   webServer: {
     command: `vite build ${viteConfig} --logLevel error && vite preview ${viteConfig}`,
