@@ -80,6 +80,9 @@ export const AIMING_PLAYER_WEIGHT = 1.5;
 /** The other arm's label is taken as a swap when that arm is this much further forward and up. */
 export const LABEL_SWAP_MARGIN_ARMS = 0.3;
 
+/** An elbow belongs to the other shoulder when that one is this much nearer. */
+export const SHOULDER_SWAP_MARGIN_ARMS = 0.15;
+
 /** A wrist further than this from an elbow does not belong to it. */
 export const MAX_FOREARM_ARMS = 0.7;
 

@@ -16,9 +16,9 @@ interface Smoothing {
 
 const SMOOTHING: Record<JointName, Smoothing> = {
   wrist: { timeScaleMs: 700, strokeSpan: 0.8, noiseRatio: 0.035 },
-  elbow: { timeScaleMs: 900, strokeSpan: 0.8, noiseRatio: 0.07 },
-  shoulder: { timeScaleMs: 1200, strokeSpan: 0.2, noiseRatio: 0.4 },
-  nose: { timeScaleMs: 900, strokeSpan: 0, noiseRatio: 0.1 },
+  elbow: { timeScaleMs: 700, strokeSpan: 0.8, noiseRatio: 0.07 },
+  shoulder: { timeScaleMs: 2500, strokeSpan: 0.1, noiseRatio: 0.4 },
+  nose: { timeScaleMs: 900, strokeSpan: 0.5, noiseRatio: 0.1 },
   hip: { timeScaleMs: 2000, strokeSpan: 0, noiseRatio: 0.5 },
 };
 

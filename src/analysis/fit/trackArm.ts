@@ -14,6 +14,9 @@ import type { Hand, PoseFrame } from '../types';
 /** An elbow this far below the shoulder hangs at the side. */
 const HANGING_ELBOW_ARMS = 0.45;
 
+/** A wrist this far below the elbow is not aiming or throwing. */
+const HANGING_WRIST_ARMS = 0.2;
+
 /** The throwing side through one throw. */
 export interface ArmTrack {
   /** In ascending time, without implausible joints. */
@@ -65,10 +68,19 @@ function removeIdleArm(
     : sample;
 }
 
-export function trackArm(
-  frames: PoseFrame[],
-  { direction, hand, stance }: Candidate,
-): ArmTrack {
+/** When the cocked hand is hidden by the head, the model may join the idle hand to the throwing elbow. */
+function removeIdleWrist(
+  sample: SideSample,
+  { extendedMs, stance }: Candidate,
+): SideSample {
+  const { t, elbow, wrist } = sample;
+  const isHanging =
+    elbow && wrist && wrist.y - elbow.y > HANGING_WRIST_ARMS * stance.armLength;
+  return t < extendedMs && isHanging ? { ...sample, wrist: undefined } : sample;
+}
+
+export function trackArm(frames: PoseFrame[], candidate: Candidate): ArmTrack {
+  const { direction, hand, stance } = candidate;
   const sortedFrames = [...frames].sort((a, b) => a.t - b.t);
   const selectSides = (expectedHand: Hand): SideSample[] =>
     sortedFrames.map(frame =>
@@ -77,7 +89,10 @@ export function trackArm(
   const leftCount = selectSides(hand).filter(side => side.hand === 'L').length;
   const majorityHand = leftCount > frames.length / 2 ? 'L' : 'R';
   const sides = selectSides(majorityHand).map(side =>
-    removeIdleArm(side, majorityHand, stance.armLength),
+    removeIdleWrist(
+      removeIdleArm(side, majorityHand, stance.armLength),
+      candidate,
+    ),
   );
   const samples = removeLimbOutliers(
     removeLimbOutliers(sides, 'shoulder', 'elbow'),

@@ -5,6 +5,7 @@ import {
   MAX_AIM_BELOW_SHOULDER_ARMS,
   MAX_FOREARM_ARMS,
   MIN_WRIST_ABOVE_ELBOW_ARMS,
+  SHOULDER_SWAP_MARGIN_ARMS,
 } from '../thresholds';
 import type {
   Hand,
@@ -35,6 +36,10 @@ export function findKeypoint(
   name: KeypointName,
 ): Keypoint | undefined {
   return keypoints.find(keypoint => keypoint.name === name);
+}
+
+function getOtherHand(hand: Hand): Hand {
+  return hand === 'L' ? 'R' : 'L';
 }
 
 export function getSide(frame: PoseFrame, hand: Hand): SideSample {
@@ -100,33 +105,36 @@ function isWristHeldUp(
   );
 }
 
-/** The model often puts one arm's wrist label on the other arm. This gives the elbow the wrist that fits it. */
+/** The model often mixes the two arms' labels. This gives an elbow the shoulder and the wrist that fit it. */
 export function getRepairedSide(
   frame: PoseFrame,
   hand: Hand,
   armLength: number,
 ): SideSample {
   const side = getSide(frame, hand);
+  const other = getSide(frame, getOtherHand(hand));
   const { elbow } = side;
   if (!elbow) {
     return side;
   }
-  const otherWrist = findKeypoint(
-    frame,
-    hand === 'L' ? 'rightWrist' : 'leftWrist',
-  );
+  const getDistance = (point?: Point): number =>
+    point ? computeDistance(point, elbow) / armLength : Infinity;
+  const isShoulderSwapped =
+    getDistance(other.shoulder) + SHOULDER_SWAP_MARGIN_ARMS <
+    getDistance(side.shoulder);
+  const shoulder = isShoulderSwapped ? other.shoulder : side.shoulder;
   // The idle hand often rests below the throwing elbow, holding the next darts.
-  const raisedOtherWrist =
-    otherWrist && otherWrist.y < elbow.y ? otherWrist : undefined;
-  const wrist = [side.wrist, raisedOtherWrist].find(
-    point =>
-      point && computeDistance(point, elbow) <= MAX_FOREARM_ARMS * armLength,
+  const raisedWrists = [side.wrist, other.wrist].filter(
+    point => point && point.y < elbow.y,
+  );
+  const wrist = [...raisedWrists, side.wrist].find(
+    point => getDistance(point) <= MAX_FOREARM_ARMS,
   );
   if (!wrist && isWristHeldUp(side, armLength)) {
     // The elbow is the wrong joint, such as that of somebody behind the player.
     return { ...side, elbow: undefined };
   }
-  return { ...side, wrist };
+  return { ...side, shoulder, wrist };
 }
 
 /**
@@ -140,11 +148,7 @@ export function selectThrowingSide(
   armLength: number,
 ): SideSample {
   const expected = getRepairedSide(frame, expectedHand, armLength);
-  const other = getRepairedSide(
-    frame,
-    expectedHand === 'L' ? 'R' : 'L',
-    armLength,
-  );
+  const other = getRepairedSide(frame, getOtherHand(expectedHand), armLength);
   const advantage =
     computeLead([other.elbow, other.wrist], direction) -
     computeLead([expected.elbow, expected.wrist], direction);
