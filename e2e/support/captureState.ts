@@ -1,11 +1,13 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
+import { enlargeText } from './enlargeText';
 
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const VIEWPORTS = [
   { width: 320, height: 568 },
   { width: 430, height: 932 },
+  { width: 844, height: 390 },
   DEFAULT_VIEWPORT,
 ];
 const TALL_VIEWPORT = { width: 390, height: 1900 };
@@ -26,8 +28,8 @@ async function findSeriousViolations(page: Page) {
 
 /**
  * Checks the current state with axe. With SCREENSHOT_DIRECTORY set, it also
- * saves `<name>.<width>x<height>.png` for each phone size; `isTall` adds one
- * that shows a scrolling screen whole.
+ * saves `<name>.<width>x<height>.png` for each phone size and
+ * `<name>.large-text.png`; `isTall` adds one that shows a scrolling screen whole.
  */
 export async function captureState(
   page: Page,
@@ -42,6 +44,12 @@ export async function captureState(
       const fileName = `${name}.${viewport.width}x${viewport.height}.png`;
       await page.screenshot({ path: path.join(outputDirectory, fileName) });
     }
+    const restoreText = await enlargeText(page);
+    await page.waitForTimeout(SETTLE_DURATION_MS);
+    await page.screenshot({
+      path: path.join(outputDirectory, `${name}.large-text.png`),
+    });
+    await restoreText();
   } else {
     await page.waitForTimeout(SETTLE_DURATION_MS);
   }

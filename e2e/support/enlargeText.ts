@@ -1,0 +1,46 @@
+import type { Page } from '@playwright/test';
+
+/**
+ * Imitates a system text size of 200%, which react-native-web does not
+ * support, within each text's `maxFontSizeMultiplier`. Returns the function
+ * that restores the text.
+ */
+export async function enlargeText(page: Page) {
+  const content = await page.evaluate(() => {
+    function getMultiplier(element) {
+      const fiberKey = Object.keys(element).find(key =>
+        key.startsWith('__reactFiber'),
+      );
+      // The fiber above a DOM text element is its Text or TextInput component.
+      for (
+        let fiber = element[fiberKey]?.return, depth = 0;
+        fiber && depth < 3;
+        fiber = fiber.return, depth++
+      ) {
+        const { allowFontScaling, maxFontSizeMultiplier } =
+          fiber.memoizedProps ?? {};
+        if (allowFontScaling === false || maxFontSizeMultiplier) {
+          return maxFontSizeMultiplier ?? 1;
+        }
+      }
+      return 2;
+    }
+
+    const elements = document.querySelectorAll<HTMLElement>(
+      '[dir=auto], [dir=auto] span, input',
+    );
+    return [...elements]
+      .map((element, index) => {
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        const multiplier = getMultiplier(element);
+        element.dataset.textIndex = String(index);
+        return `[data-text-index="${index}"] {
+          font-size: calc(${fontSize} * ${multiplier}) !important;
+          line-height: calc(${lineHeight} * ${multiplier}) !important;
+        }`;
+      })
+      .join('\n');
+  });
+  const style = await page.addStyleTag({ content });
+  return () => style.evaluate(element => element.remove());
+}
