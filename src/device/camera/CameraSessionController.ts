@@ -83,18 +83,23 @@ async function configureSession(
   return fps;
 }
 
+async function releaseSession(session: CameraSession): Promise<void> {
+  await Promise.allSettled([session.stop(), session.configure([])]);
+  session.dispose();
+}
+
 /**
- * Runs the app's one camera session for the latest request. On Android,
+ * Runs one camera session at a time, for the latest request. On Android,
  * releasing any session unbinds all of them, so views cannot each have their own.
+ * A session is not kept after its request closes either: once Android destroys
+ * the activity it never starts again, and this object outlives the activity.
  */
 export class CameraSessionController {
-  private readonly loadSession = cacheResult(() =>
-    VisionCamera.createCameraSession(false),
-  );
   private readonly loadDevices = cacheResult(() =>
     VisionCamera.createDeviceFactory(),
   );
-  private session: CameraSession | null = null;
+  private session: Promise<CameraSession> | null = null;
+  private lastRelease: Promise<unknown> = Promise.resolve();
   private request: SessionRequest | null = null;
   private subscriptions: ListenerSubscription[] = [];
 
@@ -112,8 +117,16 @@ export class CameraSessionController {
     }
     this.request = null;
     this.removeSubscriptions();
-    // Native calls run in order, so both precede the next request. Nobody is left to report a failure to.
-    Promise.allSettled([this.session?.stop(), this.session?.configure([])]);
+    // Nobody is left to report a failure to.
+    this.lastRelease = Promise.allSettled([this.session?.then(releaseSession)]);
+    this.session = null;
+  }
+
+  private loadSession(): Promise<CameraSession> {
+    this.session ??= this.lastRelease.then(() =>
+      VisionCamera.createCameraSession(false),
+    );
+    return this.session;
   }
 
   private async startProfile(
@@ -150,7 +163,6 @@ export class CameraSessionController {
   ): Promise<void> {
     const session = await this.loadSession();
     const device = (await this.loadDevices()).getDefaultCamera(request.facing);
-    this.session = session;
     if (this.request !== request) {
       return;
     }

@@ -15,6 +15,8 @@ function createSession() {
   const listeners = new Set();
   const session = {
     isRunning: false,
+    /** On Android, set for good when the activity is destroyed. */
+    isDestroyed: false,
     emit: (eventName, value) =>
       [...listeners]
         .filter(({ name }) => name === eventName)
@@ -30,7 +32,7 @@ function createSession() {
       camera.connection = connection;
     },
     async start() {
-      if (!session.isRunning) {
+      if (!session.isRunning && !session.isDestroyed) {
         session.isRunning = true;
         session.emit('Started');
       }
@@ -38,6 +40,10 @@ function createSession() {
     async stop() {
       session.isRunning = false;
     },
+    /** As on Android, this unbinds whichever session has the camera. */
+    dispose: jest.fn(() => {
+      camera.connection = undefined;
+    }),
   };
   for (const name of EVENT_NAMES) {
     session[`addOn${name}Listener`] = listener => {
@@ -66,7 +72,7 @@ export function resetCamera() {
     acceptsConfiguration: () => true,
     orientation: 'up',
     connection: undefined,
-    session: createSession(),
+    session: undefined,
     recorder: createRecorder(),
     previewOutput: { name: 'preview' },
     frameOutput: { name: 'frames' },
@@ -81,7 +87,7 @@ export function resetCamera() {
 export const CommonResolutions = { HD_16_9: { width: 720, height: 1280 } };
 export const NativePreviewView = props => <View testID="preview" {...props} />;
 export const VisionCamera = {
-  createCameraSession: async () => camera.session,
+  createCameraSession: async () => (camera.session = createSession()),
   createDeviceFactory: async () => ({
     getDefaultCamera: facing =>
       camera.facings.includes(facing) ? { position: facing } : undefined,

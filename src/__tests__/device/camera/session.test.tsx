@@ -143,6 +143,25 @@ describe('camera session', () => {
     expect(camera.session.isRunning).toBe(false);
   });
 
+  it('disposes of the session when inactive', async () => {
+    const { updateProps } = await renderCamera();
+
+    await updateProps({ isActive: false });
+
+    expect(camera.session.dispose).toHaveBeenCalledTimes(1);
+  });
+
+  it('starts again after Android destroyed the activity', async () => {
+    const { CameraView, props } = await renderCamera();
+    camera.session.isDestroyed = true;
+    screen.unmount();
+
+    render(<CameraView {...props} />);
+    await act(flushPromises);
+
+    expect(camera.session.isRunning).toBe(true);
+  });
+
   it('keeps running for a second view when the first becomes inactive', async () => {
     const { CameraView, props, updateProps } = await renderCamera();
     render(<CameraView {...props} />);
