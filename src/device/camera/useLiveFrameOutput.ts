@@ -29,7 +29,6 @@ function ignoreDroppedFrame(): void {}
 
 /** Returns a camera output that passes at most one frame each `frameIntervalMs` to `onFrame`. */
 export function useLiveFrameOutput(props: CameraViewProps): CameraFrameOutput {
-  const { facing } = props;
   const latestProps = useRef(props);
   useEffect(() => {
     latestProps.current = props;
@@ -46,11 +45,8 @@ export function useLiveFrameOutput(props: CameraViewProps): CameraFrameOutput {
     height: LIVE_FRAME_SHORT_SIDE,
   });
 
-  const nextFrameTimeMs = useMemo(() => createSynchronizable(0), []);
-  // Two cameras of one Android phone can have different clocks.
-  useEffect(() => {
-    nextFrameTimeMs.setBlocking(0);
-  }, [facing, nextFrameTimeMs]);
+  const lastFrameTimeMs = useMemo(() => createSynchronizable(0), []);
+  const minIntervalMs = useMemo(() => createSynchronizable(0), []);
 
   const handleFrame = useMemo(() => {
     // `Frame.timestamp` is in seconds on iOS and in nanoseconds on Android.
@@ -58,7 +54,7 @@ export function useLiveFrameOutput(props: CameraViewProps): CameraFrameOutput {
 
     const deliverFrame = (liveFrame: LiveFrame): void => {
       const { frameIntervalMs, isActive, onFrame } = latestProps.current;
-      nextFrameTimeMs.setBlocking(liveFrame.timeMs + frameIntervalMs);
+      minIntervalMs.setBlocking(frameIntervalMs);
       if (isActive) {
         onFrame(liveFrame);
       }
@@ -68,19 +64,22 @@ export function useLiveFrameOutput(props: CameraViewProps): CameraFrameOutput {
       'worklet';
       try {
         const timeMs = frame.timestamp * msPerTimestampUnit;
-        if (timeMs >= nextFrameTimeMs.getBlocking()) {
+        // Time can step back, because two cameras of one Android phone can have different clocks.
+        const intervalMs = Math.abs(timeMs - lastFrameTimeMs.getBlocking());
+        if (intervalMs >= minIntervalMs.getBlocking()) {
           const resizer =
             frame.width > frame.height ? landscapeResizer : portraitResizer;
           const liveFrame = readLiveFrame(frame, timeMs, resizer);
+          lastFrameTimeMs.setBlocking(timeMs);
           // No frame follows until this one is delivered, so none queue up behind a busy JavaScript thread.
-          nextFrameTimeMs.setBlocking(Infinity);
+          minIntervalMs.setBlocking(Infinity);
           scheduleOnRN(deliverFrame, liveFrame);
         }
       } finally {
         frame.dispose();
       }
     };
-  }, [landscapeResizer, nextFrameTimeMs, portraitResizer]);
+  }, [landscapeResizer, lastFrameTimeMs, minIntervalMs, portraitResizer]);
 
   return useFrameOutput({
     pixelFormat: 'yuv',

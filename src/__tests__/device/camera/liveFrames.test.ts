@@ -151,6 +151,14 @@ describe('live frames', () => {
     expect(liveFrames.map(({ timeMs }) => timeMs)).toEqual([1000, 1125]);
   });
 
+  it("continues when the next camera's clock is behind", async () => {
+    const frames = [5000, 1].map(timestamp => createFrame({ timestamp }));
+
+    const liveFrames = await deliverFrames(...frames);
+
+    expect(liveFrames.map(({ timeMs }) => timeMs)).toEqual([5_000_000, 1000]);
+  });
+
   it('disposes of skipped frames too', async () => {
     const frames = [createFrame(), createFrame()];
 
