@@ -7,7 +7,7 @@ import {
   type VideoService,
 } from '../services/VideoService';
 import { convertToError, findErrorCode } from './nativeError';
-import { retryAfterBackground } from './retryAfterBackground';
+import { runInForeground } from './runInForeground';
 import type { Spec } from './specs/NativeThrowprintVideo';
 
 const ERROR_CODES = ['missing', 'unreadable', 'diskFull', 'cancelled'] as const;
@@ -49,20 +49,22 @@ export class DeviceVideoService implements VideoService {
     if (outputPaths.length === 0) {
       return outputPaths;
     }
-    await this.runRequest(
-      requestId =>
-        this.nativeVideo.extractFrames(
-          requestId,
-          request.videoPath,
-          request.timesMs,
-          outputPaths,
-          request.crop,
-          request.outputWidth,
-          request.outputHeight,
-          request.jpegQuality,
-        ),
-      signal,
-    );
+    const runAttempt = (): Promise<void> =>
+      this.runRequest(
+        requestId =>
+          this.nativeVideo.extractFrames(
+            requestId,
+            request.videoPath,
+            request.timesMs,
+            outputPaths,
+            request.crop,
+            request.outputWidth,
+            request.outputHeight,
+            request.jpegQuality,
+          ),
+        signal,
+      );
+    await runInForeground(runAttempt, signal).catch(rethrowAsVideoError);
     return outputPaths;
   }
 
@@ -70,37 +72,35 @@ export class DeviceVideoService implements VideoService {
     { framePaths, fps, outputPath }: EncodeVideoRequest,
     signal?: AbortSignal,
   ): Promise<void> {
-    await this.files.remove(outputPath).catch(rethrowAsVideoError);
-    await this.runRequest(
-      requestId =>
-        this.nativeVideo
-          .encodeVideo(requestId, framePaths, fps, outputPath)
-          .catch(async error => {
-            await this.files.remove(outputPath);
-            throw error;
-          }),
-      signal,
-    );
+    const runAttempt = async (): Promise<void> => {
+      await this.files.remove(outputPath);
+      await this.runRequest(
+        requestId =>
+          this.nativeVideo.encodeVideo(requestId, framePaths, fps, outputPath),
+        signal,
+      ).catch(async error => {
+        await this.files.remove(outputPath);
+        throw error;
+      });
+    };
+    await runInForeground(runAttempt, signal).catch(rethrowAsVideoError);
   }
 
   /** Settles only after the native code has stopped writing, so the caller can remove the files. */
-  private runRequest(
+  private async runRequest(
     startRequest: (requestId: string) => Promise<void>,
     signal?: AbortSignal,
   ): Promise<void> {
-    const runAttempt = async (): Promise<void> => {
-      const requestId = String(++this.requestCount);
-      if (signal?.aborted) {
-        throw new VideoError('cancelled', `Request ${requestId} was cancelled`);
-      }
-      const cancel = (): void => this.nativeVideo.cancelRequest(requestId);
-      signal?.addEventListener('abort', cancel);
-      try {
-        await startRequest(requestId);
-      } finally {
-        signal?.removeEventListener('abort', cancel);
-      }
-    };
-    return retryAfterBackground(runAttempt, signal).catch(rethrowAsVideoError);
+    const requestId = String(++this.requestCount);
+    if (signal?.aborted) {
+      throw new VideoError('cancelled', `Request ${requestId} was cancelled`);
+    }
+    const cancel = (): void => this.nativeVideo.cancelRequest(requestId);
+    signal?.addEventListener('abort', cancel);
+    try {
+      await startRequest(requestId);
+    } finally {
+      signal?.removeEventListener('abort', cancel);
+    }
   }
 }

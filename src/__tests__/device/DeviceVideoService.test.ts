@@ -11,6 +11,12 @@ const request = {
   outputDirectory: '/frames',
 };
 
+const encodeRequest = {
+  framePaths: ['/0.jpg'],
+  fps: 30,
+  outputPath: '/out.mp4',
+};
+
 function createService() {
   const nativeVideo = {
     extractFrames: jest.fn(),
@@ -66,13 +72,9 @@ describe('DeviceVideoService', () => {
       throw createNativeError('diskFull');
     });
 
-    await expect(
-      service.encodeVideo({
-        framePaths: ['/0.jpg'],
-        fps: 30,
-        outputPath: '/out.mp4',
-      }),
-    ).rejects.toMatchObject({ code: 'diskFull' });
+    await expect(service.encodeVideo(encodeRequest)).rejects.toMatchObject({
+      code: 'diskFull',
+    });
 
     expect(files.remove).toHaveBeenCalledWith('/out.mp4');
   });
@@ -87,6 +89,47 @@ describe('DeviceVideoService', () => {
     context.setAppState('active');
 
     expect(await extraction).toEqual(['/frames/0.jpg']);
+  });
+
+  it('starts no request in the background', async () => {
+    const { nativeVideo, service, setAppState } = createService();
+    setAppState('background');
+
+    service.extractFrames(request);
+    await flushPromises();
+
+    expect(nativeVideo.extractFrames).not.toHaveBeenCalled();
+  });
+
+  it.each([
+    ['background', 2],
+    ['inactive', 1],
+  ])(
+    'runs a request that succeeds across the state %s %d time(s)',
+    async (appState, expectedCount) => {
+      const { nativeVideo, service, setAppState } = createService();
+      nativeVideo.extractFrames.mockImplementationOnce(async () => {
+        setAppState(appState);
+        setAppState('active');
+      });
+
+      await service.extractFrames(request);
+
+      expect(nativeVideo.extractFrames).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
+
+  it('removes the earlier file before it repeats an encoding', async () => {
+    const { nativeVideo, files, service, setAppState } = createService();
+    nativeVideo.encodeVideo.mockImplementationOnce(async () => {
+      files.remove.mockClear();
+      setAppState('background');
+      setAppState('active');
+    });
+
+    await service.encodeVideo(encodeRequest);
+
+    expect(files.remove.mock.calls).toEqual([['/out.mp4']]);
   });
 
   it('rejects as cancelled when aborted in the background', async () => {
