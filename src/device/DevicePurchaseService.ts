@@ -42,6 +42,16 @@ function convertProduct(id: ProductId, product: NativeProduct): Product {
   return { id, displayPrice, trialDays };
 }
 
+function throwIfPending(transactions: StoreTransaction[]): void {
+  const pending = transactions.find(({ state }) => state === 'pending');
+  if (pending) {
+    throw new PurchaseError(
+      'pending',
+      `Payment for ${pending.productId} is pending`,
+    );
+  }
+}
+
 export class DevicePurchaseService implements PurchaseService {
   private readonly listeners = new Set<(entitlement: Entitlement) => void>();
 
@@ -71,14 +81,14 @@ export class DevicePurchaseService implements PurchaseService {
     if (current.source === 'lifetime' || (current.isPro && isSubscription)) {
       return this.notifyListeners(current);
     }
+    // Google Play would refuse the pending product as already owned, and bill any other as well.
+    throwIfPending(ownedTransactions);
 
     const newTransactions = await this.billing
       .purchase(STORE_PRODUCT_IDS[productId], isSubscription)
       .then(transactions => this.receiveTransactions(transactions))
       .catch(handlePurchaseError);
-    if (newTransactions.some(({ state }) => state === 'pending')) {
-      throw new PurchaseError('pending', `Payment for ${productId} is pending`);
-    }
+    throwIfPending(newTransactions);
     const entitlement = deriveEntitlement(newTransactions, Date.now());
     if (!entitlement.isPro) {
       throw new PurchaseError('refused', `No active ${productId} transaction`);

@@ -131,6 +131,20 @@ describe('purchase', () => {
     });
   });
 
+  it.each(['lifetime', 'yearly'])(
+    'does not bill %s while a payment is pending',
+    async productId => {
+      const { billing, service } = createService([
+        createTransaction('lifetime', { state: 'pending' }),
+      ]);
+
+      await expect(service.purchase(productId)).rejects.toMatchObject({
+        code: 'pending',
+      });
+      expect(billing.purchase).not.toHaveBeenCalled();
+    },
+  );
+
   it('does not bill a second subscription', async () => {
     const { billing, service } = createService([createTransaction('monthly')]);
 
