@@ -1,5 +1,8 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { DeviceStorageService } from '../../device/DeviceStorageService';
+import { removeVideos } from '../../store/storageThunks';
+import { createTestStore, launchStore } from '../support/createTestStore';
+import { createRounds } from '../support/factories';
 
 jest.mock('@react-native-async-storage/async-storage', () => ({
   createAsyncStorage: jest.fn(),
@@ -8,8 +11,8 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
 const KEYS = Array.from({ length: 5000 }, (_, index) => `round/${index}`);
 
 /** Refuses more than 999 keys in one call, as SQLite does up to Android 11. */
-function createDatabase(keys) {
-  const values = new Map(keys.map(key => [key, `value of ${key}`]));
+function createDatabase(keys, getValue = key => `value of ${key}`) {
+  const values = new Map(keys.map(key => [key, getValue(key)]));
   const checkKeys = batch => {
     if (batch.length > 999) {
       throw new Error('too many SQL variables');
@@ -58,6 +61,23 @@ describe('DeviceStorageService', () => {
     await storage.removeMany(KEYS);
 
     expect(await storage.getAllKeys()).toEqual(['entitlement']);
+  });
+
+  it('lets the app remove more videos than SQLite takes keys in one statement', async () => {
+    const rounds = createRounds(1000);
+    const { services } = await createTestStore({ rounds });
+    const { entries } = services.storage;
+    createDatabase([...entries.keys()], key => entries.get(key));
+    const store = await launchStore({
+      ...services,
+      storage: new DeviceStorageService(),
+    });
+
+    const isSaved = await store.dispatch(
+      removeVideos(rounds.map(round => round.recordingId)),
+    );
+
+    expect(isSaved).toBe(true);
   });
 
   it('removes nothing when a large removal fails at its first write', async () => {
