@@ -11,11 +11,11 @@ export async function enlargeText(page: Page) {
       const fiberKey = Object.keys(element).find(key =>
         key.startsWith('__reactFiber'),
       );
-      // The fiber above a DOM text element is its Text or TextInput component.
+      // The Text or TextInput component lies between the element's fiber and its parent element's.
       for (
-        let fiber = element[fiberKey]?.return, depth = 0;
-        fiber && depth < 3;
-        fiber = fiber.return, depth++
+        let fiber = element[fiberKey]?.return;
+        fiber && typeof fiber.type !== 'string';
+        fiber = fiber.return
       ) {
         const { allowFontScaling, maxFontSizeMultiplier } =
           fiber.memoizedProps ?? {};
