@@ -17,7 +17,7 @@ function buildSelectExpression(ptsValues: number[]): string {
   if (ptsValues.length === 1) {
     return `eq(pts,${ptsValues[0]})`;
   }
-  const middleIndex = ptsValues.length >> 1;
+  const middleIndex = Math.floor(ptsValues.length / 2);
   const lower = buildSelectExpression(ptsValues.slice(0, middleIndex));
   const upper = buildSelectExpression(ptsValues.slice(middleIndex));
   return `if(lt(pts,${ptsValues[middleIndex]}),${lower},${upper})`;

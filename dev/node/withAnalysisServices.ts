@@ -6,14 +6,14 @@ import { FfmpegVideoService } from './FfmpegVideoService';
 import { NodeFileService } from './NodeFileService';
 import { NodeInferenceService } from './NodeInferenceService';
 
-/** Calls `useServices` with ffmpeg, the real models and a temporary directory, which it then removes. */
+/** Calls `task` with ffmpeg, the real models and a temporary directory, which it then removes. */
 export async function withAnalysisServices<Result>(
   threadCount: number,
-  useServices: (services: AnalysisServices) => Promise<Result>,
+  task: (services: AnalysisServices) => Promise<Result>,
 ): Promise<Result> {
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'throwprint-'));
   try {
-    return await useServices({
+    return await task({
       video: new FfmpegVideoService(threadCount),
       inference: new NodeInferenceService(threadCount),
       files: new NodeFileService(directory),

@@ -9,6 +9,7 @@ import {
 } from './frames/FrameSource';
 import type { Image } from './frames/image';
 import { visitPoses } from './frames/visitPoses';
+import { hasArm, isForearmRaised } from './pose/arm';
 import { getProbeTimes, type Candidate } from './scan/CandidateDetector';
 import { createSequence } from './statistics';
 import {
@@ -32,9 +33,9 @@ const EXTRACTED_OFFSETS_MS = [
 // The times that each stage analyses, relative to the release.
 
 const STROKE_OFFSETS_MS = [
-  -167, -133, -100, -67, -50, -33, -17, 0, 17, 33, 50, 67, 100, 133, 167,
+  -167, -133, -100, -67, -50, -33, -17, 0, 17, 33, 50, 67, 100, 133, 167, 270,
 ];
-const CONTEXT_OFFSETS_MS = [...createSequence(-1000, -200, 100), 270, 400];
+const CONTEXT_OFFSETS_MS = [...createSequence(-1000, -200, 100), 400];
 const LONG_BACKSWING_OFFSETS_MS = createSequence(-2200, -1200, 200);
 
 /** The number of extra frames through the first half of the backswing. */
@@ -75,10 +76,28 @@ export class ThrowSampler {
     try {
       await this.addFrames(getProbeTimes(this.candidate));
       const probe = this.fitThrow(MIN_SPARSE_THROW_SPEED_MPS);
-      return probe && (await this.refineThrow(probe.stroke.centerMs));
+      if (probe) {
+        return await this.refineThrow(probe.stroke.centerMs);
+      }
+      return this.isInconclusive()
+        ? await this.refineThrow(this.centerMs)
+        : null;
     } finally {
       this.batch.close();
     }
+  }
+
+  /** True when the frames show a raised forearm, but miss the arm too often to rule a throw out. */
+  private isInconclusive(): boolean {
+    const { samples, armLength } = trackArm(
+      [...this.frames.values()],
+      this.candidate,
+    );
+    const arms = samples.filter(hasArm);
+    return (
+      samples.length - arms.length >= 2 &&
+      arms.some(arm => isForearmRaised(arm, armLength))
+    );
   }
 
   private async refineThrow(releaseMs: number): Promise<SampledThrow | null> {

@@ -1,17 +1,20 @@
 import { computeConsistencyIndex, computeLevel } from './consistency';
 import { fitJoints } from './fit/joints';
 import { getStrokeOnsetMs, getStrokeStartMs } from './fit/stroke';
+import type { ArmTrack } from './fit/trackArm';
 import { computeDistance } from './geometry';
 import { computeRoundMetrics } from './metrics';
 import { computeElbowAngleDeg } from './pose/arm';
-import { computeMedian, createSequence } from './statistics';
+import { computeMean, computeMedian, createSequence } from './statistics';
 import {
   ARM_TO_HEIGHT_RATIO,
   MAX_BACKSWING_PAUSE_MS,
+  MAX_NOSE_SCATTER_ARMS,
   MIN_BACKSWING_DEPTH_ARMS,
+  MIN_BACKSWING_SPEED_ARMS,
 } from './thresholds';
 import type { SampledThrow } from './ThrowSampler';
-import type { Dart, DartMotion, MeasuredRound } from './types';
+import type { Dart, DartMotion, MeasuredRound, MotionSample } from './types';
 
 /** A motion begins this long before the throw's start, where the samples reach that far. */
 const AIM_DURATION_MS = 300;
@@ -33,6 +36,8 @@ function hasBackswing(throws: SampledThrow[]): boolean {
     ({ backswing, stroke }) =>
       backswing &&
       backswing.depth >= MIN_BACKSWING_DEPTH_ARMS &&
+      (1000 * backswing.depth) / (backswing.endMs - backswing.startMs) >=
+        MIN_BACKSWING_SPEED_ARMS &&
       getStrokeStartMs(stroke) - backswing.endMs <= MAX_BACKSWING_PAUSE_MS,
   ).length;
   return count > throws.length / 2;
@@ -66,6 +71,18 @@ function getMotionTimes(
   ];
 }
 
+/** False when the nose scatters around its curve so much that its drift would measure the noise. */
+function isNoseReliable(
+  { samples, armLength }: ArmTrack,
+  getJoints: (timeMs: number) => MotionSample,
+): boolean {
+  const errors = samples.flatMap(({ t, nose }) => {
+    const fittedNose = getJoints(t).nose;
+    return nose && fittedNose ? [computeDistance(nose, fittedNose)] : [];
+  });
+  return computeMean(errors) <= MAX_NOSE_SCATTER_ARMS * armLength;
+}
+
 function measureDart(
   sampledThrow: SampledThrow,
   index: number,
@@ -86,7 +103,9 @@ function measureDart(
       elbowDriftPx: release.elbow.y - start.elbow.y,
       elbowAngleDeg: computeElbowAngleDeg(release),
       headDriftPx:
-        start.nose && release.nose
+        start.nose &&
+        release.nose &&
+        isNoseReliable(sampledThrow.track, getJoints)
           ? computeDistance(start.nose, release.nose)
           : null,
     },

@@ -152,11 +152,16 @@ export const MAX_RELEASE_GAP_MS = 180;
 
 /** A round's throws start with the forward stroke when the median backswing is shallower than this... */
 export const MIN_BACKSWING_DEPTH_ARMS = 0.1;
+/** ...or covers less than this in a second, which is a drifting aim... */
+export const MIN_BACKSWING_SPEED_ARMS = 0.2;
 /** ...or ends longer than this before the stroke, which makes it part of the aim. */
 export const MAX_BACKSWING_PAUSE_MS = 500;
 
 /** A longer retraction, such as one from a straight arm, counts as the backswing only over this last part. */
 export const MAX_BACKSWING_DEPTH_ARMS = 0.4;
+
+/** Head drift is not measured when the nose lies further than this from its curve, on average. */
+export const MAX_NOSE_SCATTER_ARMS = 0.01;
 
 // Quality
 

@@ -129,6 +129,20 @@ describe('measurement', () => {
     expect(metrics.headDrift).toBeNull();
   });
 
+  it('leaves head drift unmeasured when the nose is mostly noise', async () => {
+    const { metrics } = await measureScene(UNEVEN_SCENE, {
+      editFrame: frame => ({
+        ...frame,
+        keypoints: [
+          addNoise(frame, 8).keypoints[0],
+          ...frame.keypoints.slice(1),
+        ],
+      }),
+    });
+
+    expect(metrics.headDrift).toBeNull();
+  });
+
   it('scales centimetres with the body height', async () => {
     const { metrics } = await measureScene(UNEVEN_SCENE, {
       bodyHeightCm: 1.1 * 175,

@@ -47,7 +47,7 @@ export function convertToMetersPerSecond(
 
 /** The wrist begins to move at this time. */
 export function getStrokeOnsetMs({ centerMs, widthMs }: Sigmoid): number {
-  return centerMs - 6 * widthMs;
+  return centerMs - 6.5 * widthMs;
 }
 
 /** The stroke's first 5% of travel is done by this time. */

@@ -8,14 +8,20 @@ import {
 } from '../pose/arm';
 import type { Candidate } from '../scan/CandidateDetector';
 import { computeMedian } from '../statistics';
-import { MAX_LIMB_LENGTH_ERROR } from '../thresholds';
-import type { Hand, PoseFrame } from '../types';
+import {
+  MAX_EXTENDED_BELOW_SHOULDER_ARMS,
+  MAX_LIMB_LENGTH_ERROR,
+} from '../thresholds';
+import type { Hand, Point, PoseFrame } from '../types';
 
 /** An elbow this far below the shoulder hangs at the side. */
 const HANGING_ELBOW_ARMS = 0.45;
 
 /** A wrist this far below the elbow is not aiming or throwing. */
 const HANGING_WRIST_ARMS = 0.2;
+
+/** An extended arm stays up for at least this long. */
+const EXTENSION_HOLD_MS = 150;
 
 /** The throwing side through one throw. */
 export interface ArmTrack {
@@ -68,15 +74,21 @@ function removeIdleArm(
     : sample;
 }
 
-/** When the cocked hand is hidden by the head, the model may join the idle hand to the throwing elbow. */
+/** When the throwing hand is blurred or hidden by the head, the model may report the idle hand. */
 function removeIdleWrist(
   sample: SideSample,
   { extendedMs, stance }: Candidate,
 ): SideSample {
-  const { t, elbow, wrist } = sample;
-  const isHanging =
-    elbow && wrist && wrist.y - elbow.y > HANGING_WRIST_ARMS * stance.armLength;
-  return t < extendedMs && isHanging ? { ...sample, wrist: undefined } : sample;
+  const { t, shoulder, elbow, wrist } = sample;
+  const isBelow = (joint: Point | undefined, distanceArms: number): boolean =>
+    Boolean(
+      joint && wrist && wrist.y - joint.y > distanceArms * stance.armLength,
+    );
+  const isIdle =
+    (t < extendedMs && isBelow(elbow, HANGING_WRIST_ARMS)) ||
+    (t < extendedMs + EXTENSION_HOLD_MS &&
+      isBelow(shoulder, MAX_EXTENDED_BELOW_SHOULDER_ARMS));
+  return isIdle ? { ...sample, wrist: undefined } : sample;
 }
 
 export function trackArm(frames: PoseFrame[], candidate: Candidate): ArmTrack {

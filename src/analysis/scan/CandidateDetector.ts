@@ -102,8 +102,8 @@ export function isStrokeShape(
 }
 
 /**
- * A bent arm near the head is the hardest to detect, so an arm that reappears
- * extended and high is a candidate too. Returns the last sample without it.
+ * A bent arm near the head is the hardest to detect, so an arm that is suddenly
+ * extended and high is a candidate too. Returns the sample before the stroke.
  */
 function findHiddenAim(
   earlierSides: SideSample[],
@@ -112,10 +112,8 @@ function findHiddenAim(
   armLength: number,
 ): SideSample | undefined {
   // The very last sample may show the arm in the middle of the stroke.
-  const hiddenSide = earlierSides
-    .slice(-2)
-    .filter(side => !hasArm(side))
-    .pop();
+  const lastSides = earlierSides.slice(-2).reverse();
+  const hiddenSide = lastSides.find(side => !hasArm(side)) ?? lastSides[0];
   const isNewlyExtended =
     earlierSides.length >= MIN_HIDDEN_AIM_FRAME_COUNT &&
     !earlierSides.some(
