@@ -6,10 +6,13 @@ import { loadState } from '../../storage/loadState';
 import { setAppState } from '../support/setAppState';
 import {
   getCurrentRouteName,
+  getStackRouteNames,
   openScreen,
   pressButton,
+  pressButtonWithoutWaiting,
   renderApp,
 } from '../support/renderApp';
+import { suspendNextCall } from '../support/suspendNextCall';
 
 // The analysis and the live tracker have their own tests, with the real models.
 jest.mock('../../analysis/analyzeVideo');
@@ -230,6 +233,19 @@ describe('Recording', () => {
     await setAppState('active');
 
     expect(getCurrentRouteName()).toBe('Review');
+  });
+
+  it('waits for the paywall to close before it opens the review', async () => {
+    const { camera } = await openSetup();
+    const resumeStart = suspendNextCall(camera, 'startRecording');
+    await pressButtonWithoutWaiting('Start');
+    fireEvent.press(screen.getByRole('radio', { name: /^Several rounds/ }));
+    await resumeStart();
+
+    await act(() => camera.stopRecording());
+    await act(async () => navigationRef.goBack());
+
+    expect(getStackRouteNames()).toEqual(['Tabs', 'Review']);
   });
 
   it('treats going back as Stop', async () => {

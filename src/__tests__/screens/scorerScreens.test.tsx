@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   getCurrentRouteName,
+  getStackRouteNames,
   openScreen,
   pressButton,
+  pressButtonWithoutWaiting,
   renderApp,
 } from '../support/renderApp';
 import {
@@ -17,6 +19,7 @@ import {
   renderAppWithGame,
   renderGame,
 } from '../support/scorerScreens';
+import { suspendNextCall } from '../support/suspendNextCall';
 
 jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
 
@@ -56,6 +59,18 @@ describe('a new game', () => {
 
     expect(screen.getByText('The game was not started')).toBeTruthy();
     expect(getCurrentRouteName()).toBe('NewGame');
+  });
+
+  it('leaves the tabs in place when the player goes back during the write', async () => {
+    const { storage } = await renderApp();
+    await openScreen('NewGame');
+    const resumeWrite = suspendNextCall(storage, 'setMany');
+    await pressButtonWithoutWaiting('Start game');
+
+    await pressButton('Back');
+    await resumeWrite();
+
+    expect(getStackRouteNames()).toEqual(['Tabs']);
   });
 
   it('starts from the names of the latest game', async () => {

@@ -58,6 +58,19 @@ export async function pressButton(name: string | RegExp) {
   await act(async () => fireEvent.press(button));
 }
 
+/** Unlike `pressButton`, it does not await the promise that the handler returns. */
+export async function pressButtonWithoutWaiting(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+  });
+}
+
+/** Returns the names of the stack's screens, from the bottom. */
+export function getStackRouteNames() {
+  return navigationRef.getRootState().routes.map(({ name }) => name);
+}
+
 export function getCurrentRouteName() {
   return navigationRef.getCurrentRoute()?.name;
 }

@@ -1,5 +1,6 @@
 import {
   StackActions,
+  useIsFocused,
   useNavigation,
   usePreventRemove,
 } from '@react-navigation/native';
@@ -42,6 +43,7 @@ export function useCapture(): Capture {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { files } = useServices();
+  const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const hand = useAppSelector(state => selectPreferences(state).hand);
   const multipleRounds = useProFeature('multipleRounds');
@@ -85,10 +87,11 @@ export function useCapture(): Capture {
   });
 
   useEffect(() => {
-    if (state.phase === 'finished') {
+    // `replace` acts on the top screen, which can be the paywall.
+    if (state.phase === 'finished' && isFocused) {
       openReview(state.recordingId);
     }
-  }, [state]);
+  }, [isFocused, state]);
 
   async function requestStart(): Promise<void> {
     try {

@@ -22,7 +22,8 @@ export interface ReviewExit {
 
 /**
  * The ways out of the Review screen. Each either saves or removes the pending
- * recording. While `isWorthKeeping`, going back asks first.
+ * recording. While `isWorthKeeping`, going back asks first. During a save, it
+ * does nothing.
  */
 export function useReviewExit(
   recordingId: string,
@@ -32,10 +33,14 @@ export function useReviewExit(
   const navigation = useNavigation<RootScreenProps<'Review'>['navigation']>();
   const [isSaving, setIsSaving] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const isLeaving = useRef(false);
+  // A second tap can arrive before `isSaving` updates.
+  const phase = useRef<'open' | 'saving' | 'leaving'>('open');
 
   usePreventRemove(true, ({ data }) => {
-    if (isLeaving.current) {
+    if (phase.current === 'saving') {
+      return;
+    }
+    if (phase.current === 'leaving') {
       navigation.dispatch(data.action);
     } else if (isWorthKeeping) {
       setIsConfirmingDiscard(true);
@@ -49,13 +54,16 @@ export function useReviewExit(
     isSaving,
     isConfirmingDiscard,
     async saveRounds(request) {
-      if (isLeaving.current) {
+      if (phase.current !== 'open') {
         return;
       }
-      isLeaving.current = true;
+      phase.current = 'saving';
       setIsSaving(true);
-      if (!(await dispatch(saveRecording({ ...request, recordingId })))) {
-        isLeaving.current = false;
+      const isSaved = await dispatch(
+        saveRecording({ ...request, recordingId }),
+      );
+      phase.current = isSaved ? 'leaving' : 'open';
+      if (!isSaved) {
         setIsSaving(false);
       } else if (request.result.rounds.length === 1) {
         navigation.replace('RoundDetail', {
@@ -66,10 +74,10 @@ export function useReviewExit(
       }
     },
     retryRecording() {
-      if (isLeaving.current) {
+      if (phase.current !== 'open') {
         return;
       }
-      isLeaving.current = true;
+      phase.current = 'leaving';
       setIsConfirmingDiscard(false);
       dispatch(discardRecording(recordingId));
       navigation.replace('Capture');

@@ -16,7 +16,9 @@ export function useStartGame(): (setup: GameSetup) => Promise<void> {
     }
     isStartingRef.current = true;
     const game = createGame(setup);
-    if (await dispatch(saveNewGame(game))) {
+    const isSaved = await dispatch(saveNewGame(game));
+    // `replace` acts on the top screen, which is another one if the player has left.
+    if (isSaved && navigation.isFocused()) {
       navigation.dispatch(StackActions.replace('Game', { gameId: game.id }));
     } else {
       isStartingRef.current = false;
