@@ -31,7 +31,7 @@ export function ReviewScreen({
           initialRange={manualRange}
           onConfirm={review.analyzeRange}
           onReload={() => setTrimAttemptIndex(trimAttemptIndex + 1)}
-          onRecordAgain={exit.retryRecording}
+          onRecordAgain={exit.requestDiscard}
         />
       )}
       {analysis?.status === 'running' && (
@@ -45,7 +45,7 @@ export function ReviewScreen({
         <AnalysisFailureView
           failure={analysis.failure}
           onRetryAnalysis={review.retryAnalysis}
-          onRecordAgain={exit.retryRecording}
+          onRecordAgain={exit.requestDiscard}
         />
       )}
       {analysis?.status === 'done' && (

@@ -41,6 +41,14 @@ export function selectPendingRecording(
   );
 }
 
+export function selectLatestPendingRecording(
+  state: RootState,
+): PendingRecording | undefined {
+  return [...state.recordings.pendingRecordings]
+    .sort((first, second) => (first.createdAt < second.createdAt ? -1 : 1))
+    .at(-1);
+}
+
 /** `roundIndex` counts the saved rounds of the recording from 0. */
 export function getRoundId(recordingId: string, roundIndex: number): string {
   return `${recordingId}-${roundIndex + 1}`;
@@ -108,6 +116,14 @@ export function consumeAutoTrim(recordingId: string): WriteThunk {
   );
 }
 
+/** After a deletion, a day's highest number exceeds its count of rounds. */
+function getLastRoundNumber(dayRounds: Round[]): number {
+  const roundNumbers = dayRounds.map(({ name }) =>
+    Number(/, round (\d+)$/.exec(name)?.[1] ?? 0),
+  );
+  return Math.max(dayRounds.length, ...roundNumbers);
+}
+
 function createRounds(
   recording: Recording,
   measuredRounds: MeasuredRound[],
@@ -119,14 +135,14 @@ function createRounds(
   }
   const localDay = getLocalDay(Date.parse(createdAt));
   const weekday = moment(createdAt).format('dddd');
-  const earlierRoundCount = existingRounds.filter(
-    round => round.localDay === localDay,
-  ).length;
+  const lastRoundNumber = getLastRoundNumber(
+    existingRounds.filter(round => round.localDay === localDay),
+  );
   return measuredRounds.map((measuredRound, index) => ({
     ...roundMeasurementSchema.parse(measuredRound),
     id: getRoundId(recordingId, index),
     recordingId,
-    name: `${weekday}, round ${earlierRoundCount + index + 1}`,
+    name: `${weekday}, round ${lastRoundNumber + index + 1}`,
     createdAt,
     localDay,
     quality,

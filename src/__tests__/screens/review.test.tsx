@@ -2,16 +2,24 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import fs from 'node:fs';
 import sample from '../../../assets/sample/sample_round.json';
 import { analyzeVideo } from '../../analysis/analyzeVideo';
+import { getLocalDay } from '../../coaching/localDay';
 import { VideoError } from '../../services/VideoService';
 import { loadState } from '../../storage/loadState';
+import { getVideoPath } from '../../storage/recordingFiles';
+import { encodeRecord } from '../../storage/records';
+import { PENDING_RECORDING_RECORD } from '../../storage/recordTypes';
+import { createRound } from '../support/factories';
 import {
   getCurrentRouteName,
+  getStackRouteNames,
   openScreen,
   pressButton,
+  pressButtonWithoutWaiting,
   renderApp,
   restartApp,
 } from '../support/renderApp';
 import { setAppState } from '../support/setAppState';
+import { suspendNextCall } from '../support/suspendNextCall';
 
 // The analysis has its own tests, with the real models.
 jest.mock('../../analysis/analyzeVideo');
@@ -93,6 +101,16 @@ describe('Quality result', () => {
     expect((await loadState(storage)).recordings[0].fps).toBe(30);
   });
 
+  it('does not repeat the name of a round after an earlier one was deleted', async () => {
+    const today = getLocalDay(Date.now());
+    const rounds = [createRound({ name: 'Monday, round 2', localDay: today })];
+    await recordVideo({ rounds });
+
+    await saveRounds();
+
+    expect(screen.getByRole('heading', { name: /, round 3$/ })).toBeVisible();
+  });
+
   it('disables Save for a failed recording', async () => {
     analyzeVideo.mockResolvedValue(FAILED_RESULT);
 
@@ -117,6 +135,18 @@ describe('Quality result', () => {
     expect(
       await screen.findByText('Discard this recording?'),
     ).toBeOnTheScreen();
+  });
+
+  it('keeps the tabs under the round when Back is pressed during the save', async () => {
+    const { files } = await recordVideo();
+    const resumeWrite = suspendNextCall(files, 'writeText');
+    await pressButtonWithoutWaiting('Save');
+
+    await pressButton('Back');
+    await resumeWrite();
+
+    await waitFor(() => expect(getCurrentRouteName()).toBe('RoundDetail'));
+    expect(getStackRouteNames()).toEqual(['Tabs', 'RoundDetail']);
   });
 
   it('can save again after a failed write', async () => {
@@ -152,6 +182,15 @@ describe('Quality result', () => {
     expect(
       await screen.findByText('This video could not be read'),
     ).toBeOnTheScreen();
+  });
+
+  it('asks before Record again removes a video that can still be analysed', async () => {
+    analyzeVideo.mockRejectedValue(new VideoError('diskFull', 'No space'));
+    await recordVideo();
+
+    await pressButton('Record again');
+
+    expect(screen.getByText('Discard this recording?')).toBeOnTheScreen();
   });
 });
 
@@ -195,6 +234,25 @@ describe('Processing', () => {
     await pressButton('Analyse it');
 
     expect(await screen.findByText('Good')).toBeOnTheScreen();
+  });
+});
+
+describe('several unsaved recordings', () => {
+  it('are offered from the latest', async () => {
+    const services = await renderApp();
+    const { files, storage } = services;
+    for (const [id, day] of Object.entries({ a: 4, b: 6, c: 5 })) {
+      const createdAt = new Date(2027, 0, day, 20, 30).toISOString();
+      const pending = { id, createdAt, hasUsedAutoTrim: false };
+      await storage.setMany(
+        encodeRecord(PENDING_RECORDING_RECORD, id, pending),
+      );
+      await files.writeText(getVideoPath(files, id), '');
+    }
+
+    await restartApp(services);
+
+    expect(screen.getByText(/Wednesday 6 January at 20:30/)).toBeOnTheScreen();
   });
 });
 
@@ -251,6 +309,16 @@ describe('auto-trim', () => {
 });
 
 describe('manual trim', () => {
+  it('has handles that VoiceOver can adjust', async () => {
+    await recordVideo(NO_AUTO_TRIMS);
+
+    // React Native maps only this prop and value to iOS's adjustable trait.
+    expect(await screen.findByLabelText('Start')).toHaveProp(
+      'accessibilityRole',
+      'adjustable',
+    );
+  });
+
   it('analyses the marked window', async () => {
     await recordVideo(NO_AUTO_TRIMS);
     fireEvent(await screen.findByLabelText('Start'), 'accessibilityAction', {

@@ -5,6 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { navigationRef } from '../../navigation/navigationRef';
 import {
   discardRecording,
+  selectLatestPendingRecording,
   selectPendingRecording,
 } from '../../store/captureThunks';
 import type { RootState } from '../../store/createStore';
@@ -12,12 +13,12 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 
-/** Offers a recording that the previous launch left unsaved. Dismissing it keeps the video for the next launch. */
+/** Offers the latest recording that an earlier launch left unsaved. Dismissing it keeps the video for the next launch. */
 export function PendingRecordingPrompt(): ReactElement | null {
   const dispatch = useAppDispatch();
   const store = useStore<RootState>();
   const [recording] = useState(() =>
-    store.getState().recordings.pendingRecordings.at(0),
+    selectLatestPendingRecording(store.getState()),
   );
   const [isAnswered, setIsAnswered] = useState(false);
   const canProcess = useAppSelector(
@@ -47,7 +48,7 @@ export function PendingRecordingPrompt(): ReactElement | null {
     >
       <AppText color="textMuted">
         Throwprint closed before it saved your recording from{' '}
-        {moment(recording.createdAt).format('dddd [at] HH:mm')}.
+        {moment(recording.createdAt).format('dddd D MMMM [at] HH:mm')}.
       </AppText>
       <Button label="Analyse it" onPress={processRecording} />
       <Button
