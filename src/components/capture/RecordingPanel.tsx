@@ -52,7 +52,7 @@ export function RecordingPanel({
       <View style={styles.counter}>
         <AppText
           variant="counter"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           role="status"
           aria-label={`${dartCount} of ${DARTS_PER_ROUND} darts`}
         >

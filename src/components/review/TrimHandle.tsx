@@ -41,7 +41,8 @@ export function TrimHandle({
     <GestureDetector gesture={pan}>
       <View
         accessible
-        role="slider"
+        // iOS does not make a view with role="slider" adjustable.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={Math.round(durationMs)}

@@ -32,7 +32,9 @@ export function TipCard({ heading, tips }: TipCardProps): ReactElement {
           </AppText>
         </Touchable>
       </View>
-      <AppText aria-live="polite">{tips[skipCount % tips.length]}</AppText>
+      <AppText accessibilityLiveRegion="polite">
+        {tips[skipCount % tips.length]}
+      </AppText>
     </Card>
   );
 }
