@@ -102,6 +102,7 @@ function describeDifference(
     formatTrait(traitName, Math.abs(difference), units),
   );
   const isGreater = difference > 0;
+  const referenceValue = value - difference;
   const dart = `Dart\u00A0${dartNumber}`;
   const onDart = `on dart\u00A0${dartNumber}`;
   switch (traitName) {
@@ -112,7 +113,8 @@ function describeDifference(
     case 'duration':
       return `${dart} was ${size} ${isGreater ? 'slower' : 'quicker'}`;
     case 'elbowLift':
-      return value > 0
+      // When the darts move in opposite directions, the larger movement names the direction.
+      return value + referenceValue > 0
         ? `Your elbow rose ${size} ${isGreater ? 'more' : 'less'} ${onDart}`
         : `Your elbow dropped ${size} ${isGreater ? 'less' : 'more'} ${onDart}`;
     case 'elbowAngle':

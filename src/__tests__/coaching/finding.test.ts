@@ -25,6 +25,11 @@ describe('the finding', () => {
     ['Your elbow dropped 3.0 cm more on dart 3', { elbowDriftPx: [1, 1, 4] }],
     ['Your elbow dropped 3.0 cm less on dart 1', { elbowDriftPx: [1, 4, 4] }],
     ['Your elbow rose 3.0 cm more on dart 2', { elbowDriftPx: [-1, -4, -1] }],
+    ['Your elbow rose 3.2 cm less on dart 3', { elbowDriftPx: [-3, -3, 0.2] }],
+    [
+      'Your elbow dropped 3.2 cm less on dart 1',
+      { elbowDriftPx: [-0.2, 3, 3] },
+    ],
     [
       'Your arm was 12° straighter on dart 2',
       { elbowAngleDeg: [100, 112, 100] },
