@@ -30,7 +30,7 @@ export function suggestCheckout(
 ): Dart[] | null {
   const route =
     ROUTES_BY_DART_COUNT.get(remainingDartCount)?.get(remainingScore);
-  return route && route.length <= remainingDartCount ? route : null;
+  return route && route.length <= remainingDartCount ? [...route] : null;
 }
 
 /** Returns each number of darts that can finish `remainingScore`, ascending. */

@@ -94,6 +94,12 @@ describe('suggestCheckout', () => {
     },
   );
 
+  it('is not changed by a caller that consumes a route', () => {
+    suggestCheckout(100, 3)?.shift();
+
+    expect(formatSuggestion(100, 3)).toBe('T20 D20');
+  });
+
   it('follows the darts left in a visit', () => {
     const game = throwDarts(createGameAt(121), '20');
 

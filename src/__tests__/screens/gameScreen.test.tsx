@@ -180,6 +180,14 @@ describe('a winning dart', () => {
     expect(screen.getByLabelText('Alex: 50, to throw')).toBeTruthy();
   });
 
+  it('tells a solo player how many legs are left', async () => {
+    await renderGame(throwDarts(createGameAt(70, 1, 3), '20'));
+
+    await pressButton('Bull');
+
+    expect(screen.getByText('2 legs to go.')).toBeTruthy();
+  });
+
   it('shows the leg result again after an undo from the next leg', async () => {
     await renderGame(throwDarts(createGameAt(50, 2, 3), 'Bull'));
     await pressButton('Undo');

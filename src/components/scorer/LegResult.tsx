@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { formatCount } from '../../coaching/metricFormat';
 import { formatSetup } from '../../scorer/gameText';
 import { getRequiredLegCount } from '../../scorer/replay';
 import { createSummaryRows } from '../../scorer/summaryRows';
@@ -13,6 +14,12 @@ interface LegResultProps {
   game: Game;
   winningVisit: Visit;
   onContinue(): void;
+}
+
+function describeNextLeg(game: Game): string {
+  return game.players.length === 1
+    ? `${formatCount(game.legCount - game.legIndex, 'leg')} to go.`
+    : `${game.players[game.playerIndex]} throws first in the next leg.`;
 }
 
 /** The pause between two legs of a match. */
@@ -32,7 +39,7 @@ export function LegResult({
     >
       <WinnerHero
         title={`${player} wins leg ${legIndex + 1}`}
-        detail={`${game.players[game.playerIndex]} throws first in the next leg.`}
+        detail={describeNextLeg(game)}
         fraction={game.legWinCounts[playerIndex] / getRequiredLegCount(game)}
       />
       <StatisticsTable
