@@ -1,7 +1,7 @@
 const MEGABYTE = 1_000_000;
 
 /** Below this, the player is warned before recording. */
-export const LOW_SPACE_BYTES = 500 * MEGABYTE;
+const LOW_SPACE_BYTES = 500 * MEGABYTE;
 
 /** Recording leaves this free, for the analysis's temporary frames and for saving. */
 export const RESERVED_BYTES = 100 * MEGABYTE;
@@ -16,8 +16,4 @@ export function getDiskSpaceLevel(freeBytes: number): DiskSpaceLevel {
     return 'full';
   }
   return freeBytes < LOW_SPACE_BYTES ? 'low' : 'enough';
-}
-
-export function formatMegabytes(bytes: number): string {
-  return `${Math.floor(bytes / MEGABYTE)}\u00A0MB`;
 }

@@ -3,7 +3,7 @@ import type { TimeRange } from '../analysis/types';
 
 export type RangeEdge = keyof TimeRange;
 
-export const MIN_TRIM_DURATION_MS = 1000;
+const MIN_TRIM_DURATION_MS = 1000;
 
 /** Moves one edge to `timeMs`, keeping it inside the video and clear of the other edge. */
 export function moveRangeEdge(

@@ -4,7 +4,7 @@ import type { MetricName } from '../analysis/types';
 import type { Round } from '../storage/schemas';
 
 export const MIN_BASELINE_ROUND_COUNT = 5;
-export const MAX_BASELINE_ROUND_COUNT = 20;
+const MAX_BASELINE_ROUND_COUNT = 20;
 
 /** The floor on a standard deviation, as a fraction of the quantity's full scale. */
 const MIN_SD_FRACTION = 0.05;

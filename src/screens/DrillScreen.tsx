@@ -1,13 +1,13 @@
-import { Flag, Video } from 'lucide-react-native';
+import { Flag } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
-import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { DrillDiagram } from '../components/drills/DrillDiagram';
 import { DrillSteps } from '../components/drills/DrillSteps';
 import { ListCard } from '../components/ListCard';
 import { ListRow } from '../components/ListRow';
+import { RecordButton } from '../components/RecordButton';
 import { Screen } from '../components/Screen';
 import { AREA_LABELS } from '../coaching/areas';
 import { getDrill, getDrillsForArea } from '../coaching/drills';
@@ -26,13 +26,7 @@ export function DrillScreen({
   return (
     <Screen
       title={`${areaLabel} drill · ${drill.durationMinutes} min`}
-      footer={
-        <Button
-          label="Record a round"
-          icon={Video}
-          onPress={() => navigation.navigate('Capture')}
-        />
-      }
+      footer={<RecordButton />}
     >
       <View>
         <AppText role="heading" variant="title">

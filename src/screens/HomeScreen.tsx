@@ -6,7 +6,7 @@ import { DrillCard } from '../components/drills/DrillCard';
 import { EmptyHome } from '../components/home/EmptyHome';
 import { FocusCard } from '../components/home/FocusCard';
 import { LatestRoundCard } from '../components/home/LatestRoundCard';
-import { RecordButton } from '../components/home/RecordButton';
+import { RecordButton } from '../components/RecordButton';
 import { Shortcuts } from '../components/home/Shortcuts';
 import { StreakChip } from '../components/home/StreakChip';
 import { WeeklyGoalCard } from '../components/home/WeeklyGoalCard';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { getFocusSeries } from '../coaching/series';
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
-import { RecordButton } from '../components/home/RecordButton';
+import { RecordButton } from '../components/RecordButton';
 import { ListCard } from '../components/ListCard';
 import { BadgeList } from '../components/progress/BadgeList';
 import { HistoryPrompt } from '../components/progress/HistoryPrompt';

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
 import { IconButton } from '../components/IconButton';
+import { RecordButton } from '../components/RecordButton';
 import { DayHeader } from '../components/round/DayHeader';
 import { RoundRow } from '../components/round/RoundRow';
 import { Screen } from '../components/Screen';
@@ -49,13 +50,7 @@ export function RoundsScreen(): ReactElement {
 
   if (items.length === 0) {
     return (
-      <Screen
-        variant="tab"
-        title="Rounds"
-        footer={
-          <Button label="Record a round" icon={Video} onPress={openCapture} />
-        }
-      >
+      <Screen variant="tab" title="Rounds" footer={<RecordButton />}>
         <StateMessage
           icon={ListVideo}
           title="Your rounds will be here"

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { formatMegabytes, getDiskSpaceLevel } from '../../capture/diskSpace';
+import { getDiskSpaceLevel } from '../../capture/diskSpace';
+import { formatBytes } from '../../storage/formatBytes';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
@@ -29,7 +30,7 @@ export function LowSpaceSheet({
       onClose={() => onClose(false)}
     >
       <AppText color="textMuted">
-        Your phone has {formatMegabytes(shownBytes)} free.
+        Your phone has {formatBytes(shownBytes)} free.
         {canRecord && ' Recording will stop before it fills up.'} You can remove
         old videos in Settings and keep their numbers.
       </AppText>

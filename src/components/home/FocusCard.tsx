@@ -8,7 +8,7 @@ import { describeThrowDuration, describeTrend } from '../../coaching/trendText';
 import { useSeriesFormat } from '../../hooks/progress/useSeriesFormat';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
-import { QuantityText } from '../progress/QuantityText';
+import { QuantityText } from '../QuantityText';
 import { Sparkline } from '../progress/Sparkline';
 import { TrendLabel } from '../progress/TrendLabel';
 import { Tile } from './Tile';

@@ -6,7 +6,7 @@ import { Circle as ProgressCircle } from 'react-native-progress';
 import { formatCount } from '../../coaching/metricFormat';
 import { colors, spacing } from '../../theme';
 import { AppText } from '../AppText';
-import { QuantityText } from '../progress/QuantityText';
+import { QuantityText } from '../QuantityText';
 import { Tile } from './Tile';
 
 interface WeeklyGoalCardProps {

@@ -9,7 +9,7 @@ import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { LineChart } from './LineChart';
-import { QuantityText } from './QuantityText';
+import { QuantityText } from '../QuantityText';
 import { TrendLabel } from './TrendLabel';
 
 /** A series in full: its level and trend, the chart, and how to read it. */

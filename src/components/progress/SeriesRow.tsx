@@ -9,7 +9,7 @@ import { useElementSize } from '../../hooks/useElementSize';
 import { colors, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
-import { QuantityText } from './QuantityText';
+import { QuantityText } from '../QuantityText';
 import { SeriesChart } from './SeriesChart';
 import { Sparkline } from './Sparkline';
 import { TrendLabel } from './TrendLabel';

@@ -5,11 +5,10 @@ import {
   TrendingUp,
   type LucideIcon,
 } from 'lucide-react-native';
-import moment from 'moment';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeHalves, summarizeDay } from '../../coaching/daySummary';
-import type { LocalDay } from '../../coaching/localDay';
+import { addDays, formatDay, type LocalDay } from '../../coaching/localDay';
 import { formatCount } from '../../coaching/metricFormat';
 import type { PracticeDay } from '../../coaching/practiceDays';
 import { describeRecurringFault } from '../../coaching/recurringFault';
@@ -22,17 +21,15 @@ const VERDICT_STYLES = {
   steady: { icon: MoveRight, color: 'textMuted' },
 } as const;
 
-function formatDay(localDay: LocalDay, today: LocalDay): string {
-  const day = moment(localDay);
-  if (localDay === today) {
+function formatDayTitle(day: LocalDay, today: LocalDay): string {
+  if (day === today) {
     return 'Today';
   }
-  if (day.isSame(moment(today).subtract(1, 'day'), 'day')) {
+  if (day === addDays(today, -1)) {
     return 'Yesterday';
   }
-  return day.format(
-    day.isSame(today, 'year') ? 'dddd D MMMM' : 'ddd D MMM YYYY',
-  );
+  const isThisYear = formatDay(day, 'YYYY') === formatDay(today, 'YYYY');
+  return formatDay(day, isThisYear ? 'dddd D MMMM' : 'ddd D MMM YYYY');
 }
 
 function Insight({
@@ -73,7 +70,7 @@ export function DayHeader({
       <View style={styles.row}>
         <View style={styles.text}>
           <AppText role="heading" variant="heading">
-            {formatDay(day, today)}
+            {formatDayTitle(day, today)}
           </AppText>
           <AppText variant="detail" color="textMuted">
             {formatCount(rounds.length, 'round')}

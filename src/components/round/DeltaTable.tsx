@@ -34,7 +34,7 @@ function formatAmount(
   value: number,
   units: Units,
 ): string {
-  return joinQuantity(formatSubject(subject, value, units)).trim();
+  return joinQuantity(formatSubject(subject, value, units));
 }
 
 function formatDelta({ subject, delta, units }: DeltaProps): string {
@@ -42,7 +42,7 @@ function formatDelta({ subject, delta, units }: DeltaProps): string {
     return '–';
   }
   const { amount, unit } = formatSubject(subject, delta.amount, units);
-  return joinQuantity({ amount: addPlusSign(amount), unit }).trim();
+  return joinQuantity({ amount: addPlusSign(amount), unit });
 }
 
 function describeDelta(props: DeltaProps): string {

@@ -15,6 +15,7 @@ import {
 import type { Round, Units } from '../../storage/schemas';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
+import { QuantityText } from '../QuantityText';
 import { Touchable } from '../Touchable';
 
 const BAR_WIDTH = 72;
@@ -81,15 +82,10 @@ export function MetricRow({
         </View>
         {metric && spread && (
           <View style={styles.score}>
-            <AppText variant="numeral">
-              ±{spread.amount}
-              <AppText
-                variant={spread.unit === '°' ? 'numeral' : 'detail'}
-                color="textMuted"
-              >
-                {joinQuantity({ ...spread, amount: '' })}
-              </AppText>
-            </AppText>
+            <QuantityText
+              quantity={{ ...spread, amount: `±${spread.amount}` }}
+              variant="numeral"
+            />
             <SteadinessBar
               fraction={1 - normalizeSpread(metricName, metric.spread)}
               color={isWeakPoint ? colors.warning : colors.accentLight}

@@ -1,15 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
-import type { Point } from '../../analysis/types';
 import { BULL_SEGMENT } from '../../scorer/darts';
 import { formatSegment } from '../../scorer/gameText';
 import { colors, fonts } from '../../theme';
-
-/** Clockwise from the top. */
-const BOARD_ORDER = [
-  20, 1, 18, 4, 13, 6, 10, 15, 2, 17, 3, 19, 7, 16, 8, 11, 14, 9, 12, 5,
-];
+import { BOARD_ORDER, formatBedPath, getBoardPoint } from '../boardGeometry';
 
 /** In a view box from -100 to 100. The bull and the rings are wider than on a real board, to be legible. */
 const RADII = {
@@ -22,32 +17,12 @@ const RADII = {
   numbers: 90,
 };
 
-/** `position` counts segments clockwise from the middle of the 20. */
-function getBoardPoint(position: number, radius: number): Point {
-  const angleRadians = (position / BOARD_ORDER.length) * 2 * Math.PI;
-  return {
-    x: radius * Math.sin(angleRadians),
-    y: -radius * Math.cos(angleRadians),
-  };
-}
-
-function createBedPath(position: number, inner: number, outer: number): string {
-  const formatPoint = (offset: number, radius: number): string => {
-    const { x, y } = getBoardPoint(position + offset, radius);
-    return `${x.toFixed(2)} ${y.toFixed(2)}`;
-  };
-  return (
-    `M${formatPoint(-0.5, outer)}A${outer} ${outer} 0 0 1 ${formatPoint(0.5, outer)}` +
-    `L${formatPoint(0.5, inner)}A${inner} ${inner} 0 0 0 ${formatPoint(-0.5, inner)}Z`
-  );
-}
-
 const SECTORS = BOARD_ORDER.map((seg, position) => ({
   seg,
-  singlePath: createBedPath(position, RADII.outerBull, RADII.doubleInner),
+  singlePath: formatBedPath(position, RADII.outerBull, RADII.doubleInner),
   ringsPath:
-    createBedPath(position, RADII.trebleInner, RADII.trebleOuter) +
-    createBedPath(position, RADII.doubleInner, RADII.doubleOuter),
+    formatBedPath(position, RADII.trebleInner, RADII.trebleOuter) +
+    formatBedPath(position, RADII.doubleInner, RADII.doubleOuter),
   singleColor: position % 2 === 0 ? colors.surface : colors.border,
   ringsColor: position % 2 === 0 ? colors.border : colors.surface,
   labelPoint: getBoardPoint(position, RADII.numbers),

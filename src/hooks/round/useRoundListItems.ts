@@ -1,18 +1,15 @@
 import { useMemo } from 'react';
-import {
-  groupPracticeDays,
-  type PracticeDay,
-} from '../../coaching/practiceDays';
+import type { PracticeDay } from '../../coaching/practiceDays';
 import type { Round } from '../../storage/schemas';
-import { selectRounds } from '../../store/recordingsSlice';
+import { selectPracticeDays } from '../../store/coachingSelectors';
 import { useAppSelector } from '../useStore';
 
 export type RoundListItem =
   | { type: 'day'; key: string; practiceDay: PracticeDay }
   | { type: 'round'; key: string; round: Round };
 
-function createItems(rounds: readonly Round[]): RoundListItem[] {
-  return groupPracticeDays(rounds)
+function createItems(practiceDays: readonly PracticeDay[]): RoundListItem[] {
+  return practiceDays
     .flatMap((practiceDay): RoundListItem[] => [
       ...practiceDay.rounds.map((round): RoundListItem => ({
         type: 'round',
@@ -26,6 +23,6 @@ function createItems(rounds: readonly Round[]): RoundListItem[] {
 
 /** Returns each day's header followed by its rounds, newest first. */
 export function useRoundListItems(): RoundListItem[] {
-  const rounds = useAppSelector(selectRounds);
-  return useMemo(() => createItems(rounds), [rounds]);
+  const practiceDays = useAppSelector(selectPracticeDays);
+  return useMemo(() => createItems(practiceDays), [practiceDays]);
 }

@@ -2,12 +2,7 @@ import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import type { Point } from '../../../analysis/types';
 import { colors } from '../../../theme';
-
-/** Clockwise from the top. */
-const NUMBERS = [
-  20, 1, 18, 4, 13, 6, 10, 15, 2, 17, 3, 19, 7, 16, 8, 11, 14, 9, 12, 5,
-];
-const SECTOR_RADIANS = (2 * Math.PI) / NUMBERS.length;
+import { BOARD_ORDER, formatBedPath } from '../../boardGeometry';
 
 /** Inner and outer radius, as fractions of the board's. The narrow beds are widened to be legible. */
 const BEDS = {
@@ -23,18 +18,6 @@ interface BoardProps extends Point {
   highlights?: [bed: Bed, number: number][];
 }
 
-function formatBedPath(bed: Bed, sectorIndex: number, radius: number): string {
-  const [inner, outer] = BEDS[bed].map(fraction => fraction * radius);
-  const formatCorner = (distance: number, side: number): string => {
-    const angle = (sectorIndex + side / 2) * SECTOR_RADIANS;
-    return `${(distance * Math.sin(angle)).toFixed(2)} ${(-distance * Math.cos(angle)).toFixed(2)}`;
-  };
-  return (
-    `M${formatCorner(outer, -1)}A${outer} ${outer} 0 0 1 ${formatCorner(outer, 1)}` +
-    `L${formatCorner(inner, 1)}A${inner} ${inner} 0 0 0 ${formatCorner(inner, -1)}z`
-  );
-}
-
 /** A dartboard from the front, centred on `x`, `y`. */
 export function Board({
   x,
@@ -42,9 +25,11 @@ export function Board({
   radius,
   highlights = [],
 }: BoardProps): ReactElement {
+  const formatBed = (bed: Bed, position: number): string =>
+    formatBedPath(position, BEDS[bed][0] * radius, BEDS[bed][1] * radius);
   const formatAlternateBeds = (bed: Bed, parity: number): string =>
-    NUMBERS.map((_, index) =>
-      index % 2 === parity ? formatBedPath(bed, index, radius) : '',
+    BOARD_ORDER.map((_, index) =>
+      index % 2 === parity ? formatBed(bed, index) : '',
     ).join('');
   return (
     <G transform={`translate(${x} ${y})`}>
@@ -64,7 +49,7 @@ export function Board({
       {highlights.map(([bed, number]) => (
         <Path
           key={`${bed}-${number}`}
-          d={formatBedPath(bed, NUMBERS.indexOf(number), radius)}
+          d={formatBed(bed, BOARD_ORDER.indexOf(number))}
           fill={colors.accentLight}
         />
       ))}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { Quantity } from '../../coaching/metricFormat';
-import type { TextVariant } from '../../theme';
-import { AppText } from '../AppText';
+import { joinQuantity, type Quantity } from '../coaching/metricFormat';
+import type { TextVariant } from '../theme';
+import { AppText } from './AppText';
 
 interface QuantityTextProps {
   quantity: Quantity;
@@ -19,7 +19,9 @@ export function QuantityText({
       {unit === '' || unit === '°' ? (
         unit
       ) : (
-        <AppText variant="detail" color="textMuted">{`\u00A0${unit}`}</AppText>
+        <AppText variant="detail" color="textMuted">
+          {joinQuantity({ amount: '', unit })}
+        </AppText>
       )}
     </AppText>
   );

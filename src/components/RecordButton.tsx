@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Video } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Button } from '../Button';
+import { Button } from './Button';
 
 export function RecordButton(): ReactElement {
   const navigation = useNavigation();
