@@ -30,7 +30,9 @@ test('replay', async ({ page }) => {
   await captureState(page, 'replay-free');
 
   await pressButton(page, 'Try frame-by-frame on the sample');
-  await page.getByRole('switch', { name: 'Elbow angle', exact: true }).click();
+  await page
+    .getByRole('switch', { name: 'Release marker', exact: true })
+    .click();
   await page.getByRole('switch', { name: 'Head drift', exact: true }).click();
   await waitForFrames(page);
   await captureState(page, 'replay-frame-by-frame');

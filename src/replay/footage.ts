@@ -6,8 +6,11 @@ import type { Rect } from '../services/VideoService';
 import { createClip, getPose, type Clip } from './clip';
 import { computeBounds, getCorners } from './transform';
 
-/** In arm lengths: room for the hand beyond the wrist, and for the head behind the nose. */
-const FOCUS_PADDING = 0.42;
+/** In arm lengths: room around the joints, such as for the hand beyond the wrist. */
+const FOCUS_PADDING = 0.4;
+
+/** In arm lengths: from the nose to the middle of the head. */
+const HEAD_DEPTH = 0.15;
 
 /** The crop's side as a multiple of the focus's longer side, so that it fills tall and wide views. */
 const CROP_SCALE = 1.6;
@@ -79,7 +82,9 @@ export function createFootage(
     shoulder,
     elbow,
     wrist,
-    nose ?? shoulder,
+    nose
+      ? { x: nose.x - direction * armLength * HEAD_DEPTH, y: nose.y }
+      : shoulder,
   ]);
   const focus = limitToPicture(
     computeBounds(joints, armLength * FOCUS_PADDING),

@@ -34,7 +34,7 @@ export function createTimeline(
     clips,
     backswingOffsetMs: -computeMean(clips.map(clip => clip.dart.rhythmMs)),
     strokeOffsetMs: computeMean(clips.map(clip => clip.strokeOffsetMs)),
-    releaseToleranceMs: 500 / Math.min(...footages.map(({ fps }) => fps)),
+    releaseToleranceMs: 500 / Math.max(...footages.map(({ fps }) => fps)),
   };
 }
 

@@ -146,11 +146,14 @@ describe('comparison', () => {
   });
 
   it.each(ROUND_COLORS)('overlays one round in %s', color => {
-    const moments = [RELEASE_FRAME, { ...RELEASE_FRAME, dartIndex: 2 }];
+    const scene = {
+      footages: [FOOTAGE, FOOTAGE],
+      dartIndexes: [0, 2],
+      offsetMs: 0,
+      size: SIZE,
+    };
 
-    const pixels = renderPixels(SIZE, canvas =>
-      drawPathOverlay(canvas, [FOOTAGE, FOOTAGE], SIZE, moments),
-    );
+    const pixels = renderPixels(SIZE, canvas => drawPathOverlay(canvas, scene));
 
     expect(pixels.findPoints(parseColor(color)).length).toBeGreaterThan(200);
   });

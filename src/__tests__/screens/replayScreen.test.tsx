@@ -130,14 +130,16 @@ describe('frameByFrame', () => {
 
   it('turns on the chosen layer after the player buys PRO', async () => {
     const { purchases } = await openReplay(null);
-    await pressControl('switch', 'Elbow angle, locked');
+    await pressControl('switch', 'Release marker, locked');
 
     await act(async () => purchases.setPlan('lifetime'));
     await act(async () =>
       navigationRef.navigate('Replay', ROUND, { pop: true }),
     );
 
-    expect(screen.getByRole('switch', { name: 'Elbow angle' })).toBeChecked();
+    expect(
+      screen.getByRole('switch', { name: 'Release marker' }),
+    ).toBeChecked();
   });
 
   it('is free on the sample round', async () => {
@@ -167,12 +169,12 @@ describe('frameByFrame', () => {
 
   it('turns its layers off when PRO lapses', async () => {
     const services = await openReplay('yearly');
-    await pressControl('switch', 'Elbow angle');
+    await pressControl('switch', 'Release marker');
 
     await expirePlan(services);
 
     expect(
-      screen.getByRole('switch', { name: 'Elbow angle, locked' }),
+      screen.getByRole('switch', { name: 'Release marker, locked' }),
     ).not.toBeChecked();
   });
 });

@@ -54,7 +54,12 @@ export function ComparisonPlayer({
             playback={playback}
             label="The hand paths of rounds A and B, overlaid at the shoulder"
             draw={(canvas, frames, size) =>
-              drawPathOverlay(canvas, footages, size, frames)
+              drawPathOverlay(canvas, {
+                footages,
+                size,
+                dartIndexes: frames.map(frame => frame.dartIndex),
+                offsetMs: frames[playback.fastestIndex].offsetMs,
+              })
             }
           />
           <StatusChip playback={playback} />
@@ -79,7 +84,7 @@ export function ComparisonPlayer({
 }
 
 const styles = StyleSheet.create({
-  panes: { width: '100%', aspectRatio: 2 },
+  panes: { height: 180 },
   overlayCard: { gap: 0, padding: 0, paddingTop: spacing.sm },
   overlay: { height: 200 },
   caption: { paddingHorizontal: spacing.sm, paddingBottom: spacing.md },

@@ -11,10 +11,7 @@ import { PictureView } from '../replay/PictureView';
 import { Screen } from '../Screen';
 
 /** The sample's first and third darts stand for two rounds. */
-const PREVIEW_MOMENTS = [
-  { dartIndex: 0, offsetMs: 0 },
-  { dartIndex: 2, offsetMs: 0 },
-];
+const PREVIEW_DART_INDEXES = [0, 2];
 
 /** Shows what Compare draws, with a way to the paywall. */
 export function LockedComparison({
@@ -39,12 +36,12 @@ export function LockedComparison({
             {size.width > 0 && (
               <PictureView
                 draw={canvas =>
-                  drawPathOverlay(
-                    canvas,
-                    [footage, footage],
+                  drawPathOverlay(canvas, {
+                    footages: [footage, footage],
+                    dartIndexes: PREVIEW_DART_INDEXES,
+                    offsetMs: 0,
                     size,
-                    PREVIEW_MOMENTS,
-                  )
+                  })
                 }
               />
             )}
@@ -60,5 +57,5 @@ export function LockedComparison({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center' },
-  preview: { width: '100%', maxHeight: 300, aspectRatio: 1.2 },
+  preview: { height: 240 },
 });

@@ -7,16 +7,14 @@ import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { formatOffset, PHASE_LABELS } from './playbackText';
 
-function getStatusText({
-  isLoading,
-  isPlaying,
-  timeline,
-  frames,
-}: PlaybackState): string {
+function getStatusText(
+  { isLoading, isPlaying, timeline, frames }: PlaybackState,
+  frameIndex: number,
+): string {
   if (isLoading) {
     return 'Loading frames';
   }
-  const { offsetMs } = frames[0];
+  const { offsetMs } = frames[frameIndex];
   const phaseLabel = PHASE_LABELS[getPhase(timeline, offsetMs)];
   return isPlaying ? phaseLabel : `${phaseLabel} · ${formatOffset(offsetMs)}`;
 }
@@ -24,7 +22,9 @@ function getStatusText({
 /** Names the part of the throw on screen and, while paused, the frame's time from the release. */
 export function StatusChip({ playback }: { playback: Playback }): ReactElement {
   const isLoading = usePlaybackValue(playback, state => state.isLoading);
-  const text = usePlaybackValue(playback, getStatusText);
+  const text = usePlaybackValue(playback, state =>
+    getStatusText(state, playback.fastestIndex),
+  );
   return (
     <View style={[chipStyles.chip, styles.corner]}>
       {isLoading && (

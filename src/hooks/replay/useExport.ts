@@ -34,7 +34,7 @@ export interface ExportControls {
 const MIME_TYPES = { video: 'video/mp4', data: 'application/zip' } as const;
 
 function classifyError(error: unknown): ExportOutcome {
-  if (!(error instanceof VideoError)) {
+  if (!(error instanceof VideoError) || error.code === 'cancelled') {
     return 'failed';
   }
   return error.code === 'diskFull' ? 'diskFull' : 'videoUnreadable';

@@ -3,7 +3,7 @@ import type { Layer } from '../../replay/drawing/drawReplay';
 import type { ProFeatureAccess } from '../useProFeature';
 
 const FREE_LAYERS: Layer[] = ['skeleton', 'handPath'];
-const DEFAULT_LAYERS: Layer[] = [...FREE_LAYERS, 'releaseMarker'];
+const DEFAULT_LAYERS: Layer[] = [...FREE_LAYERS, 'elbowAngle'];
 
 export interface LayerControls {
   /** The layers that are on and unlocked. */

@@ -64,25 +64,31 @@ export function drawSideBySide(
   });
 }
 
-/** Draws both rounds' arms and hand paths on one shoulder, with their other darts faint. Both arms take the first moment's offset, since two videos' frames do not coincide. */
+export interface OverlayScene {
+  footages: Footage[];
+  /** The highlighted dart of each footage. */
+  dartIndexes: number[];
+  offsetMs: number;
+  size: Size;
+}
+
+/** Draws both rounds' arms and hand paths on one shoulder, with their other darts faint. */
 export function drawPathOverlay(
   canvas: SkCanvas,
-  footages: Footage[],
-  size: Size,
-  moments: Pick<Frame, 'dartIndex' | 'offsetMs'>[],
+  { footages, dartIndexes, offsetMs, size }: OverlayScene,
 ): void {
   const figuresByRound = alignFootages(footages, size, OVERLAY_INSET).map(
     (transform, index): Figure[] =>
       footages[index].clips.map(clip => ({
         clip,
-        offsetMs: moments[0].offsetMs,
+        offsetMs,
         transform,
         color: ROUND_COLORS[index],
         weight: 0.8,
       })),
   );
   const selectedFigures = figuresByRound.map(
-    (figures, index) => figures[moments[index].dartIndex],
+    (figures, index) => figures[dartIndexes[index]],
   );
   figuresByRound
     .flat()

@@ -41,6 +41,9 @@ export interface PlaybackState {
  * so that only the components that subscribe to a frame render for it.
  */
 export class Playback {
+  /** The footage with the highest frame rate. Steps count its frames. */
+  readonly fastestIndex: number;
+
   private state: PlaybackState;
   private readonly listeners = new Set<() => void>();
   private readonly caches: FrameCache[];
@@ -56,6 +59,8 @@ export class Playback {
     readonly footages: Footage[],
     { isPlaying }: { isPlaying: boolean },
   ) {
+    const frameRates = footages.map(footage => footage.fps);
+    this.fastestIndex = frameRates.indexOf(Math.max(...frameRates));
     this.caches = footages.map(
       footage =>
         new FrameCache(services, footage, this.getDemand, () =>
@@ -115,12 +120,10 @@ export class Playback {
     });
   }
 
-  /** Pauses `frameCount` frames away, counted in the video with the highest frame rate. */
+  /** Pauses `frameCount` frames away. */
   step(frameCount: number): void {
     const { dartIndex, offsetMs } = this.getDemand();
-    const fastestCache = this.caches.reduce((fastest, cache) =>
-      cache.footage.fps > fastest.footage.fps ? cache : fastest,
-    );
+    const fastestCache = this.caches[this.fastestIndex];
     this.seek(fastestCache.getSteppedOffsetMs(dartIndex, offsetMs, frameCount));
   }
 
