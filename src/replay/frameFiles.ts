@@ -3,8 +3,6 @@ import type { FileService } from '../services/FileService';
 import type { Services } from '../services/Services';
 import { VideoError, type Rect } from '../services/VideoService';
 
-/** Bounds the size of a decoded frame and of its file. */
-const MAX_FRAME_SIDE = 720;
 const FRAME_JPEG_QUALITY = 82;
 
 export type MediaServices = Pick<Services, 'files' | 'video'>;
@@ -12,6 +10,8 @@ export type MediaServices = Pick<Services, 'files' | 'video'>;
 interface FrameFilesRequest {
   videoPath: string;
   crop: Rect;
+  /** The length of each file's longer side, in pixels. */
+  outputSide: number;
   timesMs: number[];
   outputDirectory: string;
 }
@@ -27,11 +27,11 @@ export function createDirectoryName(): string {
 /** Writes one JPEG file for each of the distinct, ascending `timesMs`, and returns the paths in order. */
 export async function extractFrameFiles(
   { files, video }: MediaServices,
-  request: FrameFilesRequest,
+  { outputSide, ...request }: FrameFilesRequest,
   signal: AbortSignal,
 ): Promise<string[]> {
   const { width, height } = request.crop;
-  const scale = Math.min(1, MAX_FRAME_SIDE / Math.max(width, height));
+  const scale = outputSide / Math.max(width, height);
   await files.makeDirectory(request.outputDirectory);
   return video.extractFrames(
     {

@@ -26,6 +26,19 @@ export function frameFootage(
   return composeTransforms(framing, getZoomTransform(zoom, size));
 }
 
+/** Returns `footage` with its focus and crop both set to what a square view shows. */
+export function cropToSquareView(footage: Footage): Footage {
+  const { x, y, scaleX } = frameFootage(footage, { width: 1, height: 1 });
+  const side = Math.floor(1 / scaleX);
+  const square = {
+    x: Math.round(-x / scaleX),
+    y: Math.round(-y / scaleX),
+    width: side,
+    height: side,
+  };
+  return { ...footage, focus: square, crop: square };
+}
+
 /** Maps video pixels to arm lengths from the shoulder, with the board toward `direction`. */
 function getBodyTransform(
   footage: Footage,

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { frameFootage } from '../../replay/framing';
+import { computeDistance } from '../../analysis/geometry';
+import { cropToSquareView, frameFootage } from '../../replay/framing';
 import { transformPoint } from '../../replay/transform';
 import {
   getZoomTransform,
@@ -32,6 +33,19 @@ describe('frameFootage', () => {
     const { scaleX } = frameFootage(footage, { width: 360, height: 420 });
 
     expect(footage.armLength * scaleX).toBeGreaterThan(120);
+  });
+});
+
+describe('cropToSquareView', () => {
+  it('keeps the framing of a square view', () => {
+    const footage = createSampleFootage();
+    const size = { width: 360, height: 360 };
+
+    const [before, after] = [footage, cropToSquareView(footage)].map(variant =>
+      transformPoint(frameFootage(variant, size), footage.shoulder),
+    );
+
+    expect(computeDistance(before, after)).toBeLessThan(1.5);
   });
 });
 

@@ -12,6 +12,7 @@ import {
   loadFrameTimes,
   sampleFrameTimes,
 } from '../frameTimes';
+import { cropToSquareView } from '../framing';
 import type { PlaybackSpeed } from '../timeline';
 import {
   createExportFile,
@@ -100,6 +101,7 @@ async function renderShot(
     {
       videoPath,
       crop: footage.crop,
+      outputSide: OUTPUT_SIDE,
       timesMs: distinctTimesMs,
       outputDirectory,
     },
@@ -148,7 +150,9 @@ export async function exportVideo(
   services: MediaServices,
   request: VideoExportRequest,
 ): Promise<string> {
-  const { footage, roundName, signal } = request;
+  const { roundName, signal } = request;
+  // The decoder scales each frame to the output size, which is faster than scaling on a raster surface.
+  const footage = cropToSquareView(request.footage);
   const { videoPath } = footage;
   if (videoPath === null) {
     throw new VideoError('missing', 'footage.videoPath is null.');
@@ -164,7 +168,7 @@ export async function exportVideo(
       requiredBytes: REQUIRED_BYTES,
       signal,
       async write({ outputPath, workDirectory }) {
-        const context = { ...request, services, videoPath, surface };
+        const context = { ...request, footage, services, videoPath, surface };
         const framePaths = await renderFrames(context, workDirectory);
         await services.video.encodeVideo(
           { framePaths, fps: OUTPUT_FPS, outputPath },

@@ -19,6 +19,9 @@ import {
   type FrameDemand,
 } from './extractionPlan';
 
+/** Bounds the size of a decoded frame and of its file. */
+const MAX_FRAME_SIDE = 720;
+
 export type VideoProblem = 'removed' | 'missing' | 'unreadable' | 'diskFull';
 
 /** Extracts one round's frames to JPEG files, the most urgent first, one request at a time. */
@@ -141,12 +144,14 @@ export class FrameCache {
     videoPath: string,
     { frames, timesMs }: FrameBatch,
   ): Promise<void> {
+    const { crop } = this.footage;
     const paths = await extractFrameFiles(
       this.services,
       {
         videoPath,
         timesMs,
-        crop: this.footage.crop,
+        crop,
+        outputSide: Math.min(MAX_FRAME_SIDE, Math.max(crop.width, crop.height)),
         outputDirectory: `${this.directory}/${createDirectoryName()}`,
       },
       this.abortController.signal,
