@@ -135,6 +135,13 @@ test('export for a PRO player', async ({ page }) => {
   await expect(getVisibleText(page, 'Not shared')).toBeVisible();
   await captureState(page, 'export-dismissed');
 
+  await page.evaluate(() => {
+    window.preview.services.share.shareFile = async () => 'shared';
+  });
+  await pressButton(page, 'Share data package');
+  await expect(getVisibleText(page, 'Export shared')).toBeVisible();
+  await captureState(page, 'export-shared');
+
   await openScreen(page, 'Export', ROUND_WITHOUT_VIDEO);
   await expect(getVisibleText(page, 'The video was removed')).toBeVisible();
   await captureState(page, 'export-video-removed');

@@ -46,6 +46,7 @@ describe('Replay', () => {
     await openReplay(null);
 
     expect(await screen.findByText('Draw back')).toBeOnTheScreen();
+    screen.unmount();
   });
 
   it('does not render its controls for each frame', async () => {
@@ -57,6 +58,7 @@ describe('Replay', () => {
     await screen.findByText('Follow-through');
 
     expect(renderTransportBar).not.toHaveBeenCalled();
+    screen.unmount();
   });
 
   it('pauses in the background', async () => {
