@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { joinQuantity, type Quantity } from '../coaching/metricFormat';
 import type { TextVariant } from '../theme';
 import { AppText } from './AppText';
@@ -19,10 +20,15 @@ export function QuantityText({
       {unit === '' || unit === '°' ? (
         unit
       ) : (
-        <AppText variant="detail" color="textMuted">
+        <AppText variant="detail" color="textMuted" style={styles.unit}>
           {joinQuantity({ amount: '', unit })}
         </AppText>
       )}
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({
+  // A nested line height would replace the outer one on Android, and clip the numeral.
+  unit: { lineHeight: undefined },
+});
