@@ -24,20 +24,16 @@ function buildSelectExpression(ptsValues: number[]): string {
 }
 
 function buildCropFilters(crop: Rect, picture: VideoMetadata): string[] {
-  const left = Math.max(crop.x, 0);
-  const top = Math.max(crop.y, 0);
-  const width = Math.min(crop.x + crop.width, picture.width) - left;
-  const height = Math.min(crop.y + crop.height, picture.height) - top;
-  if (width <= 0 || height <= 0) {
-    return ['drawbox=color=black:thickness=fill'];
-  }
-  const cropFilter = `crop=${width}:${height}:${left}:${top}:exact=1`;
-  if (width === crop.width && height === crop.height) {
-    return [cropFilter];
-  }
-  // With subsampled chroma, pad rounds its offsets to even numbers.
-  const padFilter = `pad=${crop.width}:${crop.height}:${left - crop.x}:${top - crop.y}`;
-  return [cropFilter, 'format=yuv444p', padFilter];
+  // With subsampled chroma, pad accepts only even sizes.
+  const getMargin = (overhang: number): number =>
+    2 * Math.ceil(Math.max(0, overhang) / 2);
+  const left = getMargin(-crop.x);
+  const top = getMargin(-crop.y);
+  const addedWidth = left + getMargin(crop.x + crop.width - picture.width);
+  const addedHeight = top + getMargin(crop.y + crop.height - picture.height);
+  const padFilter = `pad=iw+${addedWidth}:ih+${addedHeight}:${left}:${top}`;
+  const cropFilter = `crop=${crop.width}:${crop.height}:${crop.x + left}:${crop.y + top}:exact=1`;
+  return addedWidth + addedHeight > 0 ? [padFilter, cropFilter] : [cropFilter];
 }
 
 /** Maps libjpeg's quality (1 to 100) to the qscale (1 to 31) with about the same quantisation. */
@@ -91,7 +87,9 @@ export class FfmpegVideoService implements VideoService {
     const filters = [
       `select='${buildSelectExpression(ptsValues)}'`,
       ...buildCropFilters(request.crop, index.metadata),
-      `scale=${request.outputWidth}:${request.outputHeight}:flags=bicubic:out_color_matrix=bt601:out_range=pc`,
+      `scale=${request.outputWidth}:${request.outputHeight}:flags=bicubic`,
+      // JPEG's colour space, converted after scaling because that is faster.
+      'scale=out_color_matrix=bt601:out_range=pc',
       'format=yuvj420p',
     ];
     await runFfmpeg(

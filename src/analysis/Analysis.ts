@@ -15,7 +15,7 @@ import { ThrowSampler, type SampledThrow } from './ThrowSampler';
 import type { AnalysisOptions, AnalysisResult, TimeRange } from './types';
 
 /** The scan runs this far past a candidate before it is sampled, so that its extraction has finished. */
-const SAMPLING_DELAY_MS = 1200;
+const SAMPLING_DELAY_MS = 2800;
 
 export type FrameAnalysisOptions = Omit<
   AnalysisOptions,

@@ -33,9 +33,9 @@ const EXTRACTED_OFFSETS_MS = [
 // The times that each stage analyses, relative to the release.
 
 const STROKE_OFFSETS_MS = [
-  -167, -133, -100, -67, -50, -33, -17, 0, 17, 33, 50, 67, 100, 133, 167, 270,
+  -133, -100, -67, -50, -33, -17, 0, 17, 33, 50, 67, 100, 133, 270,
 ];
-const CONTEXT_OFFSETS_MS = [...createSequence(-1000, -200, 100), 400];
+const CONTEXT_OFFSETS_MS = [...createSequence(-1000, -200, 400 / 3), 400];
 const LONG_BACKSWING_OFFSETS_MS = createSequence(-2200, -1200, 200);
 
 /** The number of extra frames through the first half of the backswing. */

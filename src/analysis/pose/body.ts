@@ -11,6 +11,7 @@ import {
   MAX_FOREARM_TO_UPPER_ARM_RATIO,
   MIN_ARM_TO_PICTURE_RATIO,
   MIN_PERSON_CONFIDENCE_SUM,
+  MIN_RESTING_DROP_ARMS,
   STANCE_TOLERANCE_ARMS,
 } from '../thresholds';
 import {
@@ -93,6 +94,22 @@ export function scorePlayer(frame: PoseFrame, body: Body | null): number {
   return body
     ? body.armLength * clarity * (body.isAiming ? AIMING_PLAYER_WEIGHT : 1)
     : 0;
+}
+
+/** True when both arms are seen hanging, so that no throw can be imminent. */
+export function isResting(frame: PoseFrame): boolean {
+  const body = findBody(frame);
+  if (!body) {
+    return false;
+  }
+  const sides = HANDS.map(hand => getSide(frame, hand));
+  const restingY = body.center.y + MIN_RESTING_DROP_ARMS * body.armLength;
+  const wrists = sides.flatMap(({ wrist }) => wrist ?? []);
+  return (
+    sides.every(({ elbow }) => elbow && elbow.y > restingY) &&
+    wrists.length > 0 &&
+    wrists.every(({ y }) => y > restingY)
+  );
 }
 
 export function computeMedianStance(stances: Stance[]): Stance {

@@ -37,7 +37,7 @@ const PROBE_FRAME_COUNT = 7;
 const MIN_PROBE_DURATION_MS = 400;
 const MIN_PROBE_MARGIN_MS = 100;
 
-const MIN_HIDDEN_AIM_FRAME_COUNT = 4;
+const MIN_HIDDEN_AIM_FRAME_COUNT = 3;
 
 /** A movement that may be a throw. */
 export interface Candidate {
@@ -129,14 +129,16 @@ export class CandidateDetector {
   private history: { frame: PoseFrame; body: Body }[] = [];
   private lastExtendedMs = -Infinity;
 
-  /** Frames must arrive in ascending time. */
+  /** A frame that goes back in time replaces the frames after it. */
   pushFrame(frame: PoseFrame): Candidate | null {
     const body = findBody(frame);
     if (!body) {
       return null;
     }
     this.history = [
-      ...this.history.filter(entry => entry.frame.t >= frame.t - HISTORY_MS),
+      ...this.history.filter(
+        ({ frame: { t } }) => t >= frame.t - HISTORY_MS && t < frame.t,
+      ),
       { frame, body },
     ];
     const stance = computeMedianStance(this.history.map(entry => entry.body));

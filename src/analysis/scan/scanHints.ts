@@ -1,5 +1,5 @@
 import type { FrameSource } from '../frames/FrameSource';
-import { visitPoses } from '../frames/visitPoses';
+
 import type { Stance } from '../pose/body';
 import {
   HINT_TOLERANCE_MS,
@@ -9,7 +9,7 @@ import {
 import type { PoseFrame, TimeRange } from '../types';
 import { CandidateDetector, type Candidate } from './CandidateDetector';
 import { findPlayer, type Survey } from './findPlayer';
-import { getScanTimes, openChunk } from './scanVideo';
+import { getScanTimes, openChunk, scanChunk } from './scanVideo';
 
 /** A stroke needs a sample before it and one after it. */
 const WINDOW_RADIUS_MS = HINT_TOLERANCE_MS + 2 * SCAN_INTERVAL_MS;
@@ -50,11 +50,11 @@ async function scanWindows(
     .map(timesMs => openChunk(source, timesMs, stance));
   const detector = new CandidateDetector();
   let scannedMs = -Infinity;
-  for (const { batch, timesMs } of chunks) {
-    const newTimesMs = timesMs.filter(
+  for (const chunk of chunks) {
+    const timesMs = chunk.timesMs.filter(
       timeMs => timeMs > scannedMs + SCAN_INTERVAL_MS / 2,
     );
-    await visitPoses(batch, newTimesMs, frame => {
+    await scanChunk({ ...chunk, timesMs }, frame => {
       scannedMs = frame.t;
       listener.onFrame(frame);
       const candidate = detector.pushFrame(frame);
@@ -63,7 +63,6 @@ async function scanWindows(
       }
       return candidate !== null;
     });
-    batch.close();
   }
 }
 

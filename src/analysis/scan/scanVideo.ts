@@ -4,6 +4,7 @@ import {
   computeMedianStance,
   findBody,
   getScanCrop,
+  isResting,
   isSameStance,
   type Stance,
 } from '../pose/body';
@@ -22,7 +23,7 @@ const STANCE_FRAME_COUNT = 7;
 
 export interface ScanListener {
   onSurvey(survey: Survey): void;
-  /** Receives the scanned poses in ascending time. */
+  /** Receives the scanned poses. Time goes back only when a chunk is scanned again for another person. */
   onPose: PoseVisitor;
 }
 
@@ -51,26 +52,83 @@ export function openChunk(
   return { timesMs, stance, batch };
 }
 
-/**
- * Returns the stance to scan after a chunk. It is null when the person has
- * left, is walking, or never aimed and so may be a bystander.
- */
-function updateStance(stance: Stance, frames: PoseFrame[]): Stance | null {
-  const bodies = frames.map(findBody);
-  const lastBodies = bodies
+/** Where the person stands at the end of `frames`. Null when they have left or are walking. */
+function findLastStance(frames: PoseFrame[]): Stance | null {
+  const bodies = frames
     .slice(-STANCE_FRAME_COUNT)
-    .filter(body => body !== null);
-  if (lastBodies.length === 0 || !bodies.some(body => body?.isAiming)) {
-    return null;
+    .flatMap(frame => findBody(frame) ?? []);
+  const stance = computeMedianStance(bodies);
+  const stillCount = bodies.filter(body => isSameStance(body, stance)).length;
+  return stillCount >= Math.min(frames.length, STANCE_FRAME_COUNT) / 2
+    ? stance
+    : null;
+}
+
+/**
+ * Passes a chunk's poses to `onPose` in order, and closes it. Every second
+ * frame is left out when both of its neighbours show the arms down. Returns
+ * null when `onPose` stopped the scan.
+ */
+export async function scanChunk(
+  { batch, timesMs }: ScanChunk,
+  onPose: PoseVisitor,
+): Promise<PoseFrame[] | null> {
+  const frames: PoseFrame[] = [];
+  const addFrame: PoseVisitor = frame => {
+    frames.push(frame);
+    return onPose(frame);
+  };
+  const requiredTimesMs = timesMs.filter((_, index) => index % 2 === 0);
+  const optionalTimesMs = timesMs.filter((_, index) => index % 2 === 1);
+  const addOptionalFrame = async (isNeeded: boolean): Promise<boolean> => {
+    const timeMs = optionalTimesMs.shift();
+    return (
+      timeMs !== undefined &&
+      isNeeded &&
+      addFrame(await batch.estimatePose(timeMs))
+    );
+  };
+  const isStopped =
+    (await visitPoses(batch, requiredTimesMs, async frame => {
+      const previous = frames[frames.length - 1];
+      return (
+        (previous &&
+          (await addOptionalFrame(
+            !isResting(previous) || !isResting(frame),
+          ))) ||
+        addFrame(frame)
+      );
+    })) || (await addOptionalFrame(true));
+  batch.close();
+  return isStopped ? null : frames;
+}
+
+/**
+ * Scans a chunk. Somebody who never aims in it may be a bystander, so it is
+ * scanned again if a likelier player stands elsewhere. Returns null when stopped.
+ */
+async function scanLikeliestPlayer(
+  source: FrameSource,
+  chunk: ScanChunk,
+  listener: ScanListener,
+): Promise<PoseFrame[] | null> {
+  const frames = await scanChunk(chunk, listener.onPose);
+  if (
+    !frames ||
+    !findLastStance(frames) ||
+    frames.some(frame => findBody(frame)?.isAiming)
+  ) {
+    return frames;
   }
-  const lastStance = computeMedianStance(lastBodies);
-  const stillCount = lastBodies.filter(body =>
-    isSameStance(body, lastStance),
-  ).length;
-  if (stillCount < STANCE_FRAME_COUNT / 2) {
-    return null;
-  }
-  return isSameStance(stance, lastStance) ? stance : lastStance;
+  const endMs = chunk.timesMs[chunk.timesMs.length - 1];
+  const range = { startMs: Math.max(0, endMs - SEARCH_INTERVAL_MS), endMs };
+  const player = await findPlayer(source, range, listener.onSurvey);
+  return player && !isSameStance(player.stance, chunk.stance)
+    ? scanChunk(
+        openChunk(source, chunk.timesMs, player.stance),
+        listener.onPose,
+      )
+    : frames;
 }
 
 /** Scans `range` while the player stands still. Returns the time reached, or Infinity at the end. */
@@ -78,7 +136,7 @@ async function followPlayer(
   source: FrameSource,
   range: TimeRange,
   firstStance: Stance,
-  onPose: PoseVisitor,
+  listener: ScanListener,
 ): Promise<number> {
   const remainingTimesMs = getScanTimes(range);
   const openNextChunk = (stance: Stance): ScanChunk | null =>
@@ -90,17 +148,12 @@ async function followPlayer(
   while (chunk) {
     // The player usually stays, so the next chunk is extracted during this one's inferences.
     let nextChunk = openNextChunk(chunk.stance);
-    const frames: PoseFrame[] = [];
-    const isStopped = await visitPoses(chunk.batch, chunk.timesMs, frame => {
-      frames.push(frame);
-      return onPose(frame);
-    });
-    chunk.batch.close();
-    const stance = isStopped ? null : updateStance(chunk.stance, frames);
-    if (nextChunk && stance !== chunk.stance) {
+    const frames = await scanLikeliestPlayer(source, chunk, listener);
+    const stance = frames && findLastStance(frames);
+    if (nextChunk && !(stance && isSameStance(stance, chunk.stance))) {
       nextChunk.batch.close();
       if (!stance) {
-        return isStopped ? Infinity : nextChunk.timesMs[0] - 1;
+        return frames ? nextChunk.timesMs[0] - 1 : Infinity;
       }
       nextChunk = openChunk(source, nextChunk.timesMs, stance);
     }
@@ -132,7 +185,7 @@ export async function scanVideo(
       source,
       { startMs, endMs },
       player.stance,
-      listener.onPose,
+      listener,
     );
   }
 }
