@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { TaskQueue } from '../analysis/TaskQueue';
 import type { StorageService } from '../services/StorageService';
 
 /** Each key is one SQL variable, and SQLite allows 999 of them up to Android 11. */
@@ -17,7 +18,7 @@ function splitIntoBatches(keys: string[]): string[][] {
 
 export class DeviceStorageService implements StorageService {
   private readonly database = createAsyncStorage('throwprint');
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly queue = new TaskQueue();
   /** True at launch, because the previous launch can have ended during a removal. */
   private mayHaveJournal = true;
 
@@ -59,11 +60,10 @@ export class DeviceStorageService implements StorageService {
 
   /** Runs operations one at a time, so none sees half of a removal. */
   private enqueue<T>(operation: () => Promise<T>): Promise<T> {
-    const result = Promise.allSettled([this.lastOperation])
-      .then(() => this.applyJournal())
-      .then(operation);
-    this.lastOperation = result;
-    return result;
+    return this.queue.runTask(async () => {
+      await this.applyJournal();
+      return operation();
+    });
   }
 
   private async applyJournal(): Promise<void> {

@@ -6,6 +6,7 @@ import {
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
+import { TaskQueue } from '../analysis/TaskQueue';
 import type { Services } from '../services/Services';
 import { GuardedStorage } from '../storage/GuardedStorage';
 import { coachingSlice } from './coachingSlice';
@@ -14,7 +15,6 @@ import { noticeSlice } from './noticeSlice';
 import { profileSlice } from './profileSlice';
 import { recordingsSlice } from './recordingsSlice';
 import { subscriptionSlice } from './subscriptionSlice';
-import { createTaskQueue, type TaskQueue } from './taskQueue';
 
 const rootReducer = combineSlices(
   coachingSlice,
@@ -44,7 +44,7 @@ export function createStore(services: Services): AppStore {
   const extraArgument: ThunkContext = {
     ...services,
     storage: new GuardedStorage(services.storage),
-    writeQueue: createTaskQueue(),
+    writeQueue: new TaskQueue(),
   };
   return configureStore({
     reducer: rootReducer,

@@ -16,7 +16,7 @@ export function createWriteThunk(
 ): WriteThunk {
   return async (dispatch, _getState, { writeQueue }) => {
     try {
-      await writeQueue.enqueue(() => dispatch(write));
+      await writeQueue.runTask(() => dispatch(write));
       return true;
     } catch (error) {
       console.warn(failureTitle, error);

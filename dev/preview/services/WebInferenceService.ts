@@ -3,7 +3,7 @@ import type {
   InputTensor,
   ModelName,
 } from '../../../src/services/InferenceService';
-import { createTaskQueue } from '../../../src/store/taskQueue';
+import { TaskQueue } from '../../../src/analysis/TaskQueue';
 import type { InferenceRequest } from './inferenceWorker';
 
 type ModelRunner = (input?: InputTensor) => Promise<Float32Array>;
@@ -16,9 +16,9 @@ function createModelRunner(modelName: ModelName): ModelRunner {
   const worker = new Worker(new URL('./inferenceWorker.ts', import.meta.url), {
     type: 'module',
   });
-  const queue = createTaskQueue();
+  const queue = new TaskQueue();
   return input =>
-    queue.enqueue(
+    queue.runTask(
       () =>
         new Promise((resolve, reject) => {
           worker.onmessage = ({ data }: MessageEvent<Float32Array | Error>) =>
