@@ -60,7 +60,7 @@ export function SpeedGraph({
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label="Position in the throw. The bars show wrist speed, which peaks at release."
       aria-valuemin={0}
       aria-valuemax={100}
