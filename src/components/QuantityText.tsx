@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 import { joinQuantity, type Quantity } from '../coaching/metricFormat';
 import type { TextVariant } from '../theme';
 import { AppText } from './AppText';
@@ -7,15 +7,17 @@ import { AppText } from './AppText';
 interface QuantityTextProps {
   quantity: Quantity;
   variant: TextVariant;
+  style?: StyleProp<TextStyle>;
 }
 
 /** A large numeral with its small unit. */
 export function QuantityText({
   quantity: { amount, unit },
   variant,
+  style,
 }: QuantityTextProps): ReactElement {
   return (
-    <AppText variant={variant}>
+    <AppText variant={variant} style={style}>
       {amount}
       {unit === '' || unit === '°' ? (
         unit

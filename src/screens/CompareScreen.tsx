@@ -4,7 +4,7 @@ import { Button } from '../components/Button';
 import { Comparison } from '../components/compare/Comparison';
 import { LockedComparison } from '../components/compare/LockedComparison';
 import { RoundPicker } from '../components/compare/RoundPicker';
-import { DeletedRoundScreen } from '../components/replay/DeletedRoundScreen';
+import { DeletedRoundScreen } from '../components/DeletedRoundScreen';
 import { Screen } from '../components/Screen';
 import { StateMessage } from '../components/StateMessage';
 import { useComparedRounds } from '../hooks/replay/useComparedRounds';

@@ -1,7 +1,7 @@
 import { FileWarning } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ExportForm } from '../components/export/ExportForm';
-import { DeletedRoundScreen } from '../components/replay/DeletedRoundScreen';
+import { DeletedRoundScreen } from '../components/DeletedRoundScreen';
 import { RoundSpinner } from '../components/replay/RoundSpinner';
 import { Screen } from '../components/Screen';
 import { StateMessage } from '../components/StateMessage';

@@ -3,7 +3,7 @@ import { FileWarning, Share } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { IconButton } from '../components/IconButton';
 import { DartMetrics } from '../components/replay/DartMetrics';
-import { DeletedRoundScreen } from '../components/replay/DeletedRoundScreen';
+import { DeletedRoundScreen } from '../components/DeletedRoundScreen';
 import { ReplayPlayer } from '../components/replay/ReplayPlayer';
 import { RoundSpinner } from '../components/replay/RoundSpinner';
 import { Screen } from '../components/Screen';

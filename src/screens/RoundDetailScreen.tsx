@@ -1,12 +1,11 @@
-import { SearchX, Share } from 'lucide-react-native';
+import { Share } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Button } from '../components/Button';
+import { DeletedRoundScreen } from '../components/DeletedRoundScreen';
 import { IconButton } from '../components/IconButton';
 import { RoundFooter } from '../components/round/RoundFooter';
 import { RoundMenu } from '../components/round/RoundMenu';
 import { RoundReport } from '../components/round/RoundReport';
 import { Screen } from '../components/Screen';
-import { StateMessage } from '../components/StateMessage';
 import { useAppSelector } from '../hooks/useStore';
 import type { RootScreenProps } from '../navigation/routes';
 import { selectRoundById } from '../store/roundSelectors';
@@ -19,18 +18,7 @@ export function RoundDetailScreen({
   const round = useAppSelector(state => selectRoundById(state, roundId));
 
   if (!round) {
-    return (
-      <Screen
-        title="Round"
-        footer={<Button label="Go back" onPress={() => navigation.goBack()} />}
-      >
-        <StateMessage
-          icon={SearchX}
-          title="This round is gone"
-          message="It has been deleted from this phone."
-        />
-      </Screen>
-    );
+    return <DeletedRoundScreen title="Round" />;
   }
   return (
     <Screen

@@ -14,6 +14,7 @@ import type { Round, Units } from '../../storage/schemas';
 import { spacing } from '../../theme';
 import { ROUND_COLORS } from '../../theme/roundColors';
 import { AppText } from '../AppText';
+import { QuantityText } from '../QuantityText';
 import { ListCard } from '../ListCard';
 import { RoundLetter } from './RoundLetter';
 
@@ -87,24 +88,17 @@ function DifferenceRow({
           {verdict}
         </AppText>
       </View>
-      {cells.map(({ amount, unit }, index) => (
-        <AppText
+      {cells.map((quantity, index) => (
+        <QuantityText
           key={index}
+          quantity={quantity}
           variant="numeral"
-          align="right"
           style={[
             styles.cell,
+            styles.quantity,
             index === betterIndex && { color: ROUND_COLORS[index] },
           ]}
-        >
-          {amount}
-          <AppText
-            variant={unit === '°' ? 'numeral' : 'caption'}
-            color="textMuted"
-          >
-            {unit === '°' ? unit : ` ${unit}`.trimEnd()}
-          </AppText>
-        </AppText>
+        />
       ))}
     </View>
   );
@@ -153,6 +147,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md - 2,
   },
   title: { flex: 2 },
+  quantity: { textAlign: 'right' },
   cell: { flex: 1 },
   letter: { alignItems: 'flex-end' },
 });

@@ -7,13 +7,13 @@ import {
 } from 'lucide-react-native';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Bar } from 'react-native-progress';
 import type { ExportOutcome, ExportState } from '../../hooks/replay/useExport';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Card } from '../Card';
+import { ProgressBar } from '../ProgressBar';
 
 const OUTCOME_BANNERS: Record<ExportOutcome, ComponentProps<typeof Banner>> = {
   shared: { tone: 'success', icon: CircleCheck, title: 'Export shared' },
@@ -61,15 +61,7 @@ function ExportProgress({ percent }: { percent: number }): ReactElement {
         </AppText>
         <AppText variant="numeral">{percent}%</AppText>
       </View>
-      <Bar
-        progress={percent / 100}
-        animated={false}
-        width={null}
-        height={6}
-        borderWidth={0}
-        color={colors.accentLight}
-        unfilledColor={colors.border}
-      />
+      <ProgressBar percent={percent} />
     </Card>
   );
 }

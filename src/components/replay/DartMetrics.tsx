@@ -12,6 +12,7 @@ import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { DartBadge } from '../DartBadge';
+import { QuantityText } from '../QuantityText';
 
 interface DartMetricsProps {
   round: Round;
@@ -63,16 +64,10 @@ export function DartMetrics({
       <View style={styles.cells}>
         {measurements.map(({ label, quantity }, index) => (
           <View key={index} style={styles.cell}>
-            <AppText variant="numeral">
-              {quantity?.amount ?? '–'}
-              {quantity?.unit === '°' ? (
-                '°'
-              ) : (
-                <AppText variant="caption" color="textMuted">
-                  {quantity && ` ${quantity.unit}`}
-                </AppText>
-              )}
-            </AppText>
+            <QuantityText
+              variant="numeral"
+              quantity={quantity ?? { amount: '–', unit: '' }}
+            />
             <AppText variant="caption" color="textMuted">
               {label}
             </AppText>

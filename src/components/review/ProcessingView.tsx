@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Bar } from 'react-native-progress';
 import type { RunningAnalysis } from '../../hooks/review/useAnalysis';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { HandPathsArt } from '../HandPathsArt';
 import { ListCard } from '../ListCard';
+import { ProgressBar } from '../ProgressBar';
 import { Screen } from '../Screen';
 import { MeasuredRoundSummary } from './MeasuredRoundSummary';
 
@@ -46,15 +46,7 @@ export function ProcessingView({
           aria-valuenow={percent}
           style={styles.text}
         >
-          <Bar
-            progress={percent / 100}
-            width={null}
-            height={8}
-            borderWidth={0}
-            color={colors.accentLight}
-            unfilledColor={colors.surfaceRaised}
-            animated={false}
-          />
+          <ProgressBar percent={percent} />
           <AppText variant="numeral" align="center">
             {percent}%
           </AppText>

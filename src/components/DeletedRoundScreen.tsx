@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { SearchX } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Button } from '../Button';
-import { Screen } from '../Screen';
-import { StateMessage } from '../StateMessage';
+import { Button } from './Button';
+import { Screen } from './Screen';
+import { StateMessage } from './StateMessage';
 
 export function DeletedRoundScreen({ title }: { title: string }): ReactElement {
   const navigation = useNavigation();
