@@ -5,7 +5,6 @@ import {
   getVisibleText,
   openApp,
   openScreen,
-  pressButton,
   test,
 } from './support/fixtures';
 
