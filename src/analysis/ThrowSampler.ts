@@ -61,7 +61,7 @@ export class ThrowSampler {
 
   constructor(
     private readonly source: FrameSource,
-    readonly candidate: Candidate,
+    private readonly candidate: Candidate,
     private readonly crop: Rect,
     private readonly bodyHeightCm: number,
   ) {

@@ -77,15 +77,16 @@ export function findBody(frame: PoseFrame): Body | null {
   return armLength > 0 ? { center, armLength, isAiming } : null;
 }
 
-/** Returns null unless the keypoints are a person who is near enough to be the player. */
+/** Returns null unless the keypoints are a person of a size that the player can have. */
 export function findPlayerBody(
   frame: PoseFrame,
   picture: { width: number; height: number },
 ): Body | null {
   const body = findBody(frame);
-  const minArmLength =
-    MIN_ARM_TO_PICTURE_RATIO * Math.min(picture.width, picture.height);
-  return body && body.armLength >= minArmLength ? body : null;
+  const ratio =
+    (body?.armLength ?? 0) / Math.min(picture.width, picture.height);
+  // The upper limit also bounds the size of the next crop.
+  return ratio >= MIN_ARM_TO_PICTURE_RATIO && ratio <= 1 ? body : null;
 }
 
 /** The player is nearer to the camera than bystanders are, and so larger and clearer. */
