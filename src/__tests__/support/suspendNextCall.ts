@@ -1,17 +1,25 @@
-import { act } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 
-/** Suspends the next call of an asynchronous method, and returns a function that resumes it. */
+/**
+ * Suspends the next call of an asynchronous method. The returned function
+ * waits for that call, resumes it and waits for its result.
+ */
 export function suspendNextCall(service, methodName: string) {
   const method = service[methodName].bind(service);
   let resolveSuspension;
   const suspension = new Promise(resolve => {
     resolveSuspension = resolve;
   });
-  jest
-    .spyOn(service, methodName)
-    .mockImplementationOnce(async (...parameters) => {
-      await suspension;
-      return method(...parameters);
+  let result;
+  jest.spyOn(service, methodName).mockImplementationOnce((...parameters) => {
+    result = suspension.then(() => method(...parameters));
+    return result;
+  });
+  return async () => {
+    await waitFor(() => expect(result).toBeDefined());
+    await act(async () => {
+      resolveSuspension();
+      await result;
     });
-  return () => act(async () => resolveSuspension());
+  };
 }
