@@ -6,12 +6,17 @@ import {
   type PreviewServices,
 } from './createPreviewServices';
 import { DevPanel } from './DevPanel';
+import { setFontScale } from './fontScale';
 import { applySeedParameters } from './seeds';
 
 declare global {
   interface Window {
     /** Lets end-to-end tests control the stand-ins and open a screen directly. */
-    preview: { services: PreviewServices; navigationRef: typeof navigationRef };
+    preview: {
+      services: PreviewServices;
+      navigationRef: typeof navigationRef;
+      setFontScale: typeof setFontScale;
+    };
   }
 }
 
@@ -27,7 +32,7 @@ export async function startPreview(): Promise<void> {
   const services = await createPreviewServices();
   await applySeedParameters(services);
   await Promise.all([...document.fonts].map(font => font.load()));
-  window.preview = { services, navigationRef };
+  window.preview = { services, navigationRef, setFontScale };
   createRoot(getElement('app')).render(<App services={services} />);
   createRoot(getElement('panel')).render(
     <DevPanel purchases={services.purchases} />,

@@ -75,6 +75,15 @@ test('a good round', async ({ page }) => {
   await captureState(page, 'recovered-recording');
 });
 
+test('the first badge', async ({ page }) => {
+  await openApp(page, { seed: 'noRounds' });
+  await recordWholeVideo(page);
+  await waitForQuality(page);
+  await pressButton(page, /^Save/);
+  await getVisibleText(page, 'New badge').waitFor();
+  await captureState(page, 'round-first-badge');
+});
+
 test('the dart counter', async ({ page }) => {
   await openApp(page, { seed: 'noRounds' });
   await startRecording(page);

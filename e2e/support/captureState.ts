@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
+import { MIN_TOUCH_SIZE } from '../../src/theme';
 import { enlargeText } from './enlargeText';
 
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
@@ -11,6 +12,7 @@ const VIEWPORTS = [
   DEFAULT_VIEWPORT,
 ];
 const TALL_VIEWPORT = { width: 390, height: 1900 };
+const TALL_LARGE_TEXT_VIEWPORT = { width: 390, height: 3400 };
 
 /** Covers a sheet's animation, and the layout after a resize. */
 const SETTLE_DURATION_MS = 400;
@@ -26,10 +28,32 @@ async function findSeriousViolations(page: Page) {
     );
 }
 
+function findSmallControls(page: Page) {
+  return page
+    .locator(
+      '[role=button], [role=radio], [role=checkbox], [role=switch], [role=tab], [role=slider], input',
+    )
+    .filter({ visible: true })
+    .evaluateAll(
+      (controls: HTMLElement[], minSize) =>
+        controls
+          .filter(control => !control.closest('[aria-hidden=true]'))
+          .filter(
+            control =>
+              Math.min(control.offsetWidth, control.offsetHeight) < minSize,
+          )
+          .map(
+            control =>
+              `${control.ariaLabel}: ${control.offsetWidth}x${control.offsetHeight}`,
+          ),
+      MIN_TOUCH_SIZE,
+    );
+}
+
 /**
- * Checks the current state with axe. With SCREENSHOT_DIRECTORY set, it also
+ * Checks the current state with axe, and its touch target sizes. With SCREENSHOT_DIRECTORY set, it also
  * saves `<name>.<width>x<height>.png` for each phone size and
- * `<name>.large-text.png`; `isTall` adds one that shows a scrolling screen whole.
+ * `<name>.large-text.png`; `isTall` adds two that show a scrolling screen whole.
  */
 export async function captureState(
   page: Page,
@@ -49,9 +73,18 @@ export async function captureState(
     await page.screenshot({
       path: path.join(outputDirectory, `${name}.large-text.png`),
     });
+    if (isTall) {
+      await page.setViewportSize(TALL_LARGE_TEXT_VIEWPORT);
+      await page.waitForTimeout(SETTLE_DURATION_MS);
+      await page.screenshot({
+        path: path.join(outputDirectory, `${name}.large-text-tall.png`),
+      });
+      await page.setViewportSize(DEFAULT_VIEWPORT);
+    }
     await restoreText();
   } else {
     await page.waitForTimeout(SETTLE_DURATION_MS);
   }
   expect.soft(await findSeriousViolations(page), name).toEqual([]);
+  expect.soft(await findSmallControls(page), name).toEqual([]);
 }

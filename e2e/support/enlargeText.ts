@@ -6,7 +6,11 @@ import type { Page } from '@playwright/test';
  * that restores the text.
  */
 export async function enlargeText(page: Page) {
-  const content = await page.evaluate(() => {
+  await page.evaluate(() => window.preview?.setFontScale(2));
+  const content = await page.evaluate(async () => {
+    // Lets React mount the text that the new fontScale moves.
+    await new Promise(resolve => setTimeout(resolve, 100));
+
     function getMultiplier(element) {
       const fiberKey = Object.keys(element).find(key =>
         key.startsWith('__reactFiber'),
@@ -42,5 +46,9 @@ export async function enlargeText(page: Page) {
       .join('\n');
   });
   const style = await page.addStyleTag({ content });
-  return () => style.evaluate(element => element.remove());
+  return () =>
+    style.evaluate(element => {
+      element.remove();
+      window.preview?.setFontScale(1);
+    });
 }
