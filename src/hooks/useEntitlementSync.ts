@@ -23,6 +23,7 @@ function useLifetimeUpgradeNotice(): void {
     if (isUpgrade && navigationRef.getCurrentRoute()?.name !== 'Paywall') {
       dispatch(
         noticeShown({
+          tone: 'warning',
           title: 'Cancel your subscription',
           message:
             'You now have Lifetime. In Settings, choose Manage subscription so that you are not billed again.',

@@ -1,7 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** A failure to tell the player about, on whichever screen is open. */
+/** A message for the player, on whichever screen is open. */
 export interface Notice {
+  /** The default is `error`. A `warning` asks for an action when nothing has failed. */
+  tone?: 'error' | 'warning';
   title: string;
   message: string;
 }

@@ -1,25 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import { X } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
+import { spacing } from '../../theme';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 
-/** With larger text, a fixed footer of buttons and terms would cover the content, so it scrolls too. */
-const MAX_FIXED_FOOTER_FONT_SCALE = 1.3;
-
 interface PaywallFrameProps {
-  footer: ReactNode;
+  /** The buttons and their terms. They are pinned only where that leaves room for the content. */
+  actions?: ReactNode;
+  /** What the actions apply to. In landscape, both form a second column. */
+  choices?: ReactNode;
   children: ReactNode;
 }
 
 export function PaywallFrame({
-  footer,
+  actions,
+  choices,
   children,
 }: PaywallFrameProps): ReactElement {
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
-  const isFooterFixed = fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
+  const isLandscape = useIsPhoneLandscape();
+  const isLargeText = useIsLargeText();
+  const hasColumns = isLandscape && !isLargeText && Boolean(actions);
+  const areActionsPinned = !hasColumns && !isLargeText;
   return (
     <Screen
       variant="plain"
@@ -30,10 +36,24 @@ export function PaywallFrame({
           onPress={() => navigation.goBack()}
         />
       }
-      footer={isFooterFixed && footer}
+      footer={areActionsPinned && actions}
     >
-      {children}
-      {!isFooterFixed && footer}
+      <View style={[styles.body, hasColumns && styles.row]}>
+        <View style={[styles.body, hasColumns && styles.column]}>
+          {children}
+        </View>
+        <View style={[styles.choices, hasColumns && styles.column]}>
+          {choices}
+          {!areActionsPinned && actions}
+        </View>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1, gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.xl },
+  column: { flexBasis: 0, flexGrow: 1, justifyContent: 'center' },
+  choices: { gap: spacing.sm },
+});

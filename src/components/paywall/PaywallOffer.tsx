@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Paywall } from '../../hooks/paywall/usePaywall';
 import { useElementSize } from '../../hooks/useElementSize';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import type { ProFeature } from '../../subscription/proFeatures';
 import { spacing } from '../../theme';
 import { HandPathsArt } from '../HandPathsArt';
@@ -12,7 +14,7 @@ import { PaywallLinks } from './PaywallLinks';
 import { BenefitList, PaywallTitle } from './PaywallPitch';
 import { ProductPicker } from './ProductPicker';
 
-/** On a shorter screen, the prices come before the benefits so that they show without scrolling. */
+/** On a shorter portrait screen, the prices come before the benefits so that they show without scrolling. */
 const MIN_FULL_LAYOUT_HEIGHT = 760;
 const MIN_ART_HEIGHT = 48;
 const MAX_ART_HEIGHT = 132;
@@ -29,8 +31,11 @@ export function PaywallOffer({
 }: PaywallOfferProps): ReactElement {
   const [screenSize, onScreenLayout] = useElementSize();
   const [artSize, onArtLayout] = useElementSize();
-  const isCompact =
+  const isLargeText = useIsLargeText();
+  const isLandscape = useIsPhoneLandscape();
+  const isShort =
     screenSize.height > 0 && screenSize.height < MIN_FULL_LAYOUT_HEIGHT;
+  const isCompact = isShort && !isLandscape && !isLargeText;
   const { checkout } = paywall;
   const links = <PaywallLinks checkout={checkout} />;
   const benefits = <BenefitList feature={feature} />;
@@ -38,7 +43,14 @@ export function PaywallOffer({
   return (
     <View style={styles.screen} onLayout={onScreenLayout}>
       <PaywallFrame
-        footer={
+        choices={
+          <>
+            <ProductPicker paywall={paywall} />
+            {isCompact && benefits}
+            {isCompact && links}
+          </>
+        }
+        actions={
           <>
             {checkout.outcome && <CheckoutBanner outcome={checkout.outcome} />}
             <PaywallActions paywall={paywall} />
@@ -55,9 +67,6 @@ export function PaywallOffer({
         </View>
         <PaywallTitle feature={feature} />
         {!isCompact && benefits}
-        <ProductPicker paywall={paywall} />
-        {isCompact && benefits}
-        {isCompact && links}
       </PaywallFrame>
     </View>
   );

@@ -50,7 +50,7 @@ export function BenefitList({ feature }: FeatureProps): ReactElement {
 const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   lead: { marginTop: spacing.xs },
-  list: { gap: spacing.xs, marginBottom: spacing.sm },
+  list: { gap: spacing.xs, marginVertical: spacing.xs },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flexShrink: 1 },
 });

@@ -21,7 +21,17 @@ export function PaywallStatus({ paywall }: { paywall: Paywall }): ReactElement {
   const isSubscriber = isRenewing(subscription.source);
   return (
     <PaywallFrame
-      footer={
+      choices={
+        isSubscriber && (
+          <>
+            <AppText role="heading" variant="overline" color="textMuted">
+              Keep PRO for good
+            </AppText>
+            <ProductPicker paywall={paywall} />
+          </>
+        )
+      }
+      actions={
         <>
           {checkout.outcome && <CheckoutBanner outcome={checkout.outcome} />}
           {isSubscriber || checkout.isSlow ? (
@@ -45,14 +55,6 @@ export function PaywallStatus({ paywall }: { paywall: Paywall }): ReactElement {
           />
         )}
       </PlanHero>
-      {isSubscriber && (
-        <>
-          <AppText role="heading" variant="overline" color="textMuted">
-            Keep PRO for good
-          </AppText>
-          <ProductPicker paywall={paywall} />
-        </>
-      )}
     </PaywallFrame>
   );
 }

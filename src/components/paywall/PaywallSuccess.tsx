@@ -40,7 +40,7 @@ export function PaywallSuccess({
     </>
   );
   return (
-    <PaywallFrame footer={isUpgrade && cancellationActions}>
+    <PaywallFrame actions={isUpgrade && cancellationActions}>
       <PlanHero title={title} planText={planText} />
       {isUpgrade && (
         <Banner
