@@ -9,6 +9,8 @@ interface IndexRingProps {
   consistencyIndex: number;
   level: number;
   size: number;
+  /** Fills the ring when it appears, for a new result. */
+  isAnimated?: boolean;
 }
 
 /** The consistency gauge. A small ring leaves out the level. */
@@ -16,6 +18,7 @@ export function IndexRing({
   consistencyIndex,
   level,
   size,
+  isAnimated,
 }: IndexRingProps): ReactElement {
   const fontSize = Math.round(size * 0.42);
   return (
@@ -24,7 +27,11 @@ export function IndexRing({
       role="img"
       aria-label={`Consistency ${consistencyIndex} out of 100, level ${level}`}
     >
-      <SegmentRing size={size} fraction={consistencyIndex / 100}>
+      <SegmentRing
+        size={size}
+        fraction={consistencyIndex / 100}
+        isAnimated={isAnimated}
+      >
         <AppText
           variant="display"
           style={{ fontSize, lineHeight: Math.round(fontSize * 1.1) }}

@@ -54,6 +54,7 @@ export function LatestRoundCard({
       <IndexRing
         consistencyIndex={consistencyIndex}
         level={level}
+        isAnimated
         size={clamp(
           Math.round(width * RING_WIDTH_FRACTION),
           RING_SIZE_RANGE.min,
@@ -80,6 +81,11 @@ export function LatestRoundCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+  },
   text: { flex: 1, gap: spacing.xs },
 });

@@ -19,7 +19,7 @@ export function PlanHero({
 }: PlanHeroProps): ReactElement {
   return (
     <View style={styles.hero}>
-      <SegmentRing size={104} fraction={1} color={colors.success}>
+      <SegmentRing size={104} fraction={1} color={colors.success} isAnimated>
         <Check size={44} color={colors.success} />
       </SegmentRing>
       <AppText

@@ -38,6 +38,7 @@ export function GoalCard({
         aria-label={`${doneCount} of ${sessionCount} sessions done`}
       >
         <SegmentRing
+          isAnimated
           size={88}
           fraction={doneCount / sessionCount}
           color={isComplete ? colors.success : colors.accentLight}

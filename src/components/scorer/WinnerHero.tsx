@@ -19,7 +19,7 @@ export function WinnerHero({
 }: WinnerHeroProps): ReactElement {
   return (
     <View style={styles.hero}>
-      <SegmentRing size={88} fraction={fraction}>
+      <SegmentRing isAnimated size={88} fraction={fraction}>
         <Trophy size={34} strokeWidth={1.75} color={colors.accentLight} />
       </SegmentRing>
       <View style={styles.text}>
