@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 
 const DISPLAY_DURATION_MS = 8000;
 
-/** Shows the current failure notice over every screen. */
+/** Shows the current notice over every screen. */
 export function NoticeToast(): ReactElement | null {
   const dispatch = useAppDispatch();
   const notice = useAppSelector(state => state.notice);
@@ -37,7 +37,7 @@ export function NoticeToast(): ReactElement | null {
         label={`${notice.title}. ${notice.message} Dismiss`}
         onPress={() => dispatch(noticeDismissed())}
       >
-        <Banner tone="error" icon={CircleAlert} {...notice} />
+        <Banner {...notice} tone={notice.tone ?? 'error'} icon={CircleAlert} />
       </Touchable>
     </View>
   );
