@@ -4,6 +4,7 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import Modal from 'react-native-modal';
@@ -32,10 +33,14 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
   return (
     <Modal
       isVisible={isVisible}
+      // The backdrop follows a rotation, and covers the bars that Android's window height can exclude.
+      deviceWidth={width}
+      deviceHeight={height + insets.top + insets.bottom}
       onBackButtonPress={onClose}
       onModalHide={onHidden}
       animationInTiming={durationMs}
