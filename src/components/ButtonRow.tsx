@@ -1,20 +1,36 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../theme';
 
-/** Lays out its children side by side at equal widths. */
-export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+interface ButtonRowProps {
+  /** The width that a child needs at the default text size. */
+  minCellWidth?: number;
+  children: ReactNode;
+}
+
+/** Lays out its children side by side at equal widths, and stacks them where they do not fit. */
+export function ButtonRow({
+  minCellWidth = 136,
+  children,
+}: ButtonRowProps): ReactElement {
+  const flexBasis = minCellWidth * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {Children.map(
         children,
-        child => child && <View style={styles.cell}>{child}</View>,
+        child =>
+          child && <View style={[styles.cell, { flexBasis }]}>{child}</View>,
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  cell: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+  },
+  cell: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { Lock } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { colors, radii, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -26,8 +27,13 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const isWrapped = useIsLargeText() && segments.length > 3;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isWrapped && styles.wrappedTrack]}
+    >
       {segments.map(segment => {
         const isSelected = segment.value === value;
         return (
@@ -39,7 +45,10 @@ export function SegmentedControl<Value extends string | number>({
               segment.isLocked ? `${segment.label}, locked` : segment.label
             }
             onPress={() => onChange(segment.value)}
-            style={styles.segment}
+            style={[
+              styles.segment,
+              isWrapped ? styles.halfSegment : styles.equalSegment,
+            ]}
           >
             <View style={[styles.thumb, isSelected && styles.selected]}>
               <AppText
@@ -66,7 +75,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.surface,
   },
-  segment: { flex: 1, paddingVertical: spacing.xs },
+  wrappedTrack: { flexWrap: 'wrap' },
+  segment: { paddingVertical: spacing.xs },
+  equalSegment: { flex: 1 },
+  halfSegment: { flexGrow: 1, flexBasis: '50%' },
   thumb: {
     flexGrow: 1,
     flexDirection: 'row',

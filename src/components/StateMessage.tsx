@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsPhoneLandscape } from '../hooks/useIsPhoneLandscape';
 import { colors, spacing, type ColorName } from '../theme';
 import { AppText } from './AppText';
 import { SegmentRing } from './SegmentRing';
@@ -21,9 +22,10 @@ export function StateMessage({
   message,
   children,
 }: StateMessageProps): ReactElement {
+  const isLandscape = useIsPhoneLandscape();
   return (
-    <View style={styles.container}>
-      <SegmentRing size={120} fraction={0}>
+    <View style={[styles.container, isLandscape && styles.compact]}>
+      <SegmentRing size={isLandscape ? 88 : 120} fraction={0}>
         <Icon size={40} strokeWidth={1.75} color={colors[iconColor]} />
       </SegmentRing>
       <View style={styles.text}>
@@ -47,5 +49,6 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingVertical: spacing.xl,
   },
+  compact: { gap: spacing.md, paddingVertical: spacing.sm },
   text: { maxWidth: 320, gap: spacing.sm },
 });

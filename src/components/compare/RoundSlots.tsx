@@ -31,12 +31,7 @@ export function RoundSlots({
         >
           <View style={styles.heading}>
             <RoundLetter roundIndex={index} />
-            <AppText
-              variant="caption"
-              color="textMuted"
-              numberOfLines={1}
-              style={styles.date}
-            >
+            <AppText variant="caption" color="textMuted" style={styles.date}>
               {round.isSample
                 ? 'Illustration'
                 : moment(round.createdAt).format('D MMM, HH:mm')}

@@ -5,6 +5,7 @@ import { drawExportFrame } from '../../replay/drawing/drawExportFrame';
 import type { VideoProblem } from '../../replay/playback/FrameCache';
 import type { Playback } from '../../replay/playback/Playback';
 import type { PlaybackSpeed } from '../../replay/timeline';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { colors, radii } from '../../theme';
 import { AppText } from '../AppText';
 import { ProPrompt } from '../ProPrompt';
@@ -28,6 +29,7 @@ export function VideoOptions({
   hasWatermark,
 }: VideoOptionsProps): ReactElement {
   const [footage] = playback.footages;
+  const isLandscape = useIsPhoneLandscape();
   if (problem) {
     return (
       <StateMessage
@@ -43,7 +45,7 @@ export function VideoOptions({
   }
   return (
     <>
-      <View style={styles.preview}>
+      <View style={[styles.preview, isLandscape && styles.smallPreview]}>
         <PlaybackCanvas
           playback={playback}
           label={`Preview of the video, ${hasWatermark ? 'with' : 'without'} a watermark`}
@@ -75,4 +77,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  smallPreview: { maxWidth: 200 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Hand } from '../../analysis/types';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { ButtonRow } from '../ButtonRow';
@@ -18,10 +19,11 @@ export function WelcomeStep({
   hand,
   onChange,
 }: WelcomeStepProps): ReactElement {
+  const isLandscape = useIsPhoneLandscape();
   return (
     <>
       <View style={styles.hero}>
-        <HandPathsArt height={112} />
+        {!isLandscape && <HandPathsArt height={112} />}
         <AppText role="heading" variant="display" align="center">
           Throwprint
         </AppText>
@@ -32,7 +34,7 @@ export function WelcomeStep({
       </View>
       <AppText variant="heading">{QUESTION}</AppText>
       <View role="radiogroup" aria-label={QUESTION}>
-        <ButtonRow>
+        <ButtonRow minCellWidth={84}>
           <OptionRow
             title="Left"
             isSelected={hand === 'L'}

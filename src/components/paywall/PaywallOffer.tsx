@@ -58,13 +58,17 @@ export function PaywallOffer({
           </>
         }
       >
-        <View style={styles.artArea} onLayout={onArtLayout}>
-          {artSize.height >= MIN_ART_HEIGHT && (
-            <View style={styles.art}>
-              <HandPathsArt height={Math.min(artSize.height, MAX_ART_HEIGHT)} />
-            </View>
-          )}
-        </View>
+        {!isLandscape && (
+          <View style={styles.artArea} onLayout={onArtLayout}>
+            {artSize.height >= MIN_ART_HEIGHT && (
+              <View style={styles.art}>
+                <HandPathsArt
+                  height={Math.min(artSize.height, MAX_ART_HEIGHT)}
+                />
+              </View>
+            )}
+          </View>
+        )}
         <PaywallTitle feature={feature} />
         {!isCompact && benefits}
       </PaywallFrame>

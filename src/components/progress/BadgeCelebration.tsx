@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BADGE_TEXT } from '../../coaching/badges';
 import { useBadgeCelebration } from '../../hooks/progress/useBadgeCelebration';
 import { navigationRef } from '../../navigation/navigationRef';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import {
   colors,
   MAX_CONTENT_WIDTH,
@@ -30,13 +31,17 @@ export function BadgeCelebration(): ReactElement | null {
   const badgeId = useBadgeCelebration();
   const { top, left, right } = useSafeAreaInsets();
   const isOnTab = useSyncExternalStore(subscribeToNavigation, isTabScreenOpen);
+  const isLandscape = useIsPhoneLandscape();
   if (!badgeId) {
     return null;
   }
   return (
     <View style={[styles.overlay, { top, left, right }]}>
       <View
-        style={[styles.header, isOnTab ? styles.tabHeader : styles.stackHeader]}
+        style={[
+          !isLandscape && styles.header,
+          isOnTab ? styles.tabHeader : styles.stackHeader,
+        ]}
       >
         <Animated.View
           key={badgeId}

@@ -1,6 +1,6 @@
 import { ChevronDown, ChevronUp } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { joinQuantity } from '../../coaching/metricFormat';
 import type { SeriesReport } from '../../coaching/overview';
 import { describeTrend } from '../../coaching/trendText';
@@ -37,6 +37,7 @@ export function SeriesRow({ report, isFocus }: SeriesRowProps): ReactElement {
   const { series, level, trend } = report;
   const [isExpanded, setIsExpanded] = useState(false);
   const [{ width }, onLayout] = useElementSize();
+  const { fontScale } = useWindowDimensions();
   const formatValue = useSeriesFormat(series);
   const average = level && formatValue(level.average);
   const trendText = describeStatus(report);
@@ -68,7 +69,7 @@ export function SeriesRow({ report, isFocus }: SeriesRowProps): ReactElement {
         </View>
         {!isExpanded && average && (
           <>
-            {width >= MIN_ROW_WIDTH_WITH_SPARKLINE &&
+            {width >= MIN_ROW_WIDTH_WITH_SPARKLINE * fontScale &&
               trend.status !== 'pending' && (
                 <Sparkline report={report} width={SPARKLINE_WIDTH} />
               )}

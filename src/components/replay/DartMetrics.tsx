@@ -8,6 +8,7 @@ import {
 } from '../../coaching/dartTraits';
 import { joinQuantity } from '../../coaching/metricFormat';
 import type { Round, Units } from '../../storage/schemas';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -38,6 +39,7 @@ export function DartMetrics({
   dartIndex,
   units,
 }: DartMetricsProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const traits = measureTraits(round)[dartIndex];
   const measurements = getColumns(traits).map(([traitName, label]) => {
     const value = traits[traitName];
@@ -63,7 +65,10 @@ export function DartMetrics({
       <DartBadge dartNumber={dartIndex + 1} />
       <View style={styles.cells}>
         {measurements.map(({ label, quantity }, index) => (
-          <View key={index} style={styles.cell}>
+          <View
+            key={index}
+            style={[styles.cell, isLargeText && styles.halfCell]}
+          >
             <QuantityText
               variant="numeral"
               quantity={quantity ?? { amount: '–', unit: '' }}
@@ -93,4 +98,5 @@ export const stripStyles = StyleSheet.create({
 const styles = StyleSheet.create({
   cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   cell: { flexGrow: 1, minWidth: '23%' },
+  halfCell: { minWidth: '50%' },
 });

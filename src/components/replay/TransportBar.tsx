@@ -1,13 +1,16 @@
 import { Pause, Play, StepBack, StepForward } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePlaybackValue } from '../../hooks/replay/usePlayback';
 import type { ProFeatureAccess } from '../../hooks/useProFeature';
 import type { Playback } from '../../replay/playback/Playback';
-import { colors, radii } from '../../theme';
+import { colors, radii, spacing } from '../../theme';
 import { Touchable } from '../Touchable';
 import { FrameButton } from './FrameButton';
 import { SpeedSelector } from './SpeedSelector';
+
+/** At the default text size. A selector that does not fit moves above the buttons. */
+const MIN_SPEED_WIDTH = 140;
 
 interface TransportBarProps {
   playback: Playback;
@@ -19,10 +22,11 @@ export function TransportBar({
   frameByFrame,
 }: TransportBarProps): ReactElement {
   const isPlaying = usePlaybackValue(playback, state => state.isPlaying);
+  const flexBasis = MIN_SPEED_WIDTH * useWindowDimensions().fontScale;
   const PlayIcon = isPlaying ? Pause : Play;
   return (
     <View style={styles.bar}>
-      <View style={styles.speed}>
+      <View style={[styles.speed, { flexBasis }]}>
         <SpeedSelector playback={playback} />
       </View>
       <View style={styles.buttons}>
@@ -53,17 +57,17 @@ export function TransportBar({
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    gap: spacing.xs,
   },
-  speed: { width: '48%', minWidth: 140 },
+  speed: { flexGrow: 1, flexShrink: 1 },
   buttons: {
-    width: '46%',
-    minWidth: 144,
-    maxWidth: 180,
+    flexGrow: 1,
+    flexBasis: 144,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'space-evenly',
   },
   play: {
     width: 52,

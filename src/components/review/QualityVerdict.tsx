@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { AnalysisResult } from '../../analysis/types';
 import { formatCount } from '../../coaching/metricFormat';
 import { QUALITY_LABELS } from '../../coaching/qualityText';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { colors, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { IndexRing } from '../IndexRing';
@@ -40,19 +41,22 @@ export function QualityVerdict({
 }): ReactElement {
   const { icon: Icon, color } = QUALITY_STYLES[result.quality];
   const onlyRound = result.rounds.length === 1 ? result.rounds[0] : null;
+  const isLandscape = useIsPhoneLandscape();
   return (
-    <View style={styles.verdict}>
+    <View style={[styles.verdict, isLandscape && styles.row]}>
       {onlyRound ? (
         <IndexRing
           consistencyIndex={onlyRound.consistencyIndex}
           level={onlyRound.level}
-          size={result.quality === 'good' ? 180 : 132}
+          size={result.quality === 'good' && !isLandscape ? 180 : 132}
+          isAnimated
         />
       ) : (
         <SegmentRing
           size={108}
           fraction={result.quality === 'failed' ? 0 : 1}
           color={colors[color]}
+          isAnimated
         >
           <Icon size={44} color={colors[color]} />
         </SegmentRing>
@@ -80,6 +84,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: { alignItems: 'center', gap: spacing.xs, maxWidth: 320 },
+  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl },
+  text: { flexShrink: 1, alignItems: 'center', gap: spacing.xs, maxWidth: 320 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,6 +1,6 @@
 import { CircleAlert, CircleCheck } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { MIN_BASELINE_ROUND_COUNT } from '../../coaching/baseline';
 import { joinQuantity, METRIC_LABELS } from '../../coaching/metricFormat';
 import {
@@ -11,6 +11,7 @@ import {
   type SubjectDeltas,
 } from '../../coaching/roundDeltas';
 import type { Units } from '../../storage/schemas';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -57,11 +58,16 @@ function DeltaCell(props: DeltaProps): ReactElement {
   return (
     <View style={styles.cell}>
       {Icon && <Icon size={13} color={colors[color]} />}
-      <AppText variant="label" color={color} maxFontSizeMultiplier={1.5}>
+      <AppText variant="label" color={color}>
         {formatDelta(props)}
       </AppText>
     </View>
   );
+}
+
+/** Large text takes a line of its own, above the cells. */
+function useSubjectStyle(): ViewStyle {
+  return useIsLargeText() ? styles.fullWidthSubject : styles.subject;
 }
 
 function DeltaRow({
@@ -73,6 +79,7 @@ function DeltaRow({
   hasBaseline: boolean;
   units: Units;
 }): ReactElement {
+  const subjectStyle = useSubjectStyle();
   const baselineProps = { subject, units, delta: fromBaseline };
   const previousProps = { subject, units, delta: fromPrevious };
   const usualText =
@@ -91,7 +98,7 @@ function DeltaRow({
       aria-label={label.filter(Boolean).join('. ')}
       style={[styles.row, styles.deltaRow]}
     >
-      <View style={styles.subject}>
+      <View style={subjectStyle}>
         <AppText variant="label">{SUBJECT_LABELS[subject]}</AppText>
         {usualText && (
           <AppText variant="caption" color="textMuted">
@@ -116,19 +123,18 @@ export function DeltaTable({
   baselineRoundCount,
   units,
 }: DeltaTableProps): ReactElement {
+  const subjectStyle = useSubjectStyle();
   const hasBaseline = baselineRoundCount >= MIN_BASELINE_ROUND_COUNT;
   const columnTitles = hasBaseline ? ['Usual', 'Last round'] : ['Last round'];
   return (
     <Card style={styles.card}>
       <View style={[styles.row, styles.header]}>
-        <AppText role="heading" variant="heading" style={styles.subject}>
+        <AppText role="heading" variant="heading" style={subjectStyle}>
           Change from
         </AppText>
         {columnTitles.map(title => (
           <View key={title} aria-hidden style={styles.cell}>
-            <AppText variant="caption" maxFontSizeMultiplier={1.5}>
-              {title}
-            </AppText>
+            <AppText variant="caption">{title}</AppText>
           </View>
         ))}
       </View>
@@ -151,7 +157,7 @@ export function DeltaTable({
 
 const styles = StyleSheet.create({
   card: { gap: 0 },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   header: { paddingBottom: spacing.sm },
   deltaRow: {
     paddingVertical: spacing.sm,
@@ -159,6 +165,7 @@ const styles = StyleSheet.create({
     borderTopColor: colors.surfaceRaised,
   },
   subject: { flex: 3 },
+  fullWidthSubject: { width: '100%' },
   cell: {
     flex: 2,
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import { Columns2, Lock, Play, type LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProFeature } from '../../hooks/useProFeature';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -55,8 +56,9 @@ export function RoundFooter({
   onRecord,
 }: RoundFooterProps): ReactElement {
   const { isUnlocked, runWhenUnlocked } = useProFeature('compare');
+  const isStacked = useIsPhoneLandscape();
   return (
-    <View style={styles.footer}>
+    <View style={[styles.footer, isStacked && styles.stackedFooter]}>
       <CompactButton icon={Play} label="Replay" onPress={onReplay} />
       <CompactButton
         icon={Columns2}
@@ -64,16 +66,22 @@ export function RoundFooter({
         isLocked={!isUnlocked}
         onPress={() => runWhenUnlocked(onCompare)}
       />
-      <Button label={recordLabel} onPress={onRecord} style={styles.record} />
+      <Button
+        label={recordLabel}
+        onPress={onRecord}
+        style={[styles.record, isStacked && styles.stackedRecord]}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', gap: spacing.sm },
+  stackedFooter: { flexWrap: 'wrap' },
   compactButton: {
     flexGrow: 1,
     minWidth: 54,
+    minHeight: 52,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
@@ -83,4 +91,5 @@ const styles = StyleSheet.create({
   },
   lock: { position: 'absolute', top: spacing.xs, right: spacing.xs },
   record: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  stackedRecord: { width: '100%' },
 });

@@ -29,7 +29,7 @@ export function CheckoutQuestion({
           ? `Did ${total} end on a double?`
           : `How many darts for ${total}?`}
       </AppText>
-      <ButtonRow>
+      <ButtonRow minCellWidth={72}>
         {dartCounts.map(dartCount => (
           <Button
             key={dartCount}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 
@@ -17,8 +18,7 @@ export function ControlRow({
   detail,
   children,
 }: ControlRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const width = CONTROL_WIDTH * Math.max(1, fontScale);
+  const width = useIsLargeText() ? '100%' : CONTROL_WIDTH;
   return (
     <View style={styles.row}>
       <View style={styles.text}>
@@ -45,7 +45,6 @@ const styles = StyleSheet.create({
   },
   text: { flexShrink: 1 },
   control: {
-    maxWidth: '100%',
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.control + 1,
