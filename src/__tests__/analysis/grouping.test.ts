@@ -30,6 +30,25 @@ describe('rounds', () => {
     expect(incompleteVisitCount).toBe(1);
   });
 
+  it.each([0, 1000, 2000, 3000])(
+    'finds the first dart after a walk back from the board that began after %d ms',
+    async durationMs => {
+      const scene = createScene({
+        style: { raiseMs: 600, aimMs: 100 },
+        actions: [
+          ...createVisit([{}]),
+          { type: 'wait', durationMs },
+          { type: 'collectDarts' },
+          ...createThrows([{}, {}, {}]),
+        ],
+      });
+
+      const { throws } = await analyzeScene(scene);
+
+      expectReleases(throws, getTrueReleases(scene));
+    },
+  );
+
   it('keeps a round together through a long pause at the line', async () => {
     const actions = [
       ...createVisit([{}, {}]),

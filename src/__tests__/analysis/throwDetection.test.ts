@@ -118,6 +118,22 @@ describe('throw detection', () => {
     expectReleases(throws, RELEASES_MS.slice(0, 2));
   });
 
+  it.each([-2600, -1800, -1400])(
+    'finds a throw after the player was hidden for a second from %d ms',
+    async offsetMs => {
+      const startMs = RELEASES_MS[2] + offsetMs;
+
+      const { throws } = await analyzeScene(UNEVEN_SCENE, {
+        editFrame: frame =>
+          frame.t > startMs && frame.t < startMs + 1000
+            ? removeKeypoints(frame, /./)
+            : frame,
+      });
+
+      expectReleases(throws, RELEASES_MS);
+    },
+  );
+
   it('finds a throw whose aim the model missed', async () => {
     const isAim = t => t > RELEASES_MS[1] - 1200 && t < RELEASES_MS[1] - 130;
 

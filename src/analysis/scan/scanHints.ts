@@ -9,7 +9,7 @@ import {
 import type { PoseFrame, TimeRange } from '../types';
 import { CandidateDetector, type Candidate } from './CandidateDetector';
 import { findPlayer, type Survey } from './findPlayer';
-import { getScanTimes, openChunk, scanChunk } from './scanVideo';
+import { getScanTimes, openChunk, visitChunk } from './chunk';
 
 /** A stroke needs a sample before it and one after it. */
 const WINDOW_RADIUS_MS = HINT_TOLERANCE_MS + 2 * SCAN_INTERVAL_MS;
@@ -54,7 +54,7 @@ async function scanWindows(
     const timesMs = chunk.timesMs.filter(
       timeMs => timeMs > scannedMs + SCAN_INTERVAL_MS / 2,
     );
-    await scanChunk({ ...chunk, timesMs }, frame => {
+    await visitChunk({ ...chunk, timesMs }, frame => {
       scannedMs = frame.t;
       listener.onFrame(frame);
       const candidate = detector.pushFrame(frame);

@@ -1,25 +1,24 @@
-import type { FrameBatch, FrameSource } from '../frames/FrameSource';
-import { visitPoses, type PoseVisitor } from '../frames/visitPoses';
+import type { FrameSource } from '../frames/FrameSource';
+import type { PoseVisitor } from '../frames/visitPoses';
 import {
   computeMedianStance,
   findBody,
-  getScanCrop,
-  isResting,
   isSameStance,
   type Stance,
 } from '../pose/body';
-import { createSequence } from '../statistics';
-import { SCAN_INTERVAL_MS, SEARCH_INTERVAL_MS } from '../thresholds';
+import { SEARCH_INTERVAL_MS } from '../thresholds';
 import type { PoseFrame, TimeRange } from '../types';
+import { getScanTimes, openChunk, visitChunk, type ScanChunk } from './chunk';
 import { findPlayer, type Survey } from './findPlayer';
-
-const SCAN_RESOLUTION = 192;
 
 /** The frames of one extraction. The crop can change only between chunks. */
 const CHUNK_FRAME_COUNT = 24;
 
-/** This many frames at the end of a chunk show where the player stands now. */
-const STANCE_FRAME_COUNT = 7;
+/** The frames of this period show where the player stands now. */
+const STANCE_DURATION_MS = 1100;
+
+/** A chunk is scanned for at least this long, which bounds how often a search runs. */
+const MIN_CHUNK_DURATION_MS = 2300;
 
 export interface ScanListener {
   onSurvey(survey: Survey): void;
@@ -27,108 +26,69 @@ export interface ScanListener {
   onPose: PoseVisitor;
 }
 
-export interface ScanChunk {
-  timesMs: number[];
-  stance: Stance;
-  batch: FrameBatch;
+interface ChunkOutcome {
+  /** The time of the last scanned frame, or Infinity when the listener stopped the scan. */
+  endMs: number;
+  /** Null when the person has left or is walking, or the scan was stopped. */
+  stance: Stance | null;
+  hasAimed: boolean;
 }
 
-/** The scan's times in `range`. They are on one grid, so overlapping ranges share frames. */
-export function getScanTimes({ startMs, endMs }: TimeRange): number[] {
-  const firstMs = Math.ceil(startMs / SCAN_INTERVAL_MS) * SCAN_INTERVAL_MS;
-  return createSequence(firstMs, endMs, SCAN_INTERVAL_MS);
-}
-
-export function openChunk(
-  source: FrameSource,
-  timesMs: number[],
-  stance: Stance,
-): ScanChunk {
-  const batch = source.openBatch({
-    timesMs,
-    crop: getScanCrop(stance),
-    resolution: SCAN_RESOLUTION,
-  });
-  return { timesMs, stance, batch };
-}
-
-/** Where the person stands at the end of `frames`. Null when they have left or are walking. */
 function findLastStance(frames: PoseFrame[]): Stance | null {
-  const bodies = frames
-    .slice(-STANCE_FRAME_COUNT)
-    .flatMap(frame => findBody(frame) ?? []);
+  const lastMs = frames[frames.length - 1].t;
+  const lastFrames = frames.filter(({ t }) => t >= lastMs - STANCE_DURATION_MS);
+  const bodies = lastFrames.flatMap(frame => findBody(frame) ?? []);
   const stance = computeMedianStance(bodies);
   const stillCount = bodies.filter(body => isSameStance(body, stance)).length;
-  return stillCount >= Math.min(frames.length, STANCE_FRAME_COUNT) / 2
-    ? stance
-    : null;
+  return stillCount >= lastFrames.length / 2 ? stance : null;
 }
 
-/**
- * Passes a chunk's poses to `onPose` in order, and closes it. Every second
- * frame is left out when both of its neighbours show the arms down. Returns
- * null when `onPose` stopped the scan.
- */
-export async function scanChunk(
-  { batch, timesMs }: ScanChunk,
+/** Ends early when the person leaves, since they may throw from elsewhere before the chunk is over. */
+async function scanChunk(
+  chunk: ScanChunk,
   onPose: PoseVisitor,
-): Promise<PoseFrame[] | null> {
+): Promise<ChunkOutcome> {
+  const [startMs] = chunk.timesMs;
   const frames: PoseFrame[] = [];
-  const addFrame: PoseVisitor = frame => {
+  let isStopped = false;
+  await visitChunk(chunk, async frame => {
     frames.push(frame);
-    return onPose(frame);
-  };
-  const requiredTimesMs = timesMs.filter((_, index) => index % 2 === 0);
-  const optionalTimesMs = timesMs.filter((_, index) => index % 2 === 1);
-  const addOptionalFrame = async (isNeeded: boolean): Promise<boolean> => {
-    const timeMs = optionalTimesMs.shift();
+    isStopped = await onPose(frame);
     return (
-      timeMs !== undefined &&
-      isNeeded &&
-      addFrame(await batch.estimatePose(timeMs))
+      isStopped ||
+      (frame.t - startMs >= MIN_CHUNK_DURATION_MS && !findLastStance(frames))
     );
+  });
+  return {
+    // In a video with gaps, the nearest frame can be earlier than the chunk.
+    endMs: isStopped
+      ? Infinity
+      : Math.max(frames[frames.length - 1].t, startMs + SEARCH_INTERVAL_MS),
+    stance: isStopped ? null : findLastStance(frames),
+    hasAimed: frames.some(frame => findBody(frame)?.isAiming),
   };
-  const isStopped =
-    (await visitPoses(batch, requiredTimesMs, async frame => {
-      const previous = frames[frames.length - 1];
-      return (
-        (previous &&
-          (await addOptionalFrame(
-            !isResting(previous) || !isResting(frame),
-          ))) ||
-        addFrame(frame)
-      );
-    })) || (await addOptionalFrame(true));
-  batch.close();
-  return isStopped ? null : frames;
 }
 
-/**
- * Scans a chunk. Somebody who never aims in it may be a bystander, so it is
- * scanned again if a likelier player stands elsewhere. Returns null when stopped.
- */
+/** Somebody who never aims may be a bystander, so the chunk is scanned again if a likelier player stands elsewhere. */
 async function scanLikeliestPlayer(
   source: FrameSource,
   chunk: ScanChunk,
   listener: ScanListener,
-): Promise<PoseFrame[] | null> {
-  const frames = await scanChunk(chunk, listener.onPose);
-  if (
-    !frames ||
-    !findLastStance(frames) ||
-    frames.some(frame => findBody(frame)?.isAiming)
-  ) {
-    return frames;
+): Promise<ChunkOutcome> {
+  const outcome = await scanChunk(chunk, listener.onPose);
+  const { stance, hasAimed } = outcome;
+  if (!stance || hasAimed) {
+    return outcome;
   }
   const endMs = chunk.timesMs[chunk.timesMs.length - 1];
   const range = { startMs: Math.max(0, endMs - SEARCH_INTERVAL_MS), endMs };
   const player = await findPlayer(source, range, listener.onSurvey);
-  return player && !isSameStance(player.stance, chunk.stance)
+  return player && !isSameStance(player.stance, stance)
     ? scanChunk(
         openChunk(source, chunk.timesMs, player.stance),
         listener.onPose,
       )
-    : frames;
+    : outcome;
 }
 
 /** Scans `range` while the player stands still. Returns the time reached, or Infinity at the end. */
@@ -148,13 +108,17 @@ async function followPlayer(
   while (chunk) {
     // The player usually stays, so the next chunk is extracted during this one's inferences.
     let nextChunk = openNextChunk(chunk.stance);
-    const frames = await scanLikeliestPlayer(source, chunk, listener);
-    const stance = frames && findLastStance(frames);
-    if (nextChunk && !(stance && isSameStance(stance, chunk.stance))) {
+    const { stance, endMs } = await scanLikeliestPlayer(
+      source,
+      chunk,
+      listener,
+    );
+    if (!stance) {
+      nextChunk?.batch.close();
+      return endMs;
+    }
+    if (nextChunk && !isSameStance(stance, chunk.stance)) {
       nextChunk.batch.close();
-      if (!stance) {
-        return frames ? nextChunk.timesMs[0] - 1 : Infinity;
-      }
       nextChunk = openChunk(source, nextChunk.timesMs, stance);
     }
     chunk = nextChunk;
