@@ -96,4 +96,13 @@ body {
     color: #f5f6f8;
     font: inherit;
   }
+
+  #panel ::file-selector-button {
+    margin-right: 8px;
+    padding: 0;
+    border: 0;
+    background: none;
+    color: #6aa8ff;
+    font: inherit;
+  }
 }
