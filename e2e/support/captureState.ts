@@ -12,7 +12,7 @@ const VIEWPORTS = [
   DEFAULT_VIEWPORT,
 ];
 const TALL_VIEWPORT = { width: 390, height: 1900 };
-const TALL_LARGE_TEXT_VIEWPORT = { width: 390, height: 3400 };
+const TALL_LARGE_TEXT_VIEWPORT = { width: 390, height: 4500 };
 
 /** Covers a sheet's animation, and the layout after a resize. */
 const SETTLE_DURATION_MS = 400;

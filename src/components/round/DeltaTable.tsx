@@ -168,6 +168,8 @@ const styles = StyleSheet.create({
   fullWidthSubject: { width: '100%' },
   cell: {
     flex: 2,
+    // Without a minimum, a cell would stay on the line of a full-width subject.
+    minWidth: 60,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
