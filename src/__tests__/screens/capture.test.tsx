@@ -202,6 +202,20 @@ describe('Recording', () => {
     expect([routeBefore, getCurrentRouteName()]).toEqual(['Capture', 'Review']);
   });
 
+  it('shows the full counter briefly when the third dart is confirmed late', async () => {
+    const services = await openSetup();
+    await startRecording(services);
+    jest.useFakeTimers();
+
+    [2000, 5000, 8000].forEach(releaseMs =>
+      confirmThrow(services, releaseMs, 2500),
+    );
+    await act(async () => jest.advanceTimersByTime(500));
+    jest.useRealTimers();
+
+    expect(screen.getByLabelText('3 of 3 darts')).toBeOnTheScreen();
+  });
+
   it('passes the live throw times to the analysis', async () => {
     const services = await openSetup();
     await startRecording(services);

@@ -21,6 +21,9 @@ import { useRecorder, type RecorderState } from './useRecorder';
 /** From the third release to the automatic stop. It includes the follow-through. */
 const AUTO_STOP_DELAY_MS = 2000;
 
+/** A slow phone confirms the third dart late; the player still sees the full counter for this long. */
+const MIN_FULL_COUNTER_MS = 800;
+
 export type CaptureMode = 'oneRound' | 'severalRounds';
 
 export interface Capture {
@@ -63,7 +66,7 @@ export function useCapture(): Capture {
     }
     const timer = setTimeout(
       stopRecording,
-      AUTO_STOP_DELAY_MS - finalThrow.latencyMs,
+      Math.max(AUTO_STOP_DELAY_MS - finalThrow.latencyMs, MIN_FULL_COUNTER_MS),
     );
     return () => clearTimeout(timer);
   }, [finalThrow, stopRecording]);
