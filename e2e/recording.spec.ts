@@ -12,6 +12,7 @@ import {
   recordWholeVideo,
   selectCameraFile,
   startRecording,
+  waitForDartCount,
   waitForQuality,
 } from './support/recording';
 
@@ -56,10 +57,10 @@ test('acceptance 3: a dim room shows the low-light banner', async ({
 test('acceptance 4: three throws become a Good round with three dart rows', async ({
   page,
 }) => {
-  await openApp(page, { seed: 'noRounds' });
+  await openApp(page, { seed: 'noRounds', cameraSpeed: 'half' });
 
   await startRecording(page);
-  await expect(page.getByLabel('3 of 3 darts')).toBeVisible();
+  await waitForDartCount(page, 3);
   expect(await waitForQuality(page)).toBe('Good');
   await pressButton(page, 'Save');
 
@@ -134,13 +135,11 @@ if (footageDirectory) {
     const clip = manifest.find(
       entry => entry.hand === 'R' && entry.expectedQualities.join() === 'good',
     );
-    await openApp(page, { seed: 'noRounds' });
+    await openApp(page, { seed: 'noRounds', cameraSpeed: 'half' });
     await selectCameraFile(page, `${footageDirectory}/${clip.file}`);
 
     await startRecording(page);
-    await expect(page.getByLabel('3 of 3 darts')).toBeVisible({
-      timeout: 40_000,
-    });
+    await waitForDartCount(page, 3);
     expect(await waitForQuality(page)).toBe('Good');
     await pressButton(page, 'Save');
 

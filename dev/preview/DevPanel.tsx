@@ -11,6 +11,7 @@ import {
 
 const SETTING_LABELS: Record<SettingName, string> = {
   camera: 'Camera',
+  cameraSpeed: 'Camera speed',
   permission: 'Camera permission',
   freeSpace: 'Free space',
   store: 'App store',

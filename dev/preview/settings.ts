@@ -11,6 +11,7 @@ export const SETTING_OPTIONS = {
     'busy',
     'missing',
   ],
+  cameraSpeed: ['realTime', 'half'],
   permission: ['notDetermined', 'granted', 'denied'],
   freeSpace: ['plenty', 'low', 'full'],
   store: STORE_BEHAVIORS,

@@ -85,7 +85,7 @@ test('the first badge', async ({ page }) => {
 });
 
 test('the dart counter', async ({ page }) => {
-  await openApp(page, { seed: 'noRounds' });
+  await openApp(page, { seed: 'noRounds', cameraSpeed: 'half' });
   await startRecording(page);
   await page.getByLabel('1 of 3 darts').waitFor();
   await page.evaluate(() => document.querySelector('video')?.pause());

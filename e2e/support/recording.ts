@@ -3,7 +3,7 @@ import { expect, getButton, pressButton } from './fixtures';
 
 const RESULT_TIMEOUT_MS = 150_000;
 
-export function getQualityHeading(page: Page) {
+function getQualityHeading(page: Page) {
   return page.getByRole('heading', { name: /^(Good|Usable|Failed)$/ });
 }
 
@@ -39,4 +39,13 @@ export async function recordWholeVideo(page: Page) {
 export async function selectCameraFile(page: Page, videoPath: string) {
   await page.locator('#panel input[type=file]').setInputFiles(videoPath);
   await page.waitForURL(/camera=file/, { timeout: 90_000 });
+}
+
+/** Polls on every frame, because the full counter shows only briefly. */
+export async function waitForDartCount(page: Page, dartCount: number) {
+  await page.waitForFunction(
+    label => document.querySelector(`[aria-label="${label}"]`),
+    `${dartCount} of 3 darts`,
+    { timeout: 60_000 },
+  );
 }

@@ -14,9 +14,12 @@ import type {
 import type { FileService } from '../../../src/services/FileService';
 import type { CameraScene } from '../server/cameraScenes';
 import { getSetting } from '../settings';
+import { createLiveFrameReader } from './createLiveFrameReader';
 import { createVideoRecorder } from './createVideoRecorder';
 import { callDevice } from './deviceClient';
-import { readLiveFrame } from './readLiveFrame';
+
+/** WebAssembly runs the models several times slower than native code; half speed lets a slow computer keep up. */
+const PLAYBACK_RATES = { realTime: 1, half: 0.5 };
 
 function getScene(): CameraScene {
   const camera = getSetting('camera');
@@ -36,6 +39,8 @@ function VideoCamera({
 }: CameraViewProps & { files: FileService }): ReactElement {
   const videoRef = useRef<HTMLVideoElement>(null);
   const [source, setSource] = useState<{ path: string; fps: number }>();
+  const [readLiveFrame] = useState(createLiveFrameReader);
+  const playbackRate = PLAYBACK_RATES[getSetting('cameraSpeed')];
   const onFrame = useEffectEvent(callbacks.onFrame);
   const onError = useEffectEvent(callbacks.onError);
 
@@ -61,9 +66,9 @@ function VideoCamera({
       if (video && video.readyState >= video.HAVE_CURRENT_DATA) {
         onFrame(readLiveFrame(video));
       }
-    }, frameIntervalMs);
+    }, frameIntervalMs / playbackRate);
     return () => clearInterval(timer);
-  }, [frameIntervalMs, isActive]);
+  }, [frameIntervalMs, isActive, playbackRate, readLiveFrame]);
 
   const style = {
     position: 'absolute',
@@ -76,7 +81,12 @@ function VideoCamera({
       key={facing}
       ref={videoRef}
       src={source && files.getUri(source.path)}
-      onLoadedData={() => source && callbacks.onReady(Math.round(source.fps))}
+      onLoadedData={({ currentTarget }) => {
+        currentTarget.playbackRate = playbackRate;
+        if (source) {
+          callbacks.onReady(Math.round(source.fps));
+        }
+      }}
       style={style}
       aria-hidden
       autoPlay

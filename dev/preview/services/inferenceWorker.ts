@@ -1,3 +1,4 @@
+import moduleUrl from 'onnxruntime-web/ort-wasm-simd-threaded.mjs?url';
 import wasmUrl from 'onnxruntime-web/ort-wasm-simd-threaded.wasm?url';
 import { env, InferenceSession, Tensor } from 'onnxruntime-web/wasm';
 import type { InputTensor } from '../../../src/services/InferenceService';
@@ -8,8 +9,8 @@ export interface InferenceRequest {
   input?: InputTensor;
 }
 
-env.wasm.wasmPaths = { wasm: wasmUrl };
-env.wasm.numThreads = 1;
+// Threads load `mjs`. Without it they would load this worker's own bundle, and never start.
+env.wasm.wasmPaths = { mjs: moduleUrl, wasm: wasmUrl };
 
 let session: InferenceSession | undefined;
 

@@ -21,8 +21,7 @@ function computeMeanLuma(rgba: Uint8Array): number {
   return sum / count;
 }
 
-export function readLiveFrame(video: HTMLVideoElement): LiveFrame {
-  const timeMs = performance.now();
+function readLiveFrame(video: HTMLVideoElement, timeMs: number): LiveFrame {
   const scale =
     LIVE_FRAME_LONG_SIDE / Math.max(video.videoWidth, video.videoHeight);
   const width = Math.round(video.videoWidth * scale);
@@ -41,5 +40,21 @@ export function readLiveFrame(video: HTMLVideoElement): LiveFrame {
     timeMs,
     luma: computeMeanLuma(data),
     image: { data, width, height },
+  };
+}
+
+/** Frames carry the video's own time, so a playback stall does not slow a throw down. It keeps rising when the video restarts. */
+export function createLiveFrameReader(): (
+  video: HTMLVideoElement,
+) => LiveFrame {
+  let originMs = 0;
+  let lastPositionMs = 0;
+  return video => {
+    const positionMs = video.currentTime * 1000;
+    if (positionMs < lastPositionMs) {
+      originMs += lastPositionMs;
+    }
+    lastPositionMs = positionMs;
+    return readLiveFrame(video, originMs + positionMs);
   };
 }
