@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import fs from 'node:fs';
 import sample from '../../../assets/sample/sample_round.json';
 import { analyzeVideo } from '../../analysis/analyzeVideo';
@@ -12,12 +12,18 @@ import { createRound } from '../support/factories';
 import {
   getCurrentRouteName,
   getStackRouteNames,
-  openScreen,
   pressButton,
   pressButtonWithoutWaiting,
   renderApp,
   restartApp,
 } from '../support/renderApp';
+import {
+  FAILED_RESULT,
+  getAnalysisOptions,
+  GOOD_RESULT,
+  recordVideo,
+  saveRounds,
+} from '../support/reviewScreen';
 import { setAppState } from '../support/setAppState';
 import { suspendNextCall } from '../support/suspendNextCall';
 
@@ -27,58 +33,12 @@ jest.mock('../../analysis/warmUpModels', () => ({
   warmUpModels: async () => {},
 }));
 
-const GOOD_RESULT = {
-  video: sample.video,
-  quality: 'good',
-  qualityReasons: [],
-  throws: sample.round.darts.map(({ releaseMs }) => ({
-    releaseMs,
-    isOccluded: false,
-  })),
-  rounds: [sample.round],
-  incompleteVisitCount: 0,
-  detectedHand: 'R',
-  poseFrames: [],
-};
-const FAILED_RESULT = {
-  ...GOOD_RESULT,
-  quality: 'failed',
-  qualityReasons: ['tooFewDarts'],
-  throws: [],
-  rounds: [],
-};
-const TWO_ROUND_RESULT = {
-  ...GOOD_RESULT,
-  rounds: [sample.round, { ...sample.round, startMs: 20_000, endMs: 28_000 }],
-};
-const NO_AUTO_TRIMS = { subscription: { autoTrimsUsed: 5 } };
-
 beforeEach(() => {
   analyzeVideo.mockReset().mockResolvedValue(GOOD_RESULT);
 });
 
-async function recordVideo(options = {}) {
-  const services = await renderApp(options);
-  await openScreen('Capture');
-  await pressButton('Start');
-  await pressButton('Stop');
-  await waitFor(() => expect(getCurrentRouteName()).toBe('Review'));
-  return services;
-}
-
-async function saveRounds(label = 'Save') {
-  await pressButton(label);
-  await waitFor(() => expect(getCurrentRouteName()).not.toBe('Review'));
-}
-
-async function confirmTrim() {
-  await screen.findByLabelText('Start');
-  await pressButton('Analyse');
-}
-
 const listRecordingFiles = ({ files }) =>
   fs.readdirSync(`${files.dataDirectory}/recordings`);
-const getAnalysisOptions = () => analyzeVideo.mock.lastCall[1];
 
 describe('Quality result', () => {
   it('opens the saved round', async () => {
@@ -253,120 +213,5 @@ describe('several unsaved recordings', () => {
     await restartApp(services);
 
     expect(screen.getByText(/Wednesday 6 January at 20:30/)).toBeOnTheScreen();
-  });
-});
-
-describe('auto-trim', () => {
-  it('uses one free auto-trim for a Good result', async () => {
-    await recordVideo();
-
-    expect(
-      await screen.findByText('4 of 5 free auto-trims left'),
-    ).toBeOnTheScreen();
-  });
-
-  it('uses none for a Failed result', async () => {
-    analyzeVideo.mockResolvedValue(FAILED_RESULT);
-    const { storage } = await recordVideo();
-
-    await screen.findByText('Failed');
-
-    expect((await loadState(storage)).subscription.autoTrimsUsed).toBe(0);
-  });
-
-  it('does not charge a recovered recording twice', async () => {
-    const services = await recordVideo({ subscription: { autoTrimsUsed: 4 } });
-    await screen.findByText(/^No free auto-trims left/);
-    await restartApp(services);
-
-    await pressButton('Analyse it');
-    await saveRounds();
-
-    expect((await loadState(services.storage)).subscription.autoTrimsUsed).toBe(
-      5,
-    );
-  });
-
-  it('is replaced by manual trim after five free uses', async () => {
-    await recordVideo(NO_AUTO_TRIMS);
-
-    expect(screen.getByText('Mark your three darts')).toBeOnTheScreen();
-  });
-
-  it('is unlimited for a PRO player', async () => {
-    await recordVideo({ ...NO_AUTO_TRIMS, plan: 'monthly' });
-
-    expect(await screen.findByText('Good')).toBeOnTheScreen();
-  });
-
-  it('starts when the player gets PRO during manual trim', async () => {
-    const { purchases } = await recordVideo(NO_AUTO_TRIMS);
-
-    await act(async () => purchases.setPlan('lifetime'));
-
-    expect(await screen.findByText('Good')).toBeOnTheScreen();
-  });
-});
-
-describe('manual trim', () => {
-  it('has handles that VoiceOver can adjust', async () => {
-    await recordVideo(NO_AUTO_TRIMS);
-
-    // React Native maps only this prop and value to iOS's adjustable trait.
-    expect(await screen.findByLabelText('Start')).toHaveProp(
-      'accessibilityRole',
-      'adjustable',
-    );
-  });
-
-  it('analyses the marked window', async () => {
-    await recordVideo(NO_AUTO_TRIMS);
-    fireEvent(await screen.findByLabelText('Start'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'increment' },
-    });
-
-    await confirmTrim();
-
-    expect(getAnalysisOptions().range).toEqual({
-      startMs: 500,
-      endMs: expect.closeTo(sample.video.durationMs, 0),
-    });
-  });
-
-  it('can be adjusted after a window without three darts', async () => {
-    analyzeVideo.mockResolvedValueOnce(FAILED_RESULT);
-    await recordVideo(NO_AUTO_TRIMS);
-    await confirmTrim();
-
-    await pressButton('Adjust the window');
-    await confirmTrim();
-
-    expect(await screen.findByText('Good')).toBeOnTheScreen();
-  });
-});
-
-describe('several rounds in one recording', () => {
-  it('is limited to one round for a free player', async () => {
-    await recordVideo();
-
-    expect(getAnalysisOptions().maxRoundCount).toBe(1);
-  });
-
-  it('is unlimited for a PRO player', async () => {
-    await recordVideo({ plan: 'yearly' });
-
-    expect(getAnalysisOptions().maxRoundCount).toBeUndefined();
-  });
-
-  it('saves only the selected rounds', async () => {
-    analyzeVideo.mockResolvedValue(TWO_ROUND_RESULT);
-    const { storage } = await recordVideo({ plan: 'yearly' });
-
-    fireEvent.press(await screen.findByRole('checkbox', { name: /^Round 1/ }));
-    await saveRounds('Save 1 round');
-
-    expect((await loadState(storage)).rounds).toMatchObject([
-      { startMs: 20_000 },
-    ]);
   });
 });
