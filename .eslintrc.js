@@ -24,6 +24,12 @@ const REACT_IMPORTS = {
   message: 'Domain code must also run in Node, without React.',
 };
 
+const ICON_IMPORTS = {
+  group: ['lucide-react-native'],
+  message:
+    'Import icons from src/theme/icons, which bundles only those in use.',
+};
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -57,7 +63,11 @@ module.exports = {
       files: ['dev/**', 'e2e/**', 'scripts/**', 'src/__tests__/**'],
       env: { browser: true, node: true, es2022: true },
     },
-    restrictImports(['App.tsx', 'src/**'], [TOOLING_IMPORTS, DEVICE_IMPORTS]),
+    restrictImports(
+      ['App.tsx', 'src/**'],
+      [TOOLING_IMPORTS, DEVICE_IMPORTS, ICON_IMPORTS],
+    ),
+    restrictImports(['src/theme/icons.ts'], [TOOLING_IMPORTS, DEVICE_IMPORTS]),
     restrictImports(['index.js', 'src/device/**'], [TOOLING_IMPORTS]),
     restrictImports(
       ['src/{analysis,capture,coaching,scorer,subscription}/**'],

@@ -5,6 +5,7 @@ const ES_MODULE_PACKAGES = [
   '@shopify',
   'd3-random',
   'immer',
+  'lucide-react-native',
   'react-native',
   'react-redux',
   'standard-navigation',
@@ -22,12 +23,8 @@ module.exports = {
     '<rootDir>/src/__tests__/support/setup.js',
   ],
   setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setupAfterEnv.js'],
-  moduleNameMapper: {
-    // The package's React Native entry point is an .mjs file, which Jest does not transform.
-    '^lucide-react-native$': require.resolve('lucide-react-native'),
-  },
   modulePathIgnorePatterns: ['<rootDir>/.cache'],
-  // d3-random ships as an .mjs file, which the preset does not transform.
+  // d3-random and Lucide ship as .mjs files, which the preset does not transform.
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
 };

@@ -1,7 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../theme';
+import type { LucideIcon } from '../theme/icons';
 import { AppText } from './AppText';
 
 const TONES = {

@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import {
   ActivityIndicator,
@@ -7,6 +6,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { colors, radii, spacing, type ColorName } from '../theme';
+import type { LucideIcon } from '../theme/icons';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 

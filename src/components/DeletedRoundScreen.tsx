@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { SearchX } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { SearchX } from '../theme/icons';
 import { Button } from './Button';
 import { Screen } from './Screen';
 import { StateMessage } from './StateMessage';

@@ -1,7 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radii } from '../theme';
+import type { LucideIcon } from '../theme/icons';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {

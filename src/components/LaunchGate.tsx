@@ -1,10 +1,10 @@
-import { CircleArrowUp, DatabaseZap } from 'lucide-react-native';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { useAppDispatch } from '../hooks/useStore';
 import { NewerSchemaError } from '../storage/schemaVersion';
 import { launchApp, removeOrphanFiles } from '../store/launchThunks';
 import { colors, spacing } from '../theme';
+import { CircleArrowUp, DatabaseZap } from '../theme/icons';
 import { Button } from './Button';
 import { StateMessage } from './StateMessage';
 

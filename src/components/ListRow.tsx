@@ -1,7 +1,7 @@
-import { ChevronRight, type LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../theme';
+import { ChevronRight, type LucideIcon } from '../theme/icons';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 

@@ -1,10 +1,10 @@
-import { CircleAlert } from 'lucide-react-native';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { noticeDismissed } from '../store/noticeSlice';
 import { spacing } from '../theme';
+import { CircleAlert } from '../theme/icons';
 import { Banner } from './Banner';
 import { Touchable } from './Touchable';
 

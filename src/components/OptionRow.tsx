@@ -1,7 +1,7 @@
-import { Circle, CircleCheck } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../theme';
+import { Circle, CircleCheck } from '../theme/icons';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 

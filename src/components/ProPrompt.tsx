@@ -1,9 +1,9 @@
-import { ChevronRight, Lock } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProFeature } from '../hooks/useProFeature';
 import { PRO_FEATURES, type ProFeature } from '../subscription/proFeatures';
 import { colors, spacing } from '../theme';
+import { ChevronRight, Lock } from '../theme/icons';
 import { AppText } from './AppText';
 import { cardStyles } from './Card';
 import { ProBadge } from './ProBadge';

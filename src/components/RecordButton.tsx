@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Video } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { Video } from '../theme/icons';
 import { Button } from './Button';
 
 export function RecordButton(): ReactElement {

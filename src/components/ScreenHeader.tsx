@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { ChevronLeft } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
+import { ChevronLeft } from '../theme/icons';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 

@@ -1,8 +1,8 @@
-import { Lock } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { colors, radii, spacing } from '../theme';
+import { Lock } from '../theme/icons';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 

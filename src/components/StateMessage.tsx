@@ -1,8 +1,8 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsPhoneLandscape } from '../hooks/useIsPhoneLandscape';
 import { colors, spacing, type ColorName } from '../theme';
+import type { LucideIcon } from '../theme/icons';
 import { AppText } from './AppText';
 import { SegmentRing } from './SegmentRing';
 

@@ -2,14 +2,6 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import {
-  CalendarCheck,
-  ChartLine,
-  House,
-  ListVideo,
-  Target,
-  type LucideIcon,
-} from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HomeScreen } from '../screens/HomeScreen';
@@ -18,6 +10,14 @@ import { ProgressScreen } from '../screens/ProgressScreen';
 import { RoundsScreen } from '../screens/RoundsScreen';
 import { ScorerScreen } from '../screens/ScorerScreen';
 import { colors, typography } from '../theme';
+import {
+  CalendarCheck,
+  ChartLine,
+  House,
+  ListVideo,
+  Target,
+  type LucideIcon,
+} from '../theme/icons';
 import type { TabParamList } from './routes';
 
 const Tab = createBottomTabNavigator<TabParamList>();

@@ -1,4 +1,3 @@
-import { Columns2, Video } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { Button } from '../components/Button';
 import { Comparison } from '../components/compare/Comparison';
@@ -11,6 +10,7 @@ import { useComparedRounds } from '../hooks/replay/useComparedRounds';
 import { useProFeature } from '../hooks/useProFeature';
 import type { RootScreenProps } from '../navigation/routes';
 import { ROUND_LETTERS } from '../replay/comparison';
+import { Columns2, Video } from '../theme/icons';
 
 export function CompareScreen({
   route,

@@ -1,4 +1,3 @@
-import { Flag } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
@@ -13,6 +12,7 @@ import { AREA_LABELS } from '../coaching/areas';
 import { getDrill, getDrillsForArea } from '../coaching/drills';
 import type { RootScreenProps } from '../navigation/routes';
 import { colors, spacing } from '../theme';
+import { Flag } from '../theme/icons';
 
 export function DrillScreen({
   navigation,

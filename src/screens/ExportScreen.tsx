@@ -1,4 +1,3 @@
-import { FileWarning } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ExportForm } from '../components/export/ExportForm';
 import { DeletedRoundScreen } from '../components/DeletedRoundScreen';
@@ -10,6 +9,7 @@ import { useAppSelector } from '../hooks/useStore';
 import type { RootScreenProps } from '../navigation/routes';
 import type { Round } from '../storage/schemas';
 import { selectRoundById } from '../store/roundSelectors';
+import { FileWarning } from '../theme/icons';
 
 function RoundExport({ round }: { round: Round }): ReactElement {
   // A still preview leaves the processor to the export.

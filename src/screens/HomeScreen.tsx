@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { Settings } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DrillCard } from '../components/drills/DrillCard';
@@ -15,6 +14,7 @@ import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/Screen';
 import { useHome } from '../hooks/home/useHome';
 import { spacing } from '../theme';
+import { Settings } from '../theme/icons';
 
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();

@@ -1,4 +1,3 @@
-import { ChartLine } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { getFocusSeries } from '../coaching/series';
 import { AppText } from '../components/AppText';
@@ -15,6 +14,7 @@ import { SeriesRow } from '../components/progress/SeriesRow';
 import { Screen } from '../components/Screen';
 import { StateMessage } from '../components/StateMessage';
 import { useProgress } from '../hooks/progress/useProgress';
+import { ChartLine } from '../theme/icons';
 
 export function ProgressScreen(): ReactElement {
   const progress = useProgress();

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FileWarning, Share } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { IconButton } from '../components/IconButton';
 import { DartMetrics } from '../components/replay/DartMetrics';
@@ -14,6 +13,7 @@ import type { RootScreenProps } from '../navigation/routes';
 import type { Round } from '../storage/schemas';
 import { selectPreferences } from '../store/profileSlice';
 import { selectRoundById } from '../store/roundSelectors';
+import { FileWarning, Share } from '../theme/icons';
 
 function RoundReplay({ round }: { round: Round }): ReactElement {
   const navigation = useNavigation();

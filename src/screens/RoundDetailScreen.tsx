@@ -1,4 +1,3 @@
-import { Share } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { DeletedRoundScreen } from '../components/DeletedRoundScreen';
 import { IconButton } from '../components/IconButton';
@@ -9,6 +8,7 @@ import { Screen } from '../components/Screen';
 import { useAppSelector } from '../hooks/useStore';
 import type { RootScreenProps } from '../navigation/routes';
 import { selectRoundById } from '../store/roundSelectors';
+import { Share } from '../theme/icons';
 
 export function RoundDetailScreen({
   navigation,

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { ListVideo, Video } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
@@ -17,6 +16,7 @@ import {
 import { useToday } from '../hooks/useToday';
 import { SAMPLE_ID } from '../storage/sample';
 import { spacing } from '../theme';
+import { ListVideo, Video } from '../theme/icons';
 
 /** FlashList would otherwise hold its position and hide a new round above the top. */
 const SCROLL_ANCHORING = { disabled: true };

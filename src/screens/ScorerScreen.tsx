@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { Plus, Target } from 'lucide-react-native';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../components/AppText';
@@ -15,6 +14,7 @@ import { useAppSelector } from '../hooks/useStore';
 import type { StoredGame } from '../storage/gameRecords';
 import { selectGames } from '../store/gamesSlice';
 import { spacing } from '../theme';
+import { Plus, Target } from '../theme/icons';
 
 /** A string is a section title. */
 type ListItem = string | StoredGame;

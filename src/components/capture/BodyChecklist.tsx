@@ -1,4 +1,3 @@
-import { Check, CircleDashed } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { BodyPart } from '../../analysis/types';
@@ -7,6 +6,7 @@ import {
   type LiveStatusStore,
 } from '../../hooks/capture/useLiveStatus';
 import { colors, spacing } from '../../theme';
+import { Check, CircleDashed } from '../../theme/icons';
 import { AppText } from '../AppText';
 
 /** The frame box turns green once all of these are detected. */

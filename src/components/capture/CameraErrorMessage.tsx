@@ -1,7 +1,7 @@
-import { CameraOff } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import type { CameraErrorCode } from '../../services/CameraService';
 import { colors } from '../../theme';
+import { CameraOff } from '../../theme/icons';
 import { AppText } from '../AppText';
 
 const ERROR_TEXT: Record<CameraErrorCode, { title: string; advice: string }> = {

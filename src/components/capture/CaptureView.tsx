@@ -1,4 +1,3 @@
-import { SwitchCamera } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -7,6 +6,7 @@ import { useCapture } from '../../hooks/capture/useCapture';
 import { useElementSize } from '../../hooks/useElementSize';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { colors, spacing } from '../../theme';
+import { SwitchCamera } from '../../theme/icons';
 import { IconButton } from '../IconButton';
 import { ScreenHeader } from '../ScreenHeader';
 import { CameraStage } from './CameraStage';

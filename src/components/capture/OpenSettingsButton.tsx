@@ -1,6 +1,6 @@
-import { Settings } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useServices } from '../../hooks/useServices';
+import { Settings } from '../../theme/icons';
 import { Button } from '../Button';
 
 export function OpenSettingsButton(): ReactElement {

@@ -1,5 +1,5 @@
-import { CameraOff } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { CameraOff } from '../../theme/icons';
 import { StateMessage } from '../StateMessage';
 
 export function PermissionDeniedMessage(): ReactElement {

@@ -1,4 +1,3 @@
-import { Square } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DARTS_PER_ROUND } from '../../analysis/thresholds';
@@ -7,6 +6,7 @@ import { formatCount } from '../../coaching/metricFormat';
 import type { Capture } from '../../hooks/capture/useCapture';
 import { useLiveStatus } from '../../hooks/capture/useLiveStatus';
 import { colors, DART_COLORS, radii, spacing } from '../../theme';
+import { Square } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 

@@ -1,4 +1,3 @@
-import { Lightbulb, RotateCw } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { CameraSession } from '../../hooks/capture/useCameraSession';
@@ -7,6 +6,7 @@ import { useLiveStatus } from '../../hooks/capture/useLiveStatus';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectPreferences } from '../../store/profileSlice';
 import { spacing } from '../../theme';
+import { Lightbulb, RotateCw } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';

@@ -1,4 +1,3 @@
-import { FileWarning } from 'lucide-react-native';
 import { useMemo, type ReactElement } from 'react';
 import { useFootage } from '../../hooks/replay/useFootage';
 import { usePlayback } from '../../hooks/replay/usePlayback';
@@ -8,6 +7,7 @@ import { describeComparison } from '../../replay/comparison';
 import type { Round } from '../../storage/schemas';
 import { selectPreferences } from '../../store/profileSlice';
 import { colors } from '../../theme';
+import { FileWarning } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { RoundSpinner } from '../replay/RoundSpinner';

@@ -1,10 +1,10 @@
-import { ChevronDown } from 'lucide-react-native';
 import moment from 'moment';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ROUND_LETTERS } from '../../replay/comparison';
 import type { Round } from '../../storage/schemas';
 import { colors, spacing } from '../../theme';
+import { ChevronDown } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { cardStyles } from '../Card';
 import { Touchable } from '../Touchable';

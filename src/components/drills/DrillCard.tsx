@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { ChevronRight } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Drill } from '../../coaching/drills';
 import { colors, radii, spacing } from '../../theme';
+import { ChevronRight } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { cardStyles } from '../Card';
 import { Touchable } from '../Touchable';

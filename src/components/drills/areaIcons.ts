@@ -1,11 +1,11 @@
+import type { Area } from '../../coaching/areas';
 import {
   AudioWaveform,
   BicepsFlexed,
   Crosshair,
   ScanEye,
   type LucideIcon,
-} from 'lucide-react-native';
-import type { Area } from '../../coaching/areas';
+} from '../../theme/icons';
 
 export const AREA_ICONS: Record<Area, LucideIcon> = {
   elbow: BicepsFlexed,

@@ -1,5 +1,5 @@
-import { ChartNoAxesColumn, PersonStanding, Spline } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { ChartNoAxesColumn, PersonStanding, Spline } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { HandPathsArt } from '../HandPathsArt';

@@ -1,10 +1,10 @@
-import { Share } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { useExport, type ExportFormat } from '../../hooks/replay/useExport';
 import { usePlaybackValue } from '../../hooks/replay/usePlayback';
 import { useProFeature } from '../../hooks/useProFeature';
 import type { Playback } from '../../replay/playback/Playback';
 import type { Round } from '../../storage/schemas';
+import { Share } from '../../theme/icons';
 import { Button } from '../Button';
 import { Screen } from '../Screen';
 import { SegmentedControl } from '../SegmentedControl';

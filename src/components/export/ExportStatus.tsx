@@ -1,15 +1,15 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ExportOutcome, ExportState } from '../../hooks/replay/useExport';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { spacing } from '../../theme';
 import {
   CircleAlert,
   CircleCheck,
   HardDrive,
   Info,
   VideoOff,
-} from 'lucide-react-native';
-import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { ExportOutcome, ExportState } from '../../hooks/replay/useExport';
-import { useKeepAwake } from '../../hooks/useKeepAwake';
-import { spacing } from '../../theme';
+} from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Card } from '../Card';

@@ -1,4 +1,3 @@
-import { VideoOff } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { drawExportFrame } from '../../replay/drawing/drawExportFrame';
@@ -7,6 +6,7 @@ import type { Playback } from '../../replay/playback/Playback';
 import type { PlaybackSpeed } from '../../replay/timeline';
 import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { colors, radii } from '../../theme';
+import { VideoOff } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { ProPrompt } from '../ProPrompt';
 import { PlaybackCanvas } from '../replay/PlaybackCanvas';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { CirclePlay } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SAMPLE_ID } from '../../storage/sample';
 import { spacing } from '../../theme';
+import { CirclePlay } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { CalendarCheck, ChartLine, Target } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
+import { CalendarCheck, ChartLine, Target } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 

@@ -1,8 +1,8 @@
-import { Flame } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../coaching/metricFormat';
 import { colors, radii, spacing } from '../../theme';
+import { Flame } from '../../theme/icons';
 import { AppText } from '../AppText';
 
 export function StreakChip({ dayCount }: { dayCount: number }): ReactElement {

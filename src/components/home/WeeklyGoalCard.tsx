@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { Check } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle as ProgressCircle } from 'react-native-progress';
 import { formatCount } from '../../coaching/metricFormat';
 import { colors, spacing } from '../../theme';
+import { Check } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { QuantityText } from '../QuantityText';
 import { Tile } from './Tile';

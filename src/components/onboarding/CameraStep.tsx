@@ -1,8 +1,8 @@
-import { MicOff, ShieldCheck, WifiOff } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Hand } from '../../analysis/types';
 import { spacing } from '../../theme';
+import { MicOff, ShieldCheck, WifiOff } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { PlacementDiagram } from '../capture/PlacementDiagram';
 import { Card } from '../Card';

@@ -1,13 +1,13 @@
+import { useEffect, type ComponentProps, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import type { CheckoutOutcome } from '../../hooks/paywall/useCheckout';
 import {
   CircleAlert,
   CircleCheck,
   Clock,
   CloudOff,
   Info,
-} from 'lucide-react-native';
-import { useEffect, type ComponentProps, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import type { CheckoutOutcome } from '../../hooks/paywall/useCheckout';
+} from '../../theme/icons';
 import { Banner } from '../Banner';
 
 const BANNERS: Record<CheckoutOutcome, ComponentProps<typeof Banner>> = {

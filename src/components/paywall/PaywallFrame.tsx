@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { X } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { spacing } from '../../theme';
+import { X } from '../../theme/icons';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 

@@ -1,9 +1,9 @@
-import { Check } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { listBenefits } from '../../subscription/benefits';
 import { PRO_FEATURES, type ProFeature } from '../../subscription/proFeatures';
 import { colors, spacing } from '../../theme';
+import { Check } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { ProBadge } from '../ProBadge';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { TriangleAlert } from 'lucide-react-native';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useAppDispatch } from '../../hooks/useStore';
 import { openSubscriptionSettings } from '../../store/systemThunks';
+import { TriangleAlert } from '../../theme/icons';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { PaywallFrame } from './PaywallFrame';

@@ -1,7 +1,7 @@
-import { Check } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme';
+import { Check } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { SegmentRing } from '../SegmentRing';
 

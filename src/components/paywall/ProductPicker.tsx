@@ -1,9 +1,9 @@
-import { CloudOff } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Paywall } from '../../hooks/paywall/usePaywall';
 import { describeProduct } from '../../subscription/plans';
 import { colors, spacing } from '../../theme';
+import { CloudOff } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { OptionRow } from '../OptionRow';

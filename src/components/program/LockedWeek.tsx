@@ -1,7 +1,7 @@
-import { Lock } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { getDrill } from '../../coaching/drills';
 import type { ProgramSession } from '../../storage/coachingRecords';
+import { Lock } from '../../theme/icons';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 import { ProPrompt } from '../ProPrompt';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Play, RotateCcw } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useProFeature } from '../../hooks/useProFeature';
 import type { ProgramSession } from '../../storage/coachingRecords';
+import { Play, RotateCcw } from '../../theme/icons';
 import { Button } from '../Button';
 
 interface ProgramActionProps {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { ChevronRight, Circle, CircleCheck } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getDrill } from '../../coaching/drills';
 import type { ProgramSession } from '../../storage/coachingRecords';
 import { colors, spacing } from '../../theme';
+import { ChevronRight, Circle, CircleCheck } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Touchable } from '../Touchable';

@@ -1,3 +1,6 @@
+import type { ReactElement } from 'react';
+import type { BadgeId } from '../../storage/coachingRecords';
+import { colors } from '../../theme';
 import {
   Award,
   Crown,
@@ -7,10 +10,7 @@ import {
   Layers,
   Medal,
   type LucideIcon,
-} from 'lucide-react-native';
-import type { ReactElement } from 'react';
-import type { BadgeId } from '../../storage/coachingRecords';
-import { colors } from '../../theme';
+} from '../../theme/icons';
 import { SegmentRing } from '../SegmentRing';
 
 const BADGE_ICONS: Record<BadgeId, LucideIcon> = {

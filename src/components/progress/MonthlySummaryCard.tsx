@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { ChevronRight } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AREA_LABELS } from '../../coaching/areas';
@@ -7,6 +6,7 @@ import { addDays, formatDay } from '../../coaching/localDay';
 import type { MonthlySummary } from '../../coaching/monthlySummary';
 import { INDEX_SERIES } from '../../coaching/series';
 import { colors, spacing } from '../../theme';
+import { ChevronRight } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Touchable } from '../Touchable';

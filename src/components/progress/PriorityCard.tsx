@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { ChevronRight } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MetricName } from '../../analysis/types';
@@ -9,6 +8,7 @@ import { MIN_PRIORITY_ROUND_COUNT } from '../../coaching/priorityArea';
 import { getDailyDrill } from '../../coaching/todaysDrill';
 import { useToday } from '../../hooks/useToday';
 import { colors, spacing } from '../../theme';
+import { ChevronRight } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Card, cardStyles } from '../Card';
 import { AREA_ICONS } from '../drills/areaIcons';

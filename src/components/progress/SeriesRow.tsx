@@ -1,4 +1,3 @@
-import { ChevronDown, ChevronUp } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { joinQuantity } from '../../coaching/metricFormat';
@@ -7,6 +6,7 @@ import { describeTrend } from '../../coaching/trendText';
 import { useSeriesFormat } from '../../hooks/progress/useSeriesFormat';
 import { useElementSize } from '../../hooks/useElementSize';
 import { colors, spacing } from '../../theme';
+import { ChevronDown, ChevronUp } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import { QuantityText } from '../QuantityText';

@@ -1,10 +1,10 @@
-import { TrendingDown, TrendingUp } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Series } from '../../coaching/series';
 import type { Trend } from '../../coaching/trend';
 import { describeTrend } from '../../coaching/trendText';
 import { colors, spacing, type ColorName } from '../../theme';
+import { TrendingDown, TrendingUp } from '../../theme/icons';
 import { AppText } from '../AppText';
 
 const TREND_COLORS: Record<Trend['status'], ColorName> = {

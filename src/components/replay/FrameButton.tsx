@@ -1,7 +1,7 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ProFeatureAccess } from '../../hooks/useProFeature';
+import type { LucideIcon } from '../../theme/icons';
 import { IconButton } from '../IconButton';
 import { LockMark } from './LockMark';
 

@@ -1,3 +1,8 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { LayerControls } from '../../hooks/replay/useLayers';
+import type { Layer } from '../../replay/drawing/drawReplay';
+import { colors, radii, spacing } from '../../theme';
 import {
   CircleDot,
   DraftingCompass,
@@ -5,12 +10,7 @@ import {
   ScanFace,
   Spline,
   type LucideIcon,
-} from 'lucide-react-native';
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { LayerControls } from '../../hooks/replay/useLayers';
-import type { Layer } from '../../replay/drawing/drawReplay';
-import { colors, radii, spacing } from '../../theme';
+} from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import { LockMark } from './LockMark';

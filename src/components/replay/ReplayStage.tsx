@@ -1,4 +1,3 @@
-import { ZoomIn, ZoomOut } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -12,6 +11,7 @@ import type { Playback } from '../../replay/playback/Playback';
 import { transformPoint } from '../../replay/transform';
 import type { Units } from '../../storage/schemas';
 import { colors, radii, spacing } from '../../theme';
+import { ZoomIn, ZoomOut } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import { PlaybackCanvas } from './PlaybackCanvas';

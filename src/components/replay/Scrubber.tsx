@@ -1,4 +1,3 @@
-import { Crosshair } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -13,6 +12,7 @@ import type { ProFeatureAccess } from '../../hooks/useProFeature';
 import type { Playback } from '../../replay/playback/Playback';
 import { getFraction, getOffsetMs } from '../../replay/timeline';
 import { colors, spacing } from '../../theme';
+import { Crosshair } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { FrameButton } from './FrameButton';
 import { PHASE_LABELS } from './playbackText';

@@ -1,10 +1,10 @@
-import { Pause, Play, StepBack, StepForward } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePlaybackValue } from '../../hooks/replay/usePlayback';
 import type { ProFeatureAccess } from '../../hooks/useProFeature';
 import type { Playback } from '../../replay/playback/Playback';
 import { colors, radii, spacing } from '../../theme';
+import { Pause, Play, StepBack, StepForward } from '../../theme/icons';
 import { Touchable } from '../Touchable';
 import { FrameButton } from './FrameButton';
 import { SpeedSelector } from './SpeedSelector';

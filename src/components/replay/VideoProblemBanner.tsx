@@ -1,6 +1,6 @@
-import { HardDrive, VideoOff } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import type { VideoProblem } from '../../replay/playback/FrameCache';
+import { HardDrive, VideoOff } from '../../theme/icons';
 import { Banner } from '../Banner';
 import { PROBLEM_TITLES } from './playbackText';
 

@@ -1,6 +1,6 @@
-import { VideoOff } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import type { AnalysisFailure } from '../../hooks/review/useAnalysis';
+import { VideoOff } from '../../theme/icons';
 import { Button } from '../Button';
 import { Screen } from '../Screen';
 import { StateMessage } from '../StateMessage';

@@ -1,3 +1,6 @@
+import type { ReactElement } from 'react';
+import type { QualityReason } from '../../analysis/types';
+import { QUALITY_REASON_TEXT } from '../../coaching/qualityText';
 import {
   EyeOff,
   Hash,
@@ -5,10 +8,7 @@ import {
   UserRoundX,
   Vibrate,
   type LucideIcon,
-} from 'lucide-react-native';
-import type { ReactElement } from 'react';
-import type { QualityReason } from '../../analysis/types';
-import { QUALITY_REASON_TEXT } from '../../coaching/qualityText';
+} from '../../theme/icons';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 

@@ -1,4 +1,3 @@
-import { Info, RotateCcw, Scissors } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AnalysisResult } from '../../analysis/types';
@@ -6,6 +5,7 @@ import { formatCount } from '../../coaching/metricFormat';
 import type { Review } from '../../hooks/review/useReview';
 import type { ReviewExit } from '../../hooks/review/useReviewExit';
 import { spacing } from '../../theme';
+import { Info, RotateCcw, Scissors } from '../../theme/icons';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';

@@ -1,4 +1,3 @@
-import { Check, TriangleAlert, X } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AnalysisResult } from '../../analysis/types';
@@ -6,6 +5,7 @@ import { formatCount } from '../../coaching/metricFormat';
 import { QUALITY_LABELS } from '../../coaching/qualityText';
 import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { colors, spacing } from '../../theme';
+import { Check, TriangleAlert, X } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { IndexRing } from '../IndexRing';
 import { SegmentRing } from '../SegmentRing';

@@ -1,8 +1,8 @@
-import { Square, SquareCheck } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { MeasuredRound } from '../../analysis/types';
 import { colors, spacing } from '../../theme';
+import { Square, SquareCheck } from '../../theme/icons';
 import { ListCard } from '../ListCard';
 import { Touchable } from '../Touchable';
 import { MeasuredRoundSummary } from './MeasuredRoundSummary';

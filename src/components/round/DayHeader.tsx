@@ -1,10 +1,3 @@
-import {
-  MoveRight,
-  Repeat,
-  TrendingDown,
-  TrendingUp,
-  type LucideIcon,
-} from 'lucide-react-native';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeHalves, summarizeDay } from '../../coaching/daySummary';
@@ -13,6 +6,13 @@ import { formatCount } from '../../coaching/metricFormat';
 import type { PracticeDay } from '../../coaching/practiceDays';
 import { describeRecurringFault } from '../../coaching/recurringFault';
 import { colors, spacing, type ColorName } from '../../theme';
+import {
+  MoveRight,
+  Repeat,
+  TrendingDown,
+  TrendingUp,
+  type LucideIcon,
+} from '../../theme/icons';
 import { AppText } from '../AppText';
 
 const VERDICT_STYLES = {

@@ -1,4 +1,3 @@
-import { CircleAlert, CircleCheck } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { MIN_BASELINE_ROUND_COUNT } from '../../coaching/baseline';
@@ -13,6 +12,7 @@ import {
 import type { Units } from '../../storage/schemas';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, spacing } from '../../theme';
+import { CircleAlert, CircleCheck } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 

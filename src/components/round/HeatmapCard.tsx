@@ -1,10 +1,10 @@
-import { RouteOff } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useElementSize } from '../../hooks/useElementSize';
 import { useRoundMedia } from '../../hooks/useRoundMedia';
 import type { Round, Units } from '../../storage/schemas';
 import { colors, spacing } from '../../theme';
+import { RouteOff } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { DartBadge } from '../DartBadge';

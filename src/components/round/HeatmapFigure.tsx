@@ -1,4 +1,3 @@
-import { ArrowLeft, ArrowRight } from 'lucide-react-native';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { computePointSpread } from '../../analysis/geometry';
@@ -7,6 +6,7 @@ import type { DartMotion, Point } from '../../analysis/types';
 import { formatLength, joinQuantity } from '../../coaching/metricFormat';
 import type { Round, Units } from '../../storage/schemas';
 import { colors, spacing } from '../../theme';
+import { ArrowLeft, ArrowRight } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { getCellOpacity, HeatmapCanvas } from './HeatmapCanvas';
 import { layOutHeatmap } from './heatmapLayout';

@@ -1,4 +1,3 @@
-import { ChevronDown, ChevronUp } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { normalizeSpread } from '../../analysis/consistency';
@@ -14,6 +13,7 @@ import {
 } from '../../coaching/metricText';
 import type { Round, Units } from '../../storage/schemas';
 import { colors, radii, spacing } from '../../theme';
+import { ChevronDown, ChevronUp } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { QuantityText } from '../QuantityText';
 import { Touchable } from '../Touchable';

@@ -1,9 +1,9 @@
-import { Columns2, Lock, Play, type LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProFeature } from '../../hooks/useProFeature';
 import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { colors, radii, spacing } from '../../theme';
+import { Columns2, Lock, Play, type LucideIcon } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Touchable } from '../Touchable';

@@ -1,7 +1,7 @@
-import { Ellipsis, Pencil, Trash2, VideoOff } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useRoundMenu } from '../../hooks/round/useRoundMenu';
 import type { Round } from '../../storage/schemas';
+import { Ellipsis, Pencil, Trash2, VideoOff } from '../../theme/icons';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { IconButton } from '../IconButton';
 import { ListCard } from '../ListCard';

@@ -1,10 +1,10 @@
-import { ChevronRight } from 'lucide-react-native';
 import moment from 'moment';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QUALITY_LABELS } from '../../coaching/qualityText';
 import type { Round } from '../../storage/schemas';
 import { colors, spacing } from '../../theme';
+import { ChevronRight } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { cardStyles } from '../Card';
 import { IndexRing } from '../IndexRing';

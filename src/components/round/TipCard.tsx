@@ -1,7 +1,7 @@
-import { Lightbulb, RefreshCw } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme';
+import { Lightbulb, RefreshCw } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Touchable } from '../Touchable';

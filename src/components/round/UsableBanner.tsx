@@ -1,8 +1,8 @@
-import { TriangleAlert } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { QUALITY_REASON_TEXT } from '../../coaching/qualityText';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectRecordingById } from '../../store/roundSelectors';
+import { TriangleAlert } from '../../theme/icons';
 import { Banner } from '../Banner';
 
 /** Explains why a Usable round stays out of the baseline, and what to change. */

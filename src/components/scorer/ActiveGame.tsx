@@ -1,4 +1,3 @@
-import { Calculator, Target } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGamePlay } from '../../hooks/scorer/useGamePlay';
@@ -6,6 +5,7 @@ import { useElementSize, type Size } from '../../hooks/useElementSize';
 import { formatGameTitle } from '../../scorer/gameText';
 import type { Game } from '../../scorer/types';
 import { isX01 } from '../../scorer/x01';
+import { Calculator, Target } from '../../theme/icons';
 import { IconButton } from '../IconButton';
 import { Screen } from '../Screen';
 import { ClockGame } from './ClockGame';

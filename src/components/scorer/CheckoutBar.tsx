@@ -1,4 +1,3 @@
-import { ChevronRight } from 'lucide-react-native';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../coaching/metricFormat';
@@ -7,6 +6,7 @@ import { formatDart } from '../../scorer/darts';
 import { getCurrentScore, getRemainingDartCount } from '../../scorer/game';
 import type { Game } from '../../scorer/types';
 import { colors, radii, spacing } from '../../theme';
+import { ChevronRight } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { MAX_GAME_FONT_SCALE } from './PadKey';
 

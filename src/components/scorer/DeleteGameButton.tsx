@@ -1,7 +1,7 @@
-import { Trash2 } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { useAppDispatch } from '../../hooks/useStore';
 import { deleteGame } from '../../store/gameThunks';
+import { Trash2 } from '../../theme/icons';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { IconButton } from '../IconButton';
 

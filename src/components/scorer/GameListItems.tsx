@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { ChevronRight, Play } from 'lucide-react-native';
 import moment from 'moment';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import {
 } from '../../scorer/gameText';
 import type { StoredGame } from '../../storage/gameRecords';
 import { colors, spacing } from '../../theme';
+import { ChevronRight, Play } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card, cardStyles } from '../Card';

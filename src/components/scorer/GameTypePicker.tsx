@@ -1,9 +1,9 @@
-import { CircleCheck } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GAME_NAMES } from '../../scorer/gameText';
 import { GAME_TYPES, type GameType } from '../../scorer/types';
 import { colors, radii, spacing } from '../../theme';
+import { CircleCheck } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { CircleAlert, Trash2 } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import type { GameError } from '../../hooks/scorer/useGame';
+import { CircleAlert, Trash2 } from '../../theme/icons';
 import { Button } from '../Button';
 import { Screen } from '../Screen';
 import { StateMessage } from '../StateMessage';

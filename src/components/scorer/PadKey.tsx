@@ -1,4 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import {
@@ -9,6 +8,7 @@ import {
   type ColorName,
   type TextVariant,
 } from '../../theme';
+import type { LucideIcon } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 

@@ -1,4 +1,3 @@
-import { Plus } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { NewGameForm } from '../../hooks/scorer/useNewGameForm';
@@ -8,6 +7,7 @@ import {
 } from '../../scorer/playerNames';
 import { MAX_PLAYER_COUNT } from '../../scorer/types';
 import { colors, radii, spacing } from '../../theme';
+import { Plus } from '../../theme/icons';
 import { SegmentedControl } from '../SegmentedControl';
 import { TextField } from '../TextField';
 import { Touchable } from '../Touchable';

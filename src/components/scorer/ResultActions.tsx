@@ -1,9 +1,9 @@
-import { Undo2 } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { undoEntry } from '../../scorer/game';
 import type { Game } from '../../scorer/types';
 import { useAppDispatch } from '../../hooks/useStore';
 import { updateGame } from '../../store/gameThunks';
+import { Undo2 } from '../../theme/icons';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { TapGuard } from './TapGuard';

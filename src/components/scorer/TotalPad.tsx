@@ -1,8 +1,8 @@
-import { Delete } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TotalInput } from '../../hooks/scorer/useTotalInput';
 import { canBust, isCheckoutTotal, isValidVisitTotal } from '../../scorer/x01';
+import { Delete } from '../../theme/icons';
 import { KEY_GAP, KeyRow, PadKey } from './PadKey';
 
 /** Digits in the middle, with a common total at either side. */

@@ -1,4 +1,3 @@
-import { Undo2 } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGameEntry } from '../../hooks/scorer/useGameEntry';
@@ -11,6 +10,7 @@ import {
 import { DARTS_PER_VISIT, type Dart, type Game } from '../../scorer/types';
 import { isValidVisitTotal } from '../../scorer/x01';
 import { colors, radii, spacing } from '../../theme';
+import { Undo2 } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { KEY_GAP } from './PadKey';

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { List } from 'lucide-react-native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -10,6 +9,7 @@ import {
 } from '../../scorer/gameText';
 import type { Game, GameType, Visit } from '../../scorer/types';
 import { colors, spacing } from '../../theme';
+import { List } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';

@@ -1,7 +1,7 @@
-import { Trophy } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme';
+import { Trophy } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { SegmentRing } from '../SegmentRing';
 

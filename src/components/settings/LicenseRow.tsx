@@ -1,8 +1,8 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import { ChevronDown, ChevronUp } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../theme';
+import { ChevronDown, ChevronUp } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { ChevronRight, ExternalLink } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../coaching/metricFormat';
@@ -8,6 +7,7 @@ import { openSubscriptionSettings } from '../../store/systemThunks';
 import { describePlan } from '../../subscription/plans';
 import { getRemainingAutoTrimCount } from '../../subscription/proFeatures';
 import { colors, spacing } from '../../theme';
+import { ChevronRight, ExternalLink } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';

@@ -1,7 +1,7 @@
-import { BellOff } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { useReminderSettings } from '../../hooks/settings/useReminderSettings';
 import { useServices } from '../../hooks/useServices';
+import { BellOff } from '../../theme/icons';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ListCard } from '../ListCard';

@@ -1,6 +1,6 @@
-import { Minus, Plus } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Minus, Plus } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 

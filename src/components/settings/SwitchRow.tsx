@@ -1,7 +1,7 @@
-import { Check } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii } from '../../theme';
+import { Check } from '../../theme/icons';
 import { ListRow } from '../ListRow';
 import { Touchable } from '../Touchable';
 
