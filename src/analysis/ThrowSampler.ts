@@ -38,6 +38,10 @@ const STROKE_OFFSETS_MS = [
 const CONTEXT_OFFSETS_MS = [...createSequence(-1000, -200, 400 / 3), 400];
 const LONG_BACKSWING_OFFSETS_MS = createSequence(-2200, -1200, 200);
 
+/** A second probe samples the candidate densely, from this long before it. */
+const SECOND_PROBE_LEAD_MS = 167;
+const SECOND_PROBE_STEP_MS = 40;
+
 /** The number of extra frames through the first half of the backswing. */
 const BACKSWING_FRAME_COUNT = 6;
 
@@ -74,20 +78,31 @@ export class ThrowSampler {
   /** Resolves to null when the candidate is not a complete throw. */
   async sampleThrow(): Promise<SampledThrow | null> {
     try {
-      await this.addFrames(getProbeTimes(this.candidate));
-      const probe = this.fitThrow(MIN_SPARSE_THROW_SPEED_MPS);
-      if (probe) {
-        return await this.refineThrow(probe.stroke.centerMs);
-      }
-      return this.isInconclusive()
-        ? await this.refineThrow(this.centerMs)
-        : null;
+      const stroke = await this.probeStroke();
+      return stroke && (await this.refineThrow(stroke.centerMs));
     } finally {
       this.batch.close();
     }
   }
 
-  /** True when the frames show a raised forearm, but miss the arm too often to rule a throw out. */
+  private async probeStroke(): Promise<Stroke | null> {
+    await this.addFrames(getProbeTimes(this.candidate));
+    const fit = this.fitThrow(MIN_SPARSE_THROW_SPEED_MPS);
+    if (fit || !this.isInconclusive()) {
+      return fit?.stroke ?? null;
+    }
+    const { bentMs, extendedMs } = this.candidate;
+    await this.addFrames(
+      createSequence(
+        bentMs - SECOND_PROBE_LEAD_MS,
+        extendedMs,
+        SECOND_PROBE_STEP_MS,
+      ),
+    );
+    return this.fitThrow(MIN_SPARSE_THROW_SPEED_MPS)?.stroke ?? null;
+  }
+
+  /** True when the frames show a raised forearm, but have a gap that could hide a throw. */
   private isInconclusive(): boolean {
     const { samples, armLength } = trackArm(
       [...this.frames.values()],
@@ -95,7 +110,7 @@ export class ThrowSampler {
     );
     const arms = samples.filter(hasArm);
     return (
-      samples.length - arms.length >= 2 &&
+      arms.length < samples.length &&
       arms.some(arm => isForearmRaised(arm, armLength))
     );
   }

@@ -19,6 +19,9 @@ const WINDOW_FADE_MS = 80;
 const WIDTH_LIMITS_MS: [number, number] = [12, 120];
 const MIN_OBSERVATION_COUNT = 4;
 
+/** The peak speed is fitted this close to the release, since a slow follow-through would flatten it. */
+const SPEED_RADIUS_MS = 140;
+
 /** The arm is taken to be cocked for this long before the stroke. */
 const COCKED_DURATION_MS = 300;
 
@@ -135,7 +138,7 @@ function computeBaselineSpeed(positions: Observation[]): number {
 /** In arm lengths a second. */
 function computePeakSpeed(positions: Observation[], releaseMs: number): number {
   const { amplitude, widthMs } = fitSigmoid(
-    selectNearest(positions, releaseMs, WINDOW_BEFORE_MS),
+    selectNearest(positions, releaseMs, SPEED_RADIUS_MS),
     {
       centerMs: [releaseMs - CENTER_MARGIN_MS, releaseMs + CENTER_MARGIN_MS],
       widthMs: WIDTH_LIMITS_MS,
@@ -146,35 +149,40 @@ function computePeakSpeed(positions: Observation[], releaseMs: number): number {
 }
 
 function fitStep(
+  observations: Observation[],
+  centerMs: number,
+  radiusMs: number,
+): Sigmoid {
+  // Without a sample before the stroke, its tail alone would fit a release at any earlier time.
+  const firstMs = Math.min(...observations.map(({ t }) => t));
+  const earliestMs = Math.max(
+    centerMs - radiusMs,
+    firstMs + 2 * WIDTH_LIMITS_MS[0],
+  );
+  return fitSigmoid(observations, {
+    centerMs: [earliestMs, Math.max(earliestMs, centerMs + radiusMs)],
+    widthMs: WIDTH_LIMITS_MS,
+    outlierScale: OUTLIER_SCALE_ARMS,
+  });
+}
+
+/** Locates the stroke on the forward positions, which a falling arm does not change, and then fits the arc. */
+function fitRelease(
+  positions: Observation[],
   travel: Observation[],
   { bentMs, extendedMs }: Candidate,
-): Sigmoid | null {
-  let centerMs = (bentMs + extendedMs) / 2;
-  let radiusMs = (extendedMs - bentMs) / 2 + CENTER_MARGIN_MS;
-  let sigmoid: Sigmoid | null = null;
-  // The second pass centres the window on the first pass's release.
-  for (let pass = 0; pass < 2; pass++) {
-    const observations =
-      pass === 0
-        ? selectNearest(travel, centerMs, radiusMs + CENTER_MARGIN_MS)
-        : applyWindow(travel, centerMs);
-    if (observations.length < MIN_OBSERVATION_COUNT) {
-      break;
-    }
-    // Without a sample before the stroke, its tail alone would fit a release at any earlier time.
-    const earliestMs = Math.max(
-      centerMs - radiusMs,
-      travel[0].t + 2 * WIDTH_LIMITS_MS[0],
-    );
-    sigmoid = fitSigmoid(observations, {
-      centerMs: [earliestMs, Math.max(earliestMs, centerMs + radiusMs)],
-      widthMs: WIDTH_LIMITS_MS,
-      outlierScale: OUTLIER_SCALE_ARMS,
-    });
-    centerMs = sigmoid.centerMs;
-    radiusMs = CENTER_MARGIN_MS / 2;
-  }
-  return sigmoid;
+): Sigmoid {
+  const centerMs = (bentMs + extendedMs) / 2;
+  const radiusMs = (extendedMs - bentMs) / 2 + CENTER_MARGIN_MS;
+  const roughStep = fitStep(
+    selectNearest(positions, centerMs, radiusMs + CENTER_MARGIN_MS),
+    centerMs,
+    radiusMs,
+  );
+  const observations = applyWindow(travel, roughStep.centerMs);
+  return observations.length < MIN_OBSERVATION_COUNT
+    ? roughStep
+    : fitStep(observations, roughStep.centerMs, CENTER_MARGIN_MS / 2);
 }
 
 /** Returns null unless the track shows a raised, bent arm that swings forward and straightens. */
@@ -197,8 +205,9 @@ export function fitStroke(
     bentArms.map(({ wrist }) => computeDistance(wrist, pivot)),
   );
   const travel = computeTravel(track, pivot, radius, direction);
-  const sigmoid = fitStep(travel, candidate);
-  if (!sigmoid || sigmoid.amplitude < MIN_STROKE_TRAVEL_ARMS) {
+  const positions = computePositions(track, direction);
+  const sigmoid = fitRelease(positions, travel, candidate);
+  if (sigmoid.amplitude < MIN_STROKE_TRAVEL_ARMS) {
     return null;
   }
 
@@ -218,7 +227,6 @@ export function fitStroke(
   if (strokeEnds.length < 2) {
     return null;
   }
-  const positions = computePositions(track, direction);
   const nextIndex = travel.findIndex(({ t }) => t > centerMs);
   return {
     centerMs,
