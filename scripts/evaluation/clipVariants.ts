@@ -18,14 +18,21 @@ const VARIANT_OPTIONS: Record<ClipVariant, string> = {
 
 /** From the type field of a version 0 `tkhd` box to its display matrix. */
 const MATRIX_OFFSET_BYTES = 44;
-/** The first five entries of the matrix, in 16.16 fixed point. */
-const CLOCKWISE_MATRIX = [0, 0x10000, 0, -0x10000, 0];
+/** The matrix entries are in 16.16 fixed point. */
+const FIXED_POINT_ONE = 0x10000;
 
 /** Edits the track header, since ffmpeg's option for the tag differs between versions. */
-export async function writeRotationTag(videoPath: string): Promise<void> {
+export async function writeRotationTag(
+  videoPath: string,
+  clockwiseDeg: 90 | 180 | 270,
+): Promise<void> {
   const bytes = await readFile(videoPath);
   const matrixOffset = bytes.indexOf('tkhd') + MATRIX_OFFSET_BYTES;
-  CLOCKWISE_MATRIX.forEach((value, index) =>
+  const radians = (clockwiseDeg * Math.PI) / 180;
+  const cosine = Math.round(Math.cos(radians)) * FIXED_POINT_ONE;
+  const sine = Math.round(Math.sin(radians)) * FIXED_POINT_ONE;
+  const leadingEntries = [cosine, sine, 0, -sine, cosine];
+  leadingEntries.forEach((value, index) =>
     bytes.writeInt32BE(value, matrixOffset + 4 * index),
   );
   await writeFile(videoPath, bytes);
@@ -47,7 +54,7 @@ export async function createClipVariant(
         outputPath,
       ]);
       if (variant === 'rotated') {
-        await writeRotationTag(outputPath);
+        await writeRotationTag(outputPath, 90);
       }
     },
   );

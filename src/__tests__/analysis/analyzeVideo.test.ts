@@ -77,35 +77,27 @@ describe('analyzeVideo with the real model', () => {
     expect(listTemporaryFiles()).toEqual([]);
   });
 
-  it('gives the same metrics for HEVC with a rotation tag and a late first timestamp', async () => {
-    const videoPath = path.join(directory, 'rotated.mp4');
-    await runFfmpeg('ffmpeg', [
-      ...[
-        '-i',
-        scenePath,
-        '-vf',
-        'transpose=cclock',
-        '-output_ts_offset',
-        '2.5',
-        '-movflags',
-        '+faststart',
-      ],
-      ...[
-        '-c:v',
-        'libx265',
-        '-preset',
-        'ultrafast',
-        '-x265-params',
-        'lossless=1:log-level=error',
-        videoPath,
-      ],
-    ]);
-    await writeRotationTag(videoPath);
+  it.each([
+    [90, 'transpose=cclock'],
+    [180, 'hflip,vflip'],
+    [270, 'transpose=clock'],
+  ] as const)(
+    'gives the same metrics for HEVC with a %i degree rotation tag and a late first timestamp',
+    async (clockwiseDeg, inverseFilter) => {
+      const videoPath = path.join(directory, `rotated-${clockwiseDeg}.mp4`);
+      await runFfmpeg('ffmpeg', [
+        ...['-i', scenePath, '-vf', inverseFilter],
+        ...'-output_ts_offset 2.5 -movflags +faststart'.split(' '),
+        ...'-c:v libx265 -preset ultrafast'.split(' '),
+        ...['-x265-params', 'lossless=1:log-level=error', videoPath],
+      ]);
+      await writeRotationTag(videoPath, clockwiseDeg);
 
-    const { rounds } = await analyzeFile(videoPath);
+      const { rounds } = await analyzeFile(videoPath);
 
-    expectSameMetrics(rounds[0], sceneResult.rounds[0]);
-  });
+      expectSameMetrics(rounds[0], sceneResult.rounds[0]);
+    },
+  );
 
   it('finds no skeleton in an empty room', async () => {
     const scene = createScene(
