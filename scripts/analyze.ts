@@ -8,6 +8,7 @@ import {
   type AnalysisOptions,
   type AnalysisResult,
 } from '../src/analysis/types';
+import { VideoError } from '../src/services/VideoService';
 
 const USAGE =
   'Usage: npm run --silent analyze -- <video> --hand R|L [--height <cm>] [--json]';
@@ -79,6 +80,7 @@ async function main(): Promise<void> {
 }
 
 main().catch((error: Error) => {
-  console.error(error.message.split('\n')[0]);
+  const prefix = error instanceof VideoError ? 'Cannot read the video. ' : '';
+  console.error(prefix + error.message.split('\n')[0]);
   process.exitCode = 1;
 });
