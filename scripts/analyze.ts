@@ -71,7 +71,7 @@ function formatText({
   ].join('\n');
 }
 
-async function main(): Promise<void> {
+async function runAnalysis(): Promise<void> {
   const { options, isJson } = parseCommandLine();
   const result = await withAnalysisServices(THREAD_COUNT, services =>
     analyzeVideo(services, options),
@@ -79,7 +79,7 @@ async function main(): Promise<void> {
   console.log(isJson ? formatJson(result) : formatText(result));
 }
 
-main().catch((error: Error) => {
+runAnalysis().catch((error: Error) => {
   const prefix = error instanceof VideoError ? 'Cannot read the video. ' : '';
   console.error(prefix + error.message.split('\n')[0]);
   process.exitCode = 1;

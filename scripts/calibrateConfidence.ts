@@ -148,7 +148,7 @@ function printReliability(
   console.table(rows);
 }
 
-async function main(directory: string): Promise<void> {
+async function runCalibration(directory: string): Promise<void> {
   for (const modelName of ['movenet_thunder', 'movenet_lightning'] as const) {
     const calibration = fitCalibration(
       await collectObservations(directory, modelName, 'train2017'),
@@ -167,4 +167,4 @@ if (process.argv.length !== 3) {
   );
   process.exit(2);
 }
-main(process.argv[2]);
+runCalibration(process.argv[2]);

@@ -1,7 +1,7 @@
 import { interpolatePoint } from '../../src/analysis/geometry';
 import type { Point } from '../../src/analysis/types';
 import { type Animation, BOARD_CENTER } from './animation';
-import { getHeadingDeg, translate, translatePolar } from './geometry';
+import { getHeadingDeg, translatePoint, translatePolar } from './geometry';
 import { findRelease } from './groundTruth';
 import { getGripPoint, toWorldPoint } from './skeleton';
 
@@ -36,7 +36,7 @@ function getFlightPose(
   fraction: number,
 ): Point & { angleDeg: number } {
   const getPosition = (weight: number): Point =>
-    translate(
+    translatePoint(
       interpolatePoint(from, to, weight),
       0,
       4 * arcHeightM * weight * (1 - weight),
@@ -80,7 +80,7 @@ export function createDartTracker(
         const { x, y, arcHeightM } = TRAJECTORIES[dartIndex];
         const pose = getFlightPose(
           getGripPose(releaseMs),
-          translate(BOARD_CENTER, x, y),
+          translatePoint(BOARD_CENTER, x, y),
           arcHeightM,
           Math.min(1, (timeMs - releaseMs) / FLIGHT_MS),
         );

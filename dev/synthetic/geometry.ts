@@ -2,7 +2,7 @@ import type { Point } from '../../src/analysis/types';
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
-export function translate(point: Point, x: number, y: number): Point {
+export function translatePoint(point: Point, x: number, y: number): Point {
   return { x: point.x + x, y: point.y + y };
 }
 
@@ -12,7 +12,11 @@ export function translatePolar(
   length: number,
 ): Point {
   const angle = angleDeg * RADIANS_PER_DEGREE;
-  return translate(point, length * Math.cos(angle), length * Math.sin(angle));
+  return translatePoint(
+    point,
+    length * Math.cos(angle),
+    length * Math.sin(angle),
+  );
 }
 
 export function getHeadingDeg(from: Point, to: Point): number {

@@ -1,6 +1,6 @@
 import { interpolate } from '../../src/analysis/statistics';
 import type { Point } from '../../src/analysis/types';
-import { translate, translatePolar } from './geometry';
+import { translatePoint, translatePolar } from './geometry';
 import type { Player } from './scene';
 
 /** Fractions of body height. Their sum is the 0.332 that defines the scale. */
@@ -108,7 +108,7 @@ export function createSkeleton(posture: Posture, player: Player): Skeleton {
   const headShift = posture.headShiftM / scale;
   const pelvis = { x: 0.45 * lean, y: 0.92 };
   const chest = { x: lean, y: 1.425 };
-  const head = translate(
+  const head = translatePoint(
     chest,
     0.025 + 0.8 * headShift,
     0.205 - 0.6 * headShift,
@@ -123,12 +123,12 @@ export function createSkeleton(posture: Posture, player: Player): Skeleton {
     pelvis,
     chest,
     head,
-    nose: translate(head, 0.098, -0.026),
-    eye: translate(head, 0.062, 0.012),
-    ear: translate(head, -0.016, -0.01),
+    nose: translatePoint(head, 0.098, -0.026),
+    eye: translatePoint(head, 0.062, 0.012),
+    ear: translatePoint(head, -0.016, -0.01),
     throwingArm: {
       ...createArm(
-        translate(chest, shoulderOffset, -0.008),
+        translatePoint(chest, shoulderOffset, -0.008),
         posture.upperArmDeg - armSwingDeg,
         posture.forearmDeg - armSwingDeg,
       ),
@@ -137,7 +137,7 @@ export function createSkeleton(posture: Posture, player: Player): Skeleton {
     },
     otherArm: {
       ...createArm(
-        translate(chest, -shoulderOffset, -0.02),
+        translatePoint(chest, -shoulderOffset, -0.02),
         posture.otherUpperArmDeg + armSwingDeg,
         posture.otherForearmDeg + armSwingDeg,
       ),
@@ -145,13 +145,13 @@ export function createSkeleton(posture: Posture, player: Player): Skeleton {
       handOpenness: 0,
     },
     frontLeg: createLeg(
-      translate(pelvis, hipOffset, 0),
+      translatePoint(pelvis, hipOffset, 0),
       0.08 * stance,
       gaitPhase,
       gait,
     ),
     rearLeg: createLeg(
-      translate(pelvis, -hipOffset, 0),
+      translatePoint(pelvis, -hipOffset, 0),
       -0.27 * stance,
       gaitPhase + Math.PI,
       gait,

@@ -6,7 +6,7 @@ import type { Arm } from '../skeleton';
 import {
   type Context,
   createShading,
-  darken,
+  darkenColor,
   drawLimb,
   drawTransformed,
   fillPath,
@@ -32,7 +32,7 @@ function drawDigit(
   color: string,
   width: number,
 ): void {
-  strokePath(context, path, darken(color, 0.3), width + 0.35);
+  strokePath(context, path, darkenColor(color, 0.3), width + 0.35);
   strokePath(context, path, color, width);
 }
 
@@ -50,7 +50,7 @@ function drawHand(context: Context, arm: Arm, skinColor: string): void {
         drawDigit(
           context,
           `M 8.8 ${y} L ${knuckle.x} ${knuckle.y} L ${tip.x} ${tip.y}`,
-          darken(skinColor, 0.15 - 0.05 * index),
+          darkenColor(skinColor, 0.15 - 0.05 * index),
           1.6,
         );
       });
@@ -58,7 +58,7 @@ function drawHand(context: Context, arm: Arm, skinColor: string): void {
       drawDigit(
         context,
         `M 3 -2 L 7 ${-4.2 - spread / 2} L ${11 - spread} ${-4.8 - spread}`,
-        darken(skinColor, 0.08),
+        darkenColor(skinColor, 0.08),
         1.9,
       );
       fillPath(
@@ -66,7 +66,7 @@ function drawHand(context: Context, arm: Arm, skinColor: string): void {
         PALM,
         createShading(context, { x: 0, y: -4.6 }, { x: 0, y: 4 }, skinColor),
       );
-      strokePath(context, WRIST_CREASE, darken(skinColor, 0.26), 0.35);
+      strokePath(context, WRIST_CREASE, darkenColor(skinColor, 0.26), 0.35);
     },
   );
 }

@@ -1,5 +1,5 @@
 import { BOARD_CENTER } from '../animation';
-import { translate } from '../geometry';
+import { translatePoint } from '../geometry';
 import { type Context, drawTransformed, fillEllipse, fillGlow } from './shapes';
 
 /** The board is seen at an angle, which narrows it by this factor. */
@@ -45,10 +45,22 @@ export function drawBoard(context: Context): void {
   const radius = SURROUND_RADIUS_M;
   drawTransformed(context, transform, () => {
     fillGlow(context, ORIGIN, 1.2, '#ffd596', 0.85);
-    fillGlow(context, translate(ORIGIN, 0.06, -0.06), 0.52, '#000000', 0.9);
-    fillEllipse(context, translate(ORIGIN, 0.04, 0), radius, radius, '#0d0e10');
+    fillGlow(
+      context,
+      translatePoint(ORIGIN, 0.06, -0.06),
+      0.52,
+      '#000000',
+      0.9,
+    );
+    fillEllipse(
+      context,
+      translatePoint(ORIGIN, 0.04, 0),
+      radius,
+      radius,
+      '#0d0e10',
+    );
     fillEllipse(context, ORIGIN, radius, radius, '#23262c');
-    fillGlow(context, translate(ORIGIN, 0, 0.12), 0.26, '#ffe6b8', 0.3);
+    fillGlow(context, translatePoint(ORIGIN, 0, 0.12), 0.26, '#ffe6b8', 0.3);
     fillEllipse(context, ORIGIN, 0.228, 0.228, '#121316');
     drawSegments(context);
   });

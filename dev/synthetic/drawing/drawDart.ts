@@ -1,7 +1,7 @@
 import type { Point } from '../../../src/analysis/types';
 import {
   type Context,
-  darken,
+  darkenColor,
   drawTransformed,
   fillPath,
   strokePath,
@@ -26,7 +26,7 @@ export function drawDart(
     fillPath(
       context,
       'M -6 0 L -8.4 -2 L -10.6 -2 L -11.2 0 Z',
-      darken(color, 0.25),
+      darkenColor(color, 0.25),
     );
   });
 }

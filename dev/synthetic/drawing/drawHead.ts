@@ -3,12 +3,12 @@ import type { Player } from '../scene';
 import {
   type Context,
   createGradient,
-  darken,
+  darkenColor,
   drawTransformed,
   fillEllipse,
   fillGlow,
   fillPath,
-  lighten,
+  lightenColor,
   mixColors,
   strokePath,
 } from './shapes';
@@ -31,7 +31,7 @@ const PONYTAIL = `M -7.6 -7 C -14 -9 -15.4 -1 -14.4 5 C -14 9 -14.6 12 -16 14.6
 
 function drawFeatures(context: Context, player: Player): void {
   const { skinColor, hairColor } = player;
-  const creaseColor = darken(skinColor, 0.42);
+  const creaseColor = darkenColor(skinColor, 0.42);
   fillGlow(context, { x: 4.8, y: 2.6 }, 4, '#d8564a', 0.24);
   fillGlow(context, { x: 6.2, y: -1.4 }, 2.6, creaseColor, 0.5);
   fillPath(
@@ -44,7 +44,7 @@ function drawFeatures(context: Context, player: Player): void {
   strokePath(
     context,
     'M 4.3 -2.9 Q 6.2 -3.9 8.3 -2.9',
-    darken(hairColor, 0.2),
+    darkenColor(hairColor, 0.2),
     0.75,
   );
   strokePath(
@@ -58,7 +58,12 @@ function drawFeatures(context: Context, player: Player): void {
     'M 7 6.6 L 9.6 5.7 L 9.2 6.6 L 9.3 7.4 Q 8.2 7.7 7 6.6 Z',
     mixColors(skinColor, '#a8403e', 0.5),
   );
-  strokePath(context, 'M 6.9 6.6 L 9.1 6.6', darken(skinColor, 0.62), 0.28);
+  strokePath(
+    context,
+    'M 6.9 6.6 L 9.1 6.6',
+    darkenColor(skinColor, 0.62),
+    0.28,
+  );
 }
 
 export function drawHead(
@@ -72,15 +77,15 @@ export function drawHead(
       context,
       { x: -8, y: 4 },
       { x: 5, y: -13 },
-      [darken(hairColor, 0.4), hairColor, lighten(hairColor, 0.12)],
+      [darkenColor(hairColor, 0.4), hairColor, lightenColor(hairColor, 0.12)],
     );
     fillPath(
       context,
       FACE,
       createGradient(context, { x: -5, y: 8 }, { x: 9, y: -3 }, [
-        darken(skinColor, 0.32),
-        darken(skinColor, 0.05),
-        lighten(skinColor, 0.14),
+        darkenColor(skinColor, 0.32),
+        darkenColor(skinColor, 0.05),
+        lightenColor(skinColor, 0.14),
       ]),
     );
     drawFeatures(context, player);
@@ -91,12 +96,18 @@ export function drawHead(
       fillPath(context, PONYTAIL, hairPaint);
     }
     fillPath(context, HAIR, hairPaint);
-    strokePath(context, HAIR_STRANDS, lighten(hairColor, 0.16), 0.3);
-    fillEllipse(context, { x: -1.6, y: 1 }, 1.75, 2.8, darken(skinColor, 0.08));
+    strokePath(context, HAIR_STRANDS, lightenColor(hairColor, 0.16), 0.3);
+    fillEllipse(
+      context,
+      { x: -1.6, y: 1 },
+      1.75,
+      2.8,
+      darkenColor(skinColor, 0.08),
+    );
     strokePath(
       context,
       'M -0.8 -0.2 C -2.4 -1.8 -3 1 -1.6 2.4 M -1 0.8 L -1.2 1.6',
-      darken(skinColor, 0.4),
+      darkenColor(skinColor, 0.4),
       0.42,
     );
   });

@@ -1,6 +1,6 @@
 import { Path2D } from '@napi-rs/canvas';
 import { interpolate } from '../../../src/analysis/statistics';
-import { translate } from '../geometry';
+import { translatePoint } from '../geometry';
 import type { Player } from '../scene';
 import type { Leg, Skeleton } from '../skeleton';
 import { drawArm } from './drawArm';
@@ -8,13 +8,13 @@ import { drawHead } from './drawHead';
 import {
   type Context,
   createShading,
-  darken,
+  darkenColor,
   drawLimb,
   drawTransformed,
   fillEllipse,
   fillGlow,
   fillPath,
-  lighten,
+  lightenColor,
   strokePath,
 } from './shapes';
 
@@ -73,8 +73,8 @@ function drawShirt(
       createShading(context, { x: -23, y: -22 }, { x: 19, y: -17 }, shirtColor),
     );
     context.clip(new Path2D(outline));
-    fillGlow(context, { x: 4, y: -6 }, 20, lighten(shirtColor, 0.5), 0.2);
-    const foldColor = `${darken(shirtColor, 0.6)}38`;
+    fillGlow(context, { x: 4, y: -6 }, 20, lightenColor(shirtColor, 0.5), 0.2);
+    const foldColor = `${darkenColor(shirtColor, 0.6)}38`;
     fillPath(
       context,
       `M 15 -13 Q 8 -28 ${hip - 7} -38 Q 9 -31 15 -13 Z
@@ -88,10 +88,10 @@ function drawShirt(
       foldColor,
       0.5,
     );
-    const trimColor = lighten(shirtColor, 0.75);
+    const trimColor = lightenColor(shirtColor, 0.75);
     if (isChestVisible) {
       const neckline = 'M -5 9.5 C -4 -1 7 -1 7.5 7.5';
-      fillPath(context, neckline, darken(skinColor, 0.16));
+      fillPath(context, neckline, darkenColor(skinColor, 0.16));
       strokePath(context, neckline, trimColor, 1.2);
       fillEllipse(context, { x: -4, y: -11 }, 2.4, 2.8, trimColor);
       fillEllipse(context, { x: -4, y: -11 }, 1.2, 1.4, shirtColor);
@@ -128,14 +128,14 @@ export function drawPerson(
     if (!isOtherArmNear) {
       drawOtherArm();
     }
-    drawLeg(context, skeleton.rearLeg, darken(trouserColor, 0.15), girth);
+    drawLeg(context, skeleton.rearLeg, darkenColor(trouserColor, 0.15), girth);
     drawLeg(context, skeleton.frontLeg, trouserColor, girth);
     drawLimb(
       context,
-      translate(head, -0.015, -0.04),
-      translate(chest, 0.01, 0.05),
+      translatePoint(head, -0.015, -0.04),
+      translatePoint(chest, 0.01, 0.05),
       [0.05, 0.05, 0.058],
-      darken(skinColor, 0.14),
+      darkenColor(skinColor, 0.14),
     );
     drawShirt(context, skeleton, player, isOtherArmNear);
     drawHead(context, head, player);
@@ -144,7 +144,7 @@ export function drawPerson(
     }
     drawArm(context, skeleton.throwingArm, player);
     // Blends the sleeve's edge into the torso.
-    const seam = translate(skeleton.throwingArm.shoulder, -0.035, -0.015);
-    fillGlow(context, seam, 0.075, lighten(player.shirtColor, 0.1), 0.95);
+    const seam = translatePoint(skeleton.throwingArm.shoulder, -0.035, -0.015);
+    fillGlow(context, seam, 0.075, lightenColor(player.shirtColor, 0.1), 0.95);
   });
 }

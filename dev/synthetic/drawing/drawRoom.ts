@@ -5,13 +5,13 @@ import { drawBoard } from './drawBoard';
 import {
   type Context,
   createGradient,
-  darken,
+  darkenColor,
   drawTransformed,
   fillEllipse,
   fillGlow,
   fillPath,
   fillRectangle,
-  lighten,
+  lightenColor,
   strokePath,
 } from './shapes';
 
@@ -38,21 +38,21 @@ function drawBackWall(context: Context, { wallColor, panelColor }: Room): void {
     createGradient(context, { x: 0, y: RAIL_M }, { x: 0, y: 2.9 }, [
       wallColor,
       wallColor,
-      darken(wallColor, 0.4),
+      darkenColor(wallColor, 0.4),
     ]),
   );
   fillRectangle(context, [LEFT_M, 0, WIDTH_M, RAIL_M], panelColor);
   for (let x = CORNER_M - 0.46; x > LEFT_M; x -= 0.46) {
-    fillRectangle(context, [x, 0.36, 0.38, 0.52], darken(panelColor, 0.3));
+    fillRectangle(context, [x, 0.36, 0.38, 0.52], darkenColor(panelColor, 0.3));
     fillRectangle(
       context,
       [x + 0.008, 0.36, 0.372, 0.508],
-      lighten(panelColor, 0.1),
+      lightenColor(panelColor, 0.1),
     );
     fillRectangle(
       context,
       [x + 0.008, 0.366, 0.366, 0.502],
-      darken(panelColor, 0.08),
+      darkenColor(panelColor, 0.08),
     );
   }
   fillRectangle(context, [LEFT_M, RAIL_M - 0.035, WIDTH_M, 0.03], '#00000040');
@@ -60,7 +60,7 @@ function drawBackWall(context: Context, { wallColor, panelColor }: Room): void {
   fillRectangle(
     context,
     [LEFT_M, RAIL_M + 0.017, WIDTH_M, 0.008],
-    lighten(WOOD_COLOR, 0.3),
+    lightenColor(WOOD_COLOR, 0.3),
   );
 }
 
@@ -68,7 +68,7 @@ function drawFloor(context: Context): void {
   fillRectangle(
     context,
     [LEFT_M, -2, WIDTH_M, 2 + SKIRTING_M],
-    darken(WOOD_COLOR, 0.25),
+    darkenColor(WOOD_COLOR, 0.25),
   );
   for (let x = LEFT_M; x < LEFT_M + WIDTH_M; x += 0.16) {
     strokePath(
@@ -93,7 +93,7 @@ function drawSideWall(context: Context, { panelColor }: Room): void {
   fillPath(
     context,
     `${getPlank(CORNER_M)} L 5 ${CEILING_M} L 5 -1.6 Z`,
-    darken(panelColor, 0.2),
+    darkenColor(panelColor, 0.2),
   );
   for (let x = CORNER_M, gap = 0.055; x < 5; x += gap, gap *= 1.09) {
     strokePath(context, getPlank(x), '#00000048', 0.006);
@@ -136,7 +136,7 @@ function drawPicture(context: Context, position: Point, random: Random): void {
     fillPath(
       context,
       'M 4.5 5 V 16 Q 11 24 17 17 T 25.5 19 V 5 Z',
-      lighten(hillColor, 0.25),
+      lightenColor(hillColor, 0.25),
     );
     fillPath(context, 'M 4.5 5 V 12 Q 12 8 18 13 T 25.5 12 V 5 Z', hillColor);
   });

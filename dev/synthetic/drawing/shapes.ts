@@ -20,11 +20,11 @@ export function mixColors(from: string, to: string, weight: number): string {
   return `#${channels.join('')}`;
 }
 
-export function darken(color: string, weight: number): string {
+export function darkenColor(color: string, weight: number): string {
   return mixColors(color, '#1c0d14', weight);
 }
 
-export function lighten(color: string, weight: number): string {
+export function lightenColor(color: string, weight: number): string {
   return mixColors(color, '#fff3e0', weight);
 }
 
@@ -50,11 +50,11 @@ export function createShading(
   color: string,
 ): Paint {
   return createGradient(context, from, to, [
-    darken(color, 0.42),
-    darken(color, 0.14),
+    darkenColor(color, 0.42),
+    darkenColor(color, 0.14),
     color,
-    lighten(color, 0.12),
-    darken(color, 0.06),
+    lightenColor(color, 0.12),
+    darkenColor(color, 0.06),
   ]);
 }
 
