@@ -61,7 +61,10 @@ export class DevicePurchaseService implements PurchaseService {
   }
 
   async getProducts(): Promise<Product[]> {
-    const nativeProducts = await this.queryProducts();
+    const { monthly, yearly, lifetime } = STORE_PRODUCT_IDS;
+    const nativeProducts = await this.billing
+      .getProducts([monthly, yearly], [lifetime])
+      .catch(handleQueryError);
     const products = PRODUCT_IDS.flatMap(id =>
       nativeProducts
         .filter(product => product.storeProductId === STORE_PRODUCT_IDS[id])
@@ -108,7 +111,7 @@ export class DevicePurchaseService implements PurchaseService {
     }
     // Offline, the store's cache can miss a renewal, so a lapse needs proof that the
     // store is reachable. The second query sees a purchase that completed meanwhile.
-    await this.queryProducts();
+    await this.getProducts();
     return this.queryEntitlement();
   }
 
@@ -130,13 +133,6 @@ export class DevicePurchaseService implements PurchaseService {
   private notifyListeners(entitlement: Entitlement): Entitlement {
     this.listeners.forEach(listener => listener(entitlement));
     return entitlement;
-  }
-
-  private queryProducts(): Promise<NativeProduct[]> {
-    const { monthly, yearly, lifetime } = STORE_PRODUCT_IDS;
-    return this.billing
-      .getProducts([monthly, yearly], [lifetime])
-      .catch(handleQueryError);
   }
 
   private async queryEntitlement(): Promise<Entitlement> {

@@ -27,7 +27,7 @@ function createService(transactions = []) {
   const billing = {
     onTransactionsChanged: jest.fn(),
     startListening: jest.fn(),
-    getProducts: jest.fn().mockResolvedValue([]),
+    getProducts: jest.fn().mockResolvedValue([createProduct('monthly', '£3')]),
     getTransactions: jest.fn().mockResolvedValue(transactions),
     purchase: jest.fn(),
     finishTransaction: jest.fn().mockResolvedValue(),
@@ -60,7 +60,10 @@ describe('getProducts', () => {
   });
 
   it('rejects as unreachable when the store returns no products', async () => {
-    await expect(createService().service.getProducts()).rejects.toMatchObject({
+    const { billing, service } = createService();
+    billing.getProducts.mockResolvedValue([]);
+
+    await expect(service.getProducts()).rejects.toMatchObject({
       code: 'unreachable',
     });
   });
@@ -188,6 +191,15 @@ describe('getEntitlement', () => {
   it('does not report a lapse while the store is unreachable', async () => {
     const { billing, service } = createService();
     billing.getProducts.mockRejectedValue(createNativeError('refused'));
+
+    await expect(service.getEntitlement()).rejects.toMatchObject({
+      code: 'unreachable',
+    });
+  });
+
+  it('does not report a lapse when the store returns no products', async () => {
+    const { billing, service } = createService();
+    billing.getProducts.mockResolvedValue([]);
 
     await expect(service.getEntitlement()).rejects.toMatchObject({
       code: 'unreachable',
