@@ -16,6 +16,8 @@ export async function removePaths(
 
 /** Empties the cache directory, which holds only extracted frames and exports. */
 export async function removeTemporaryFiles(files: FileService): Promise<void> {
+  // On Android, "Clear cache" removes the directory while the app runs.
+  await files.makeDirectory(files.cacheDirectory);
   const entries = await files.listDirectory(files.cacheDirectory);
   await removePaths(
     files,

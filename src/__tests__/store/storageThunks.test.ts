@@ -102,6 +102,14 @@ describe('deleteAllData', () => {
     expect(fs.readdirSync(cacheDirectory)).toEqual([]);
   });
 
+  it('reports no failure after the system removed the cache directory', async () => {
+    fs.rmSync(services.files.cacheDirectory, { recursive: true });
+
+    await store.dispatch(deleteAllData());
+
+    expect(store.getState().notice).toBeNull();
+  });
+
   it('tells the player when files are left behind', async () => {
     jest.spyOn(services.files, 'remove').mockRejectedValue(new Error('Busy'));
 
