@@ -3,9 +3,14 @@ import moment from 'moment';
 /** A calendar day as YYYY-MM-DD. Two days compare correctly as strings. */
 export type LocalDay = string;
 
-/** Returns the calendar day of `timeMs` in the phone's current time zone. */
+/**
+ * Returns the calendar day of `timeMs` in the phone's current time zone. On
+ * Hermes, the Date getters that moment uses keep the old time zone until the
+ * app restarts, whereas locale formatting asks the system on every call.
+ */
 export function getLocalDay(timeMs: number): LocalDay {
-  return moment(timeMs).format(moment.HTML5_FMT.DATE);
+  const dateText = new Date(timeMs).toLocaleDateString('en-US');
+  return moment.utc(dateText, 'M/D/YYYY').format(moment.HTML5_FMT.DATE);
 }
 
 const DAY_MS = 86_400_000;

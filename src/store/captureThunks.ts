@@ -1,6 +1,5 @@
-import moment from 'moment';
 import type { AnalysisResult, MeasuredRound } from '../analysis/types';
-import { getLocalDay } from '../coaching/localDay';
+import { formatDay, getLocalDay } from '../coaching/localDay';
 import {
   getVideoUri,
   RECORDINGS_DIRECTORY,
@@ -134,7 +133,7 @@ function createRounds(
     throw new Error(`Recording "${recordingId}" has no round to save.`);
   }
   const localDay = getLocalDay(Date.parse(createdAt));
-  const weekday = moment(createdAt).format('dddd');
+  const weekday = formatDay(localDay, 'dddd');
   const lastRoundNumber = getLastRoundNumber(
     existingRounds.filter(round => round.localDay === localDay),
   );

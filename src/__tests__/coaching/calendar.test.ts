@@ -33,12 +33,24 @@ function getStreakAt(rounds: Round[], timestamp: string) {
 
 beforeEach(() => setTimeZone('Europe/London'));
 
+afterEach(() => jest.restoreAllMocks());
+
 afterAll(() => setTimeZone(originalTimeZone));
 
 describe('local day', () => {
   it('changes at local midnight, not at UTC midnight', () => {
     expect(getDayAt('2026-06-10T22:59:59Z')).toBe('2026-06-10');
     expect(getDayAt('2026-06-10T23:00:00Z')).toBe('2026-06-11');
+  });
+
+  it('follows a new time zone although the Date getters keep the old one, as on Hermes', () => {
+    jest
+      .spyOn(Date.prototype, 'getDate')
+      .mockImplementation(Date.prototype.getUTCDate);
+
+    setTimeZone('Australia/Sydney');
+
+    expect(getDayAt('2026-06-10T20:00:00Z')).toBe('2026-06-11');
   });
 });
 
