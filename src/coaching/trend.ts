@@ -62,16 +62,17 @@ function compareSamples(
     return { status: 'steady' };
   }
   const isIndex = series.metricName === null;
+  const samples = [...earlier, ...later];
   // The index is precise enough to test for a gradual slope. A single metric is
-  // tested for a step, on a logarithmic scale because its scatter grows with it.
-  const points = [...earlier, ...later].map(({ mean }, index) =>
-    isIndex
-      ? { x: index, y: mean }
-      : {
-          x: index < earlier.length ? 0 : 1,
-          y: Math.log(mean + series.resolution),
-        },
-  );
+  // tested for a ramp plus a step between the periods, which covers a sudden
+  // change too, on a logarithmic scale because its scatter grows with it.
+  const points = samples.map(({ mean }, index) => {
+    const ramp = index / (samples.length - 1);
+    const step = index < earlier.length ? 0 : 1;
+    return isIndex
+      ? { x: ramp, y: mean }
+      : { x: ramp + step, y: Math.log(mean + series.resolution) };
+  });
   if (findSlopeSign(points) !== Math.sign(difference)) {
     return { status: 'steady' };
   }

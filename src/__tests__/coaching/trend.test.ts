@@ -22,6 +22,10 @@ describe('trend of simulated players over 30 rounds on 10 days', () => {
   const PLAYER_COUNT = 1000;
   const constantPlayers = simulatePlayers(SKILL_CURVES.constant, PLAYER_COUNT);
   const halvingPlayers = simulatePlayers(SKILL_CURVES.halving, PLAYER_COUNT);
+  const gradualPlayers = simulatePlayers(
+    SKILL_CURVES.gradualHalving,
+    PLAYER_COUNT,
+  );
   const allSeries = [
     INDEX_SERIES,
     ...SPREAD_SERIES,
@@ -48,11 +52,17 @@ describe('trend of simulated players over 30 rounds on 10 days', () => {
   );
 
   it('the index improves for at least 80% of players whose spread halves gradually', () => {
-    const players = simulatePlayers(SKILL_CURVES.gradualHalving, PLAYER_COUNT);
-
     expect(
-      measureTrendRate(players, INDEX_SERIES, ['better']),
+      measureTrendRate(gradualPlayers, INDEX_SERIES, ['better']),
     ).toBeGreaterThanOrEqual(0.8);
+  });
+
+  it('the release improves for at least 60% of players whose spread halves gradually', () => {
+    expect(
+      measureTrendRate(gradualPlayers, createSpreadSeries('release'), [
+        'better',
+      ]),
+    ).toBeGreaterThanOrEqual(0.6);
   });
 });
 
