@@ -160,8 +160,10 @@ describe('Setup guide', () => {
   it('sends a free player to the paywall for several rounds', async () => {
     await openSetup();
 
-    fireEvent.press(
-      screen.getByRole('radio', { name: 'Several rounds, locked' }),
+    await act(async () =>
+      fireEvent.press(
+        screen.getByRole('radio', { name: 'Several rounds, locked' }),
+      ),
     );
 
     expect(getCurrentRouteName()).toBe('Paywall');

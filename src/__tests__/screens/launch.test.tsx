@@ -6,6 +6,7 @@ import {
   launchApp,
   pressButton,
   renderApp,
+  waitForLaunch,
 } from '../support/renderApp';
 
 describe('launch', () => {
@@ -38,6 +39,7 @@ describe('launch', () => {
     render(<App services={services} />);
 
     await pressButton('Try again');
+    await waitForLaunch();
 
     expect(getCurrentRouteName()).toBe('Onboarding');
   });

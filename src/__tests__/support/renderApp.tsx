@@ -13,11 +13,15 @@ import type { RootStackParamList } from '../../navigation/routes';
 import type { Entitlement } from '../../services/PurchaseService';
 import { createTestServices, type TestServices } from './createTestServices';
 
+export async function waitForLaunch() {
+  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
+  await act(async () => {});
+}
+
 /** Renders the whole app over whatever `services` already store. */
 export async function launchApp(services: TestServices) {
   render(<App services={services} />);
-  await waitFor(() => expect(navigationRef.isReady()).toBe(true));
-  await act(async () => {});
+  await waitForLaunch();
 }
 
 /** Closes the app and launches it again over the same storage. */
