@@ -1,33 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../components/AppText';
+import type { ReactElement } from 'react';
 import { Button } from '../components/Button';
 import { GameTypePicker } from '../components/scorer/GameTypePicker';
 import { PlayerFields } from '../components/scorer/PlayerFields';
 import { Screen } from '../components/Screen';
+import { Section } from '../components/Section';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { useNewGameForm } from '../hooks/scorer/useNewGameForm';
 import { useStartGame } from '../hooks/scorer/useStartGame';
 import { formatMatchLength } from '../scorer/gameText';
-import { spacing } from '../theme';
 
 const LEG_COUNTS = [1, 3, 5, 7];
-
-interface SectionProps {
-  title: string;
-  children: ReactNode;
-}
-
-function Section({ title, children }: SectionProps): ReactElement {
-  return (
-    <View style={styles.section}>
-      <AppText role="heading" variant="overline" color="textMuted">
-        {title}
-      </AppText>
-      {children}
-    </View>
-  );
-}
 
 export function NewGameScreen(): ReactElement {
   const form = useNewGameForm();
@@ -36,19 +18,16 @@ export function NewGameScreen(): ReactElement {
   return (
     <Screen
       title="New game"
-      footer={
-        <Button
-          label="Start game"
-
-          onPress={() => startGame(setup)}
-        />
-      }
+      footer={<Button label="Start game" onPress={() => startGame(setup)} />}
     >
       <Section title="Game">
         <GameTypePicker
           value={setup.type}
           onChange={type => changeSetup({ type })}
         />
+      </Section>
+      <Section title="Players">
+        <PlayerFields form={form} />
       </Section>
       <Section title="Legs">
         <SegmentedControl
@@ -61,13 +40,6 @@ export function NewGameScreen(): ReactElement {
           onChange={legCount => changeSetup({ legCount })}
         />
       </Section>
-      <Section title="Players">
-        <PlayerFields form={form} />
-      </Section>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: spacing.sm, marginBottom: spacing.sm },
-});

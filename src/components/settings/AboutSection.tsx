@@ -4,12 +4,12 @@ import packageJson from '../../../package.json';
 import { AppText } from '../AppText';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
-import { SettingsSection } from './SettingsSection';
+import { Section } from '../Section';
 
 export function AboutSection(): ReactElement {
   const navigation = useNavigation();
   return (
-    <SettingsSection title="About">
+    <Section title="About">
       <ListCard>
         <ListRow
           title="Privacy"
@@ -29,6 +29,6 @@ export function AboutSection(): ReactElement {
           accessory={<AppText color="textMuted">{packageJson.version}</AppText>}
         />
       </ListCard>
-    </SettingsSection>
+    </Section>
   );
 }

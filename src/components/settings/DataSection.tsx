@@ -10,10 +10,10 @@ import { colors } from '../../theme';
 import { AppText } from '../AppText';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
+import { Section } from '../Section';
 import { Sheet } from '../Sheet';
 import { DeleteAllSheet } from './DeleteAllSheet';
 import { RemoveVideosForm } from './RemoveVideosForm';
-import { SettingsSection } from './SettingsSection';
 
 interface UsageRowProps {
   usage: StorageUsageState;
@@ -64,7 +64,7 @@ export function DataSection(): ReactElement {
   };
 
   return (
-    <SettingsSection title="Your data">
+    <Section title="Your data">
       <ListCard>
         <UsageRow usage={usage} onRetry={refreshUsage} />
         {videos.length > 0 && (
@@ -90,6 +90,6 @@ export function DataSection(): ReactElement {
         isVisible={openSheet === 'deleteAll'}
         onClose={() => setOpenSheet(null)}
       />
-    </SettingsSection>
+    </Section>
   );
 }

@@ -5,12 +5,12 @@ import { usePreferences } from '../../hooks/settings/usePreferences';
 import { WEEKLY_GOAL_RANGE } from '../../storage/schemas';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
+import { Section } from '../Section';
 import { SegmentedControl } from '../SegmentedControl';
 import { Sheet } from '../Sheet';
 import { ControlRow } from './ControlRow';
 import { FocusSheet } from './FocusSheet';
 import { HeightForm } from './HeightForm';
-import { SettingsSection } from './SettingsSection';
 import { Stepper } from './Stepper';
 
 const HAND_SEGMENTS = [
@@ -30,7 +30,7 @@ export function PracticeSection(): ReactElement {
   const { bodyHeightCm } = preferences;
 
   return (
-    <SettingsSection title="Your practice">
+    <Section title="Your practice">
       <ListCard>
         <ControlRow title="Throwing hand">
           <SegmentedControl
@@ -84,6 +84,6 @@ export function PracticeSection(): ReactElement {
       >
         <HeightForm onClose={closeSheet} />
       </Sheet>
-    </SettingsSection>
+    </Section>
   );
 }

@@ -5,14 +5,14 @@ import { BellOff } from '../../theme/icons';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ListCard } from '../ListCard';
-import { SettingsSection } from './SettingsSection';
+import { Section } from '../Section';
 import { SwitchRow } from './SwitchRow';
 
 export function ReminderSection(): ReactElement {
   const { system } = useServices();
   const { enabledReminders, isBlocked, toggleReminder } = useReminderSettings();
   return (
-    <SettingsSection title="Reminders">
+    <Section title="Reminders">
       <ListCard>
         <SwitchRow
           title="Weekly goal"
@@ -42,6 +42,6 @@ export function ReminderSection(): ReactElement {
           />
         </>
       )}
-    </SettingsSection>
+    </Section>
   );
 }

@@ -1,17 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
-import { AppText } from '../AppText';
+import { spacing } from '../theme';
+import { AppText } from './AppText';
 
-interface SettingsSectionProps {
+interface SectionProps {
   title: string;
   children: ReactNode;
 }
 
-export function SettingsSection({
-  title,
-  children,
-}: SettingsSectionProps): ReactElement {
+/** A group of controls or rows under a small heading. */
+export function Section({ title, children }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>
       <AppText role="heading" variant="overline" color="textMuted">
@@ -23,5 +21,5 @@ export function SettingsSection({
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm, marginTop: spacing.md },
+  section: { gap: spacing.sm, marginTop: spacing.sm },
 });
