@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { isValidDart, MISS } from './darts';
 import { createUniqueNames } from './playerNames';
-import { getOpenVisit, replayEntries } from './replay';
+import { getOpenVisit, replayEntries } from './replayEntries';
 import {
   DARTS_PER_VISIT,
   GAME_TYPES,

@@ -2,7 +2,7 @@ import { formatCount } from '../coaching/metricFormat';
 import { getClockTarget } from './aroundTheClock';
 import { BULL_SEGMENT, formatDart } from './darts';
 import { getVisitPoints } from './gameStatistics';
-import { getRequiredLegCount } from './replay';
+import { getRequiredLegCount } from './replayEntries';
 import type { Game, GameSetup, GameType, Visit } from './types';
 
 export const GAME_NAMES: Record<GameType, string> = {

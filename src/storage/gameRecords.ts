@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatDart, isVisitTotal, parseDart } from '../scorer/darts';
-import { replayEntries } from '../scorer/replay';
+import { replayEntries } from '../scorer/replayEntries';
 import {
   DARTS_PER_VISIT,
   GAME_TYPES,

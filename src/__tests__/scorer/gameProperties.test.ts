@@ -8,7 +8,7 @@ import {
   getRemainingDartCount,
   undoEntry,
 } from '../../scorer/game';
-import { getOpenVisit } from '../../scorer/replay';
+import { getOpenVisit } from '../../scorer/replayEntries';
 import { GAME_TYPES, type Game, type GameType } from '../../scorer/types';
 import { isValidVisitTotal, isX01 } from '../../scorer/x01';
 import { decodeGame, encodeGame } from '../../storage/gameRecords';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getRequiredLegCount } from '../../scorer/replay';
+import { getRequiredLegCount } from '../../scorer/replayEntries';
 import type { Game } from '../../scorer/types';
 import { colors, radii } from '../../theme';
 

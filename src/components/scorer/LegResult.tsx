@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { formatCount } from '../../coaching/metricFormat';
 import { formatSetup } from '../../scorer/gameText';
-import { getRequiredLegCount } from '../../scorer/replay';
+import { getRequiredLegCount } from '../../scorer/replayEntries';
 import { createSummaryRows } from '../../scorer/summaryRows';
 import type { Game, Visit } from '../../scorer/types';
 import { Button } from '../Button';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { PadMode } from '../../hooks/scorer/useGamePlay';
 import { useTotalInput } from '../../hooks/scorer/useTotalInput';
 import { getCurrentScore } from '../../scorer/game';
-import { getOpenVisit } from '../../scorer/replay';
+import { getOpenVisit } from '../../scorer/replayEntries';
 import type { Game } from '../../scorer/types';
 import { MIN_TOUCH_SIZE } from '../../theme';
 import { SegmentedControl } from '../SegmentedControl';
