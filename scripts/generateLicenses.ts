@@ -1,99 +1,18 @@
 /** Writes the notices that the Licences screen shows. Run `npm run licenses` after a dependency changes. */
-import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
-import path from 'node:path';
-import packageJson from '../package.json';
 import type { LicenseNotice } from '../src/components/settings/licenseNotices';
+import { createLicenseText, readParagraphs } from './licenses/licenseText';
+import { NATIVE_LIBRARIES } from './licenses/nativeLibraries';
+import { readPackageNotices } from './licenses/packageNotices';
 
 const OUTPUT_PATH = 'assets/licenses.json';
-const BUNDLE_DIRECTORY = '.cache/licenses';
 
-interface Manifest {
-  name: string;
-  version: string;
-  license?: string;
-  /** The older form of `license`. */
-  licenses?: { type: string }[];
-  author?: string | { name: string };
-  repository?: string | { url: string };
-}
-
-/** Keeps paragraphs and list items, and joins wrapped lines so that a phone can wrap them again. */
-function readParagraphs(filePath: string): string {
-  return fs
-    .readFileSync(filePath, 'utf8')
-    .replace(/^[ \t]*(\/\/)?[ \t]*|[ \t\r]+$/gm, '')
-    .replace(/([^\n])\n(?![\n*-]|\d\.|Copyright)/g, '$1 ')
-    .replace(/\n{3,}/g, '\n\n')
-    .trim();
-}
-
-/** Returns the directory of each package that has code in the release bundle for `platform`. */
-function listBundledPackages(platform: string): string[] {
-  const bundlePath = `${BUNDLE_DIRECTORY}/${platform}.js`;
-  fs.mkdirSync(BUNDLE_DIRECTORY, { recursive: true });
-  execFileSync(
-    'npx',
-    [
-      'react-native',
-      'bundle',
-      '--entry-file=index.js',
-      '--dev=false',
-      '--minify=false',
-      `--platform=${platform}`,
-      `--bundle-output=${bundlePath}`,
-      `--sourcemap-output=${bundlePath}.map`,
-    ],
-    { stdio: 'inherit' },
-  );
-  const { sources }: { sources: string[] } = JSON.parse(
-    fs.readFileSync(`${bundlePath}.map`, 'utf8'),
-  );
-  return sources.flatMap(
-    source => /^.*node_modules\/(?:@[^/]+\/)?[^/]+/.exec(source) ?? [],
-  );
-}
-
-/** Builds the notice of an MIT package that is published without its licence file. */
-function describeManifest(manifest: Manifest): string {
-  const { name, license, author, repository } = manifest;
-  if (license !== 'MIT') {
-    throw new Error(
-      `Package ${name} has license ${license} and no license file.`,
-    );
-  }
-  const authorName = typeof author === 'object' ? author.name : author;
-  const url = typeof repository === 'object' ? repository.url : repository;
-  const mitText = readParagraphs('node_modules/react/LICENSE');
-  return [
-    'MIT License',
-    authorName && `Author: ${authorName.replace(/\s*[<(].*/, '')}`,
-    url && `Source and copyright notice: ${url.replace(/^git\+/, '')}`,
-    mitText.slice(mitText.indexOf('Permission is hereby granted')),
-  ]
-    .filter(Boolean)
-    .join('\n\n');
-}
-
-function readPackageNotice(directory: string): LicenseNotice {
-  const manifest: Manifest = JSON.parse(
-    fs.readFileSync(path.join(directory, 'package.json'), 'utf8'),
-  );
-  const texts = fs
-    .readdirSync(directory)
-    .filter(name => /^(licen[cs]e|notice|copying)/i.test(name))
-    .map(name => readParagraphs(path.join(directory, name)));
-  const license = manifest.license ?? manifest.licenses?.[0].type;
-  if (license === undefined) {
-    throw new Error(`Package ${manifest.name} declares no license.`);
-  }
-  return {
-    name: manifest.name,
-    version: manifest.version,
-    license,
-    text: texts.length > 0 ? texts.join('\n\n') : describeManifest(manifest),
-  };
-}
+/** From android/app/build.gradle. It is closed source, so it has no SPDX text. */
+const PLAY_BILLING_NOTICE: LicenseNotice = {
+  name: 'Google Play Billing Library',
+  license: 'Android SDK License',
+  text: 'The Android app takes payments through this library from Google. It is not open source, and is used under the Android Software Development Kit License: https://developer.android.com/studio/terms',
+};
 
 function readAssetNotices(): LicenseNotice[] {
   const modelNotice = readParagraphs('assets/models/NOTICE.md').replace(
@@ -111,25 +30,19 @@ function readAssetNotices(): LicenseNotice[] {
       license: 'OFL-1.1',
       text: readParagraphs('assets/fonts/OFL.txt'),
     },
-    {
-      // The native Skia packages have no licence file. CanvasKit is another build of Skia.
-      name: 'Skia graphics library',
-      license: 'BSD-3-Clause',
-      text: readParagraphs('node_modules/canvaskit-wasm/LICENSE'),
-    },
   ];
 }
 
-const directories = [
-  // A direct dependency can ship native code without any JavaScript.
-  ...Object.keys(packageJson.dependencies).map(name => `node_modules/${name}`),
-  ...['android', 'ios'].flatMap(listBundledPackages),
-];
-const packageNotices = [
-  ...new Set(directories.map(name => fs.realpathSync(name))),
-]
-  .map(readPackageNotice)
-  .sort((first, second) => first.name.localeCompare(second.name, 'en'));
-const notices = [...readAssetNotices(), ...packageNotices];
+const nativeNotices = NATIVE_LIBRARIES.map(({ name, license, credits }) => ({
+  name,
+  license,
+  text: createLicenseText(license, credits),
+}));
+const libraryNotices = [
+  ...readPackageNotices(),
+  ...nativeNotices,
+  PLAY_BILLING_NOTICE,
+].sort((first, second) => first.name.localeCompare(second.name, 'en'));
+const notices = [...readAssetNotices(), ...libraryNotices];
 fs.writeFileSync(OUTPUT_PATH, `${JSON.stringify(notices, null, 2)}\n`);
 console.log(`Wrote ${notices.length} notices to ${OUTPUT_PATH}.`);
