@@ -42,6 +42,11 @@ export async function applySeedParameters(
   if (seed === undefined) {
     return;
   }
+  if (!Object.hasOwn(SEEDS, seed)) {
+    throw new Error(
+      `Query parameter seed is "${seed}"; expected one of ${Object.keys(SEEDS).join(', ')}.`,
+    );
+  }
   const { storage, files, purchases } = services;
   await storage.removeMany(await storage.getAllKeys());
   await files.remove(resolveDataPath(files, RECORDINGS_DIRECTORY));
