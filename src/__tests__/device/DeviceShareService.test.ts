@@ -7,10 +7,17 @@ const service = new DeviceShareService({ getUri: path => `file://${path}` });
 const file = { path: '/caches/round.mp4', mimeType: 'video/mp4' };
 
 describe('DeviceShareService', () => {
-  it("shares the file's URI and type", async () => {
+  it('reports a completed share', async () => {
     Share.open.mockResolvedValue({ success: true });
 
     expect(await service.shareFile(file)).toBe('shared');
+  });
+
+  it("shares the file's URI and type", async () => {
+    Share.open.mockResolvedValue({ success: true });
+
+    await service.shareFile(file);
+
     expect(Share.open).toHaveBeenLastCalledWith(
       expect.objectContaining({
         url: 'file:///caches/round.mp4',

@@ -53,14 +53,21 @@ describe('the schema version 1 fixture', () => {
     });
   });
 
-  it("reads a round's motions and pose frames", async () => {
+  it("reads a round's motions", async () => {
     const store = await launchStore(createFixtureServices());
     const round = fixture.records['round:single-1'];
 
     const { motions } = await store.dispatch(loadRoundMedia(round));
-    const poseFrames = await store.dispatch(loadPoseFrames(round));
 
     expect(motions).toEqual(fixture.records['motions:single-1']);
+  });
+
+  it("reads a round's pose frames", async () => {
+    const store = await launchStore(createFixtureServices());
+    const round = fixture.records['round:single-1'];
+
+    const poseFrames = await store.dispatch(loadPoseFrames(round));
+
     expect(poseFrames).toEqual(fixture.files['recordings/single.json']);
   });
 

@@ -58,7 +58,17 @@ describe('purchaseProduct', () => {
 });
 
 describe('refreshEntitlement', () => {
-  it('lapses a plan that the store no longer reports, and keeps the rounds', async () => {
+  it('lapses a plan that the store no longer reports', async () => {
+    const { store } = await createTestStore({
+      subscription: createEntitlement('monthly'),
+    });
+
+    await store.dispatch(refreshEntitlement());
+
+    expect(store.getState().subscription.isPro).toBe(false);
+  });
+
+  it('keeps the rounds when a plan lapses', async () => {
     const { store } = await createTestStore({
       subscription: createEntitlement('monthly'),
       rounds: createRounds(2),
@@ -66,7 +76,6 @@ describe('refreshEntitlement', () => {
 
     await store.dispatch(refreshEntitlement());
 
-    expect(store.getState().subscription.isPro).toBe(false);
     expect(store.getState().recordings.rounds).toHaveLength(2);
   });
 
