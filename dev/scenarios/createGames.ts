@@ -56,7 +56,7 @@ function simulateGame(setup: GameSetup, getRandom: () => number): Game {
   return game;
 }
 
-export interface GamesOptions {
+interface GamesOptions {
   gameCount: number;
   /** The time of the last game. */
   nowMs: number;

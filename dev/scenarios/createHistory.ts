@@ -10,7 +10,7 @@ import { getLocalDay } from '../../src/coaching/localDay';
 import { getSample } from '../../src/storage/sample';
 import type { Round } from '../../src/storage/schemas';
 
-export interface HistoryOptions {
+interface HistoryOptions {
   roundCount: number;
   /** The first round is this many days before `nowMs`, and the last is today. */
   dayCount: number;

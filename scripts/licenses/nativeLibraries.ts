@@ -3,7 +3,7 @@
  * group names the build files that it was read from; read them again when that
  * dependency changes.
  */
-export interface NativeLibrary {
+interface NativeLibrary {
   name: string;
   /** An SPDX identifier. */
   license: string;

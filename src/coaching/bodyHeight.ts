@@ -10,7 +10,7 @@ export interface HeightInput {
   inches: string;
 }
 
-export type ParsedHeight = { heightCm: number | null } | { error: string };
+type ParsedHeight = { heightCm: number | null } | { error: string };
 
 export function createHeightInput(heightCm: number | null): HeightInput {
   if (heightCm === null) {

@@ -9,14 +9,14 @@ const MIN_ROUNDS_PER_HALF = 2;
 /** A smaller change in the index is too small to mention, however regular the day was. */
 const MIN_INDEX_CHANGE = 5;
 
-export interface HalvesComparison {
+interface HalvesComparison {
   earlyIndex: number;
   lateIndex: number;
   /** `steady` when the day's own scatter explains the difference. */
   verdict: 'improved' | 'faded' | 'steady';
 }
 
-export interface DaySummary {
+interface DaySummary {
   pooledIndex: number | null;
   halves: HalvesComparison | null;
   fault: RecurringFault | null;

@@ -20,7 +20,7 @@ const MIN_WEAK_Z_SCORE = 0.5;
 /** An outlier is at least this many times as far from the middle dart as the remaining dart is. */
 const MIN_OUTLIER_GAP_RATIO = 1.5;
 
-export interface DartDifference {
+interface DartDifference {
   traitName: TraitName;
   dartNumber: number;
   /** The dart at the other extreme, or null when the reference is the mean of the other two. */

@@ -2,8 +2,8 @@ import { computeDistance } from '../analysis/geometry';
 import { computeMean } from '../analysis/statistics';
 import type { MetricName, RoundMeasurement } from '../analysis/types';
 import type { Units } from '../storage/schemas';
-import { formatTrait } from './dartTraits';
 import { formatLength, formatMetric, joinQuantity } from './metricFormat';
+import { describeThrowDuration } from './trendText';
 
 export const METRIC_EXPLANATIONS: Record<MetricName, string> = {
   release:
@@ -47,11 +47,10 @@ export function describeMetricValue(
       const gap = formatLength(computeWidestReleaseGapCm(round), units);
       return `Up to ${joinQuantity(gap)} apart`;
     }
-    case 'rhythm': {
-      const seconds =
-        computeMean(round.darts.map(dart => dart.rhythmMs)) / 1000;
-      return `${joinQuantity(formatTrait('duration', seconds, units))} a throw`;
-    }
+    case 'rhythm':
+      return describeThrowDuration(
+        computeMean(round.darts.map(dart => dart.rhythmMs)),
+      );
     case 'elbowDrift':
       return `${metric.value < 0 ? 'Rose' : 'Dropped'} ${size}`;
     case 'elbowAngle':

@@ -13,7 +13,7 @@ const MONTHLY_REMINDER_HOUR = 9;
 /** A player who does not open the app for this many weeks gets no more reminders. */
 const SCHEDULED_WEEK_COUNT = 4;
 
-export type ReminderSettings = Pick<
+type ReminderSettings = Pick<
   Profile,
   'weeklyGoal' | 'hasWeeklyGoalReminder' | 'hasMonthlySummaryReminder'
 >;

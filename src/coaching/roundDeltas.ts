@@ -11,7 +11,7 @@ import { formatMetric, formatNumber, type Quantity } from './metricFormat';
 const SCATTER_SD_COUNT = 1.5;
 
 export type DeltaSubject = 'index' | MetricName;
-export type DeltaVerdict = 'better' | 'worse' | 'withinScatter';
+type DeltaVerdict = 'better' | 'worse' | 'withinScatter';
 
 export interface Delta {
   /** In index points, or in the unit of the metric's spread. */

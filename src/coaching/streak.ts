@@ -16,7 +16,7 @@ export function computeStreakLengths(
 }
 
 /**
- * A streak is alive when it reaches yesterday, since today is not over, or
+ * A streak continues when it reaches yesterday, since today is not over, or
  * tomorrow, which a player who has travelled west may already have played.
  */
 export function computeCurrentStreak(
@@ -24,9 +24,9 @@ export function computeCurrentStreak(
   today: LocalDay,
 ): number {
   const todayNumber = getDayNumber(today);
-  const liveLengths = computeStreakLengths(practiceDays).filter(
+  const currentLengths = computeStreakLengths(practiceDays).filter(
     (_, index) =>
       Math.abs(getDayNumber(practiceDays[index].day) - todayNumber) <= 1,
   );
-  return Math.max(0, ...liveLengths);
+  return Math.max(0, ...currentLengths);
 }

@@ -3,6 +3,7 @@ import notifee, {
   TriggerType,
   type NotificationSettings,
 } from '@notifee/react-native';
+import { TaskQueue } from '../analysis/TaskQueue';
 import type {
   NotificationService,
   Reminder,
@@ -36,7 +37,7 @@ async function scheduleReminders(reminders: Reminder[]): Promise<void> {
 }
 
 export class DeviceNotificationService implements NotificationService {
-  private lastReplacement: Promise<void> = Promise.resolve();
+  private readonly queue = new TaskQueue();
 
   constructor() {
     // notifee requires a background handler, although a reminder has no action.
@@ -53,9 +54,6 @@ export class DeviceNotificationService implements NotificationService {
 
   /** Calls run one at a time, because overlapping calls would schedule both lists. */
   replaceReminders(reminders: Reminder[]): Promise<void> {
-    this.lastReplacement = Promise.allSettled([this.lastReplacement]).then(() =>
-      scheduleReminders(reminders),
-    );
-    return this.lastReplacement;
+    return this.queue.runTask(() => scheduleReminders(reminders));
   }
 }

@@ -3,7 +3,7 @@ import type { Round } from '../storage/schemas';
 import { loadRoundMedia, type RoundMedia } from '../store/roundThunks';
 import { useAppDispatch } from './useStore';
 
-export type RoundMediaState =
+type RoundMediaState =
   | { status: 'loading' }
   | { status: 'failed' }
   | ({ status: 'loaded' } & RoundMedia);

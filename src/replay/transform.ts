@@ -65,8 +65,10 @@ function computeCoverShift(
   length: number,
   viewLength: number,
 ): number {
-  const slack = viewLength - length;
-  return (slack > 0 ? slack / 2 : clamp(start, slack, 0)) - start;
+  const spareLength = viewLength - length;
+  return (
+    (spareLength > 0 ? spareLength / 2 : clamp(start, spareLength, 0)) - start
+  );
 }
 
 /** Moves an unmirrored `transform` as little as needed for `rect` to cover `size`. */

@@ -29,7 +29,7 @@ export class GuardedStorage implements StorageService {
   }
 
   /** Rejects when a record cannot be moved now. It is then moved before the next write. */
-  setAside(damagedEntries: DamagedEntries): Promise<void> {
+  quarantineRecords(damagedEntries: DamagedEntries): Promise<void> {
     this.damagedEntries = new Map(damagedEntries);
     return this.moveDamagedRecords();
   }

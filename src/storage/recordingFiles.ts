@@ -51,7 +51,7 @@ export async function removeRecordingFiles(
   await files.remove(getPoseFilePath(files, recordingId));
 }
 
-export interface RecordingFile {
+interface RecordingFile {
   recordingId: string;
   isVideo: boolean;
   path: string;

@@ -1,6 +1,6 @@
 import type { StorageService } from '../services/StorageService';
 
-export const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 1;
 export const SCHEMA_VERSION_KEY = 'schemaVersion';
 
 export class NewerSchemaError extends Error {

@@ -54,7 +54,9 @@ export function launchApp(): AppThunk<Promise<void>> {
       loadState(storage, damagedEntries),
       removeTemporaryFiles(files).catch(logMaintenanceFailure),
     ]);
-    await storage.setAside(damagedEntries).catch(logMaintenanceFailure);
+    await storage
+      .quarantineRecords(damagedEntries)
+      .catch(logMaintenanceFailure);
     const pendingRecordings = await prunePendingRecordings(context, state);
     dispatch(stateLoaded({ ...state, pendingRecordings }));
 

@@ -33,7 +33,7 @@ export function getAvailableProducts(
   ).flatMap(id => products.filter(product => product.id === id));
 }
 
-export interface ProductText {
+interface ProductText {
   title: string;
   detail: string;
   action: string;

@@ -66,9 +66,9 @@ export function createDeviceMethods(
   signal: AbortSignal,
 ): DeviceMethods {
   const files = new NodeFileService(deviceDirectory);
-  const toInput = (filePath: string): string =>
+  const resolveInput = (filePath: string): string =>
     resolveReadablePath(deviceDirectory, filePath);
-  const toOutput = (filePath: string): string =>
+  const resolveOutput = (filePath: string): string =>
     resolveWritablePath(deviceDirectory, filePath);
 
   return {
@@ -77,26 +77,27 @@ export function createDeviceMethods(
       cacheDirectory: files.cacheDirectory,
       sampleVideoPath: SAMPLE_VIDEO_PATH,
     }),
-    exists: filePath => files.exists(toInput(filePath)),
-    makeDirectory: directory => files.makeDirectory(toOutput(directory)),
-    listDirectory: directory => files.listDirectory(toInput(directory)),
-    remove: filePath => files.remove(toOutput(filePath)),
-    readText: filePath => files.readText(toInput(filePath)),
-    writeText: (filePath, text) => files.writeText(toOutput(filePath), text),
-    readBase64: filePath => files.readBase64(toInput(filePath)),
+    exists: filePath => files.exists(resolveInput(filePath)),
+    makeDirectory: directory => files.makeDirectory(resolveOutput(directory)),
+    listDirectory: directory => files.listDirectory(resolveInput(directory)),
+    remove: filePath => files.remove(resolveOutput(filePath)),
+    readText: filePath => files.readText(resolveInput(filePath)),
+    writeText: (filePath, text) =>
+      files.writeText(resolveOutput(filePath), text),
+    readBase64: filePath => files.readBase64(resolveInput(filePath)),
     writeBase64: (filePath, base64) =>
-      files.writeBase64(toOutput(filePath), base64),
+      files.writeBase64(resolveOutput(filePath), base64),
     createZip: (directory, outputPath) =>
-      files.createZip(toInput(directory), toOutput(outputPath)),
-    getMetadata: videoPath => video.getMetadata(toInput(videoPath)),
+      files.createZip(resolveInput(directory), resolveOutput(outputPath)),
+    getMetadata: videoPath => video.getMetadata(resolveInput(videoPath)),
     getFrameTimes: (videoPath, startMs, endMs) =>
-      video.getFrameTimes(toInput(videoPath), startMs, endMs),
+      video.getFrameTimes(resolveInput(videoPath), startMs, endMs),
     extractFrames: request =>
       video.extractFrames(
         {
           ...request,
-          videoPath: toInput(request.videoPath),
-          outputDirectory: toOutput(request.outputDirectory),
+          videoPath: resolveInput(request.videoPath),
+          outputDirectory: resolveOutput(request.outputDirectory),
         },
         signal,
       ),
@@ -104,8 +105,8 @@ export function createDeviceMethods(
       video.encodeVideo(
         {
           ...request,
-          framePaths: request.framePaths.map(toInput),
-          outputPath: toOutput(request.outputPath),
+          framePaths: request.framePaths.map(resolveInput),
+          outputPath: resolveOutput(request.outputPath),
         },
         signal,
       ),
@@ -115,6 +116,11 @@ export function createDeviceMethods(
       return { path: scenePath, fps };
     },
     recordCameraScene: (scene, durationMs, outputPath) =>
-      recordScene(deviceDirectory, scene, durationMs, toOutput(outputPath)),
+      recordScene(
+        deviceDirectory,
+        scene,
+        durationMs,
+        resolveOutput(outputPath),
+      ),
   };
 }

@@ -17,7 +17,7 @@ const STORAGE_METHODS = ['getAllKeys', 'getMany', 'setMany', 'removeMany'];
  */
 export const FAULT_MODES = ['error', 'crashBefore', 'crashAfter'] as const;
 
-export interface Fault {
+interface Fault {
   mode: (typeof FAULT_MODES)[number];
   /** Counts storage and file calls from 0, from the time that the fault is set. */
   callIndex: number;

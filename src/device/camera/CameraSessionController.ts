@@ -12,7 +12,7 @@ import type {
 } from '../../services/CameraService';
 import { cacheResult } from '../cacheResult';
 
-export interface SessionRequest {
+interface SessionRequest {
   facing: CameraFacing;
   previewOutput: CameraOutput;
   videoOutput: CameraOutput;

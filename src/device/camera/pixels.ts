@@ -3,7 +3,7 @@
 /** Luma is sampled on a grid of this many rows and columns. */
 const LUMA_GRID_SIZE = 24;
 
-export interface LumaPlane {
+interface LumaPlane {
   data: Uint8Array;
   width: number;
   height: number;

@@ -21,7 +21,7 @@ const ARM_WEIGHTS = [1.1, 0.55];
 /** In arm lengths. The overlay shows no head or hand, so it needs less room around the joints. */
 const OVERLAY_INSET = 0.26;
 
-export interface ComparisonScene {
+interface ComparisonScene {
   footages: Footage[];
   /** One for each footage. */
   frames: Frame[];
@@ -64,7 +64,7 @@ export function drawSideBySide(
   });
 }
 
-export interface OverlayScene {
+interface OverlayScene {
   footages: Footage[];
   /** The highlighted dart of each footage. */
   dartIndexes: number[];

@@ -3,7 +3,7 @@ import type { Point } from '../../analysis/types';
 import { colors } from '../../theme';
 import { getHandPath, getPose, type Clip } from '../clip';
 import { transformPoint, type Transform } from '../transform';
-import { drawCircle, drawPolyline, type Brush } from './shapes';
+import { drawCircle, drawPolyline, type PaintOptions } from './shapes';
 
 /** One dart at one moment. Lines keep their width on screen at any zoom. */
 export interface Figure {
@@ -42,15 +42,15 @@ export function getReleasePoint({ clip, transform }: Figure): Point {
 function drawOutlinedLine(
   canvas: SkCanvas,
   points: Point[],
-  brush: Brush & { strokeWidth: number },
+  options: PaintOptions & { strokeWidth: number },
 ): void {
   drawPolyline(canvas, points, {
-    ...brush,
+    ...options,
     color: colors.background,
     opacity: 0.45,
-    strokeWidth: brush.strokeWidth + 2.5,
+    strokeWidth: options.strokeWidth + 2.5,
   });
-  drawPolyline(canvas, points, brush);
+  drawPolyline(canvas, points, options);
 }
 
 function drawJoint(

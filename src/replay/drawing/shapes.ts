@@ -9,7 +9,7 @@ import {
 import type { Point } from '../../analysis/types';
 import type { Rect } from '../../services/VideoService';
 
-export interface Brush {
+export interface PaintOptions {
   color: string;
   opacity?: number;
   /** Without it, the shape is filled. */
@@ -20,7 +20,7 @@ export interface Brush {
 
 /** Calls `draw` with a paint that is disposed afterwards. */
 export function withPaint(
-  { color, opacity, strokeWidth, dotSpacing }: Brush,
+  { color, opacity, strokeWidth, dotSpacing }: PaintOptions,
   draw: (paint: SkPaint) => void,
 ): void {
   const paint = Skia.Paint();
@@ -47,13 +47,13 @@ export function withPaint(
 export function drawPolyline(
   canvas: SkCanvas,
   points: Point[],
-  brush: Brush,
+  options: PaintOptions,
 ): void {
   if (points.length < 2) {
     return;
   }
   const path = Skia.Path.Polygon(points, false);
-  withPaint(brush, paint => canvas.drawPath(path, paint));
+  withPaint(options, paint => canvas.drawPath(path, paint));
   path.dispose();
 }
 
@@ -61,18 +61,18 @@ export function drawCircle(
   canvas: SkCanvas,
   { x, y }: Point,
   radius: number,
-  brush: Brush,
+  options: PaintOptions,
 ): void {
-  withPaint(brush, paint => canvas.drawCircle(x, y, radius, paint));
+  withPaint(options, paint => canvas.drawCircle(x, y, radius, paint));
 }
 
 export function drawRoundedRect(
   canvas: SkCanvas,
   rect: Rect,
   radius: number,
-  brush: Brush,
+  options: PaintOptions,
 ): void {
-  withPaint(brush, paint =>
+  withPaint(options, paint =>
     canvas.drawRRect({ rect, rx: radius, ry: radius }, paint),
   );
 }
@@ -82,7 +82,7 @@ export function drawSector(
   canvas: SkCanvas,
   [from, vertex, to]: Point[],
   radius: number,
-  brush: Brush,
+  options: PaintOptions,
 ): void {
   const getAngleDeg = ({ x, y }: Point): number =>
     (Math.atan2(y - vertex.y, x - vertex.x) * 180) / Math.PI;
@@ -94,7 +94,7 @@ export function drawSector(
     width: 2 * radius,
     height: 2 * radius,
   };
-  withPaint(brush, paint =>
+  withPaint(options, paint =>
     canvas.drawArc(oval, startDeg, sweepDeg, true, paint),
   );
 }

@@ -9,7 +9,7 @@ const FORMAT_VERSION = 1;
 
 const REQUIRED_BYTES = 5e6;
 
-export interface RoundData {
+interface RoundData {
   round: Round;
   recording: Recording;
   weakest: MetricName;

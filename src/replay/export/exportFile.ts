@@ -11,7 +11,7 @@ export interface ExportTask {
   onProgress(fraction: number): void;
 }
 
-export interface ExportPaths {
+interface ExportPaths {
   outputPath: string;
   /** An empty directory for intermediate files. */
   workDirectory: string;

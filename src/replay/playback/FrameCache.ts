@@ -50,7 +50,7 @@ export class FrameCache {
   }
 
   /** Extracts whatever the current demand lacks, and resolves when it lacks nothing. */
-  fill(): Promise<void> {
+  extractDemandedFrames(): Promise<void> {
     const { videoPath } = this.footage;
     if (videoPath !== null && this.problem === null && !this.isExtracting) {
       this.extraction = this.extractMissingFrames(videoPath);

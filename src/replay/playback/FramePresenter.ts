@@ -27,7 +27,7 @@ export class FramePresenter {
     private readonly onFrames: (frames: Frame[]) => void,
   ) {}
 
-  async present(): Promise<void> {
+  async presentFrames(): Promise<void> {
     this.isOutdated = true;
     if (this.isDecoding) {
       return;

@@ -184,7 +184,7 @@ export class Playback {
       this.setState({
         offsetMs: Math.min(offsetMs + elapsedMs * speed, timeline.endMs),
       });
-      this.presenter.present();
+      this.presenter.presentFrames();
       return;
     }
     this.heldMs += elapsedMs;
@@ -205,8 +205,8 @@ export class Playback {
       isLoading: this.caches.some(cache => cache.isLoading(dartIndex)),
       problems: this.caches.map(cache => cache.problem),
     });
-    this.caches.forEach(cache => cache.fill());
-    this.presenter.present();
+    this.caches.forEach(cache => cache.extractDemandedFrames());
+    this.presenter.presentFrames();
   }
 
   private setState(changes: Partial<PlaybackState>): void {
