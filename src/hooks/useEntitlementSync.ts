@@ -4,7 +4,7 @@ import { noticeShown } from '../store/noticeSlice';
 import {
   applyEntitlement,
   refreshEntitlement,
-} from '../store/subscriptionSlice';
+} from '../store/subscriptionThunks';
 import { isRenewing } from '../subscription/plans';
 import { useIsForeground } from './useIsForeground';
 import { useServices } from './useServices';

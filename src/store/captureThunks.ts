@@ -1,5 +1,4 @@
-import type { AnalysisResult, MeasuredRound } from '../analysis/types';
-import { formatDay, getLocalDay } from '../coaching/localDay';
+import type { AnalysisResult } from '../analysis/types';
 import {
   getVideoUri,
   RECORDINGS_DIRECTORY,
@@ -15,12 +14,8 @@ import {
   ROUND_RECORD,
   SUBSCRIPTION_RECORD,
 } from '../storage/recordTypes';
-import {
-  roundMeasurementSchema,
-  type PendingRecording,
-  type Recording,
-  type Round,
-} from '../storage/schemas';
+import type { PendingRecording, Recording } from '../storage/schemas';
+import { createRounds } from './createRounds';
 import type { RootState } from './createStore';
 import { createWriteThunk, type WriteThunk } from './createWriteThunk';
 import {
@@ -46,11 +41,6 @@ export function selectLatestPendingRecording(
   return [...state.recordings.pendingRecordings]
     .sort((first, second) => (first.createdAt < second.createdAt ? -1 : 1))
     .at(-1);
-}
-
-/** `roundIndex` counts the saved rounds of the recording from 0. */
-export function getRoundId(recordingId: string, roundIndex: number): string {
-  return `${recordingId}-${roundIndex + 1}`;
 }
 
 /** Registers a video before the camera writes it, so that the next launch finds it after a crash. */
@@ -113,40 +103,6 @@ export function consumeAutoTrim(recordingId: string): WriteThunk {
       dispatch(subscriptionChanged(nextSubscription));
     },
   );
-}
-
-/** After a deletion, a day's highest number exceeds its count of rounds. */
-function getLastRoundNumber(dayRounds: Round[]): number {
-  const roundNumbers = dayRounds.map(({ name }) =>
-    Number(/, round (\d+)$/.exec(name)?.[1] ?? 0),
-  );
-  return Math.max(dayRounds.length, ...roundNumbers);
-}
-
-function createRounds(
-  recording: Recording,
-  measuredRounds: MeasuredRound[],
-  existingRounds: Round[],
-): Round[] {
-  const { id: recordingId, createdAt, quality } = recording;
-  if (quality === 'failed' || measuredRounds.length === 0) {
-    throw new Error(`Recording "${recordingId}" has no round to save.`);
-  }
-  const localDay = getLocalDay(Date.parse(createdAt));
-  const weekday = formatDay(localDay, 'dddd');
-  const lastRoundNumber = getLastRoundNumber(
-    existingRounds.filter(round => round.localDay === localDay),
-  );
-  return measuredRounds.map((measuredRound, index) => ({
-    ...roundMeasurementSchema.parse(measuredRound),
-    id: getRoundId(recordingId, index),
-    recordingId,
-    name: `${weekday}, round ${lastRoundNumber + index + 1}`,
-    createdAt,
-    localDay,
-    quality,
-    isSample: false,
-  }));
 }
 
 export interface SaveRecordingRequest {

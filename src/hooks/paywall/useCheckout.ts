@@ -7,7 +7,7 @@ import {
 import {
   purchaseProduct,
   restorePurchases,
-} from '../../store/subscriptionSlice';
+} from '../../store/subscriptionThunks';
 import { useAppDispatch } from '../useStore';
 import { useIsSlow } from './useIsSlow';
 

@@ -3,10 +3,10 @@ import { useRef, useState } from 'react';
 import type { RootScreenProps } from '../../navigation/routes';
 import {
   discardRecording,
-  getRoundId,
   saveRecording,
   type SaveRecordingRequest,
 } from '../../store/captureThunks';
+import { getRoundId } from '../../store/createRounds';
 import { useAppDispatch } from '../useStore';
 
 export interface ReviewExit {

@@ -4,7 +4,7 @@ import {
   purchaseProduct,
   refreshEntitlement,
   restorePurchases,
-} from '../../store/subscriptionSlice';
+} from '../../store/subscriptionThunks';
 import { createTestStore, launchStore } from '../support/createTestStore';
 import { createRounds } from '../support/factories';
 
