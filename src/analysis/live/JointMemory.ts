@@ -1,4 +1,4 @@
-import { findKeypoint, getSide } from '../pose/arm';
+import { findKeypoint } from '../pose/arm';
 import type {
   BodyPart,
   Hand,
@@ -7,6 +7,7 @@ import type {
   PoseFrame,
   RgbaImage,
 } from '../types';
+import { ArmSelector } from './ArmSelector';
 
 /** A joint stays this long after its last detection, so that the framing box does not blink. */
 const HOLD_DURATION_MS = 600;
@@ -17,11 +18,21 @@ export class JointMemory {
     BodyPart,
     { timeMs: number; point: Point }
   >();
+  private readonly armSelector: ArmSelector;
 
-  constructor(private readonly hand: Hand) {}
+  constructor(hand: Hand) {
+    this.armSelector = new ArmSelector(hand);
+  }
 
-  pushFrame(frame: PoseFrame, { width, height }: RgbaImage): void {
-    const { nose, shoulder, elbow, wrist, hip } = getSide(frame, this.hand);
+  pushFrame(
+    frame: PoseFrame,
+    { width, height }: RgbaImage,
+    armLength: number,
+  ): void {
+    const { nose, shoulder, elbow, wrist, hip } = this.armSelector.selectSide(
+      frame,
+      armLength,
+    );
     const head =
       nose ?? findKeypoint(frame, 'leftEar') ?? findKeypoint(frame, 'rightEar');
     const parts: [BodyPart, Point | undefined][] = [

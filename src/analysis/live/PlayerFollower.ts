@@ -39,15 +39,15 @@ export class PlayerFollower {
       : getScanCrop(computeMedianStance(this.stances));
   }
 
-  /** Takes the pose found in the last crop, and returns whether it is the player's. */
-  pushFrame(frame: PoseFrame, image: RgbaImage): boolean {
+  /** Takes the pose found in the last crop, and returns the player's stance, or null unless the pose is the player's. */
+  pushFrame(frame: PoseFrame, image: RgbaImage): Stance | null {
     const body = findPlayerBody(frame, image);
     const score = scorePlayer(frame, body);
     if (this.isSearching) {
       this.tileIndex++;
       this.idleFrameCount = 0;
       if (this.hasPlayer && score <= SWITCH_SCORE_RATIO * this.score) {
-        return false;
+        return null;
       }
       this.stances = [];
     }
@@ -55,13 +55,13 @@ export class PlayerFollower {
       if (++this.missedFrameCount >= MAX_MISSED_FRAME_COUNT) {
         this.stances = [];
       }
-      return false;
+      return null;
     }
     this.stances = [...this.stances, body].slice(-STANCE_FRAME_COUNT);
     this.score = score;
     this.missedFrameCount = 0;
     this.idleFrameCount = body.isAiming ? 0 : this.idleFrameCount + 1;
-    return true;
+    return computeMedianStance(this.stances);
   }
 
   private get isSearching(): boolean {

@@ -92,8 +92,9 @@ class PoseTracker implements LiveTracker {
         frame,
         this.follower.getCrop(frame.image),
       );
-      if (this.follower.pushFrame(pose, frame.image)) {
-        this.jointMemory.pushFrame(pose, frame.image);
+      const stance = this.follower.pushFrame(pose, frame.image);
+      if (stance) {
+        this.jointMemory.pushFrame(pose, frame.image, stance.armLength);
         this.counter?.pushPose(pose);
       }
     } catch (error) {
