@@ -1,3 +1,4 @@
+import { enlargeText } from './support/enlargeText';
 import {
   expect,
   getButton,
@@ -39,6 +40,19 @@ test('a deleted round leaves the list and its day summary', async ({
 
   await expect(getButton(page, /, consistency \d+/)).toHaveCount(1);
   await expect(getVisibleText(page, /^1 round$/)).toBeVisible();
+});
+
+test('every value of a dart stays on screen with 200% text', async ({
+  page,
+}) => {
+  await openApp(page, { seed: 'oneRound' });
+  await openScreen(page, 'RoundDetail', { roundId: 'round-1' });
+  const lastDart = page.getByLabel(/^Dart 3, /);
+
+  await enlargeText(page);
+
+  await lastDart.scrollIntoViewIfNeeded();
+  await expect(lastDart.getByText('Head')).toBeInViewport({ ratio: 1 });
 });
 
 test('a long list stays virtualised behind an open round', async ({ page }) => {

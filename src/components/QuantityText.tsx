@@ -1,23 +1,27 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 import { joinQuantity, type Quantity } from '../coaching/metricFormat';
-import type { TextVariant } from '../theme';
+import type { ColorName, TextVariant } from '../theme';
 import { AppText } from './AppText';
 
 interface QuantityTextProps {
-  quantity: Quantity;
+  /** Null shows a dash. */
+  quantity: Quantity | null;
   variant: TextVariant;
+  color?: ColorName;
   style?: StyleProp<TextStyle>;
 }
 
 /** A large numeral with its small unit. */
 export function QuantityText({
-  quantity: { amount, unit },
+  quantity,
   variant,
+  color,
   style,
 }: QuantityTextProps): ReactElement {
+  const { amount, unit } = quantity ?? { amount: '–', unit: '' };
   return (
-    <AppText variant={variant} style={style}>
+    <AppText variant={variant} color={color} style={style}>
       {amount}
       {unit === '' || unit === '°' ? (
         unit

@@ -1,68 +1,36 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import {
-  formatCount,
-  joinQuantity,
-  METRIC_LABELS,
-} from '../../coaching/metricFormat';
-import {
-  compareMetrics,
-  ROUND_LETTERS,
-  type MetricDifference,
-} from '../../replay/comparison';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { joinQuantity } from '../../coaching/metricFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { ROUND_LETTERS } from '../../replay/comparison';
 import type { Round, Units } from '../../storage/schemas';
 import { spacing } from '../../theme';
 import { ROUND_COLORS } from '../../theme/roundColors';
 import { AppText } from '../AppText';
-import { QuantityText } from '../QuantityText';
 import { ListCard } from '../ListCard';
+import { QuantityText } from '../QuantityText';
+import { listDifferences, type Difference } from './differences';
 import { RoundLetter } from './RoundLetter';
 
-interface Row {
-  title: string;
-  verdict: string;
-  /** One for each round. */
-  cells: { amount: string; unit: string }[];
-  betterIndex: number | null;
-}
-
-function createIndexRow([first, second]: Round[]): Row {
-  const difference = first.consistencyIndex - second.consistencyIndex;
-  const betterIndex = difference === 0 ? null : Number(difference < 0);
-  return {
-    title: 'Consistency',
-    verdict:
-      betterIndex === null
-        ? 'The same'
-        : `${ROUND_LETTERS[betterIndex]} by ${formatCount(Math.abs(difference), 'point')}`,
-    cells: [first, second].map(round => ({
-      amount: String(round.consistencyIndex),
-      unit: '',
-    })),
-    betterIndex,
-  };
-}
-
-function getVerdict({ gap, steadierIndex }: MetricDifference): string {
-  if (!gap) {
-    return 'Not measured in both';
-  }
-  return steadierIndex === null
-    ? 'The same'
-    : `${ROUND_LETTERS[steadierIndex]} steadier by ${joinQuantity(gap)}`;
-}
-
-function createMetricRow(difference: MetricDifference): Row {
-  return {
-    title: METRIC_LABELS[difference.metricName],
-    verdict: getVerdict(difference),
-    cells: difference.spreads.map(spread =>
-      spread
-        ? { ...spread, amount: `±${spread.amount}` }
-        : { amount: '–', unit: '' },
-    ),
-    betterIndex: difference.steadierIndex,
-  };
+/** With large text, the title takes a line of its own above the two values. */
+function RowLayout({
+  title,
+  cells,
+  ...viewProps
+}: ViewProps & { title: ReactNode; cells: ReactNode[] }): ReactElement {
+  const isLargeText = useIsLargeText();
+  return (
+    <View {...viewProps} style={isLargeText ? styles.stackedRow : styles.row}>
+      <View style={!isLargeText && styles.title}>{title}</View>
+      <View style={[styles.cells, !isLargeText && styles.inlineCells]}>
+        {cells.map((cell, index) => (
+          <View key={index} style={styles.cell}>
+            {cell}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
 }
 
 function DifferenceRow({
@@ -70,37 +38,32 @@ function DifferenceRow({
   verdict,
   cells,
   betterIndex,
-}: Row): ReactElement {
+}: Difference): ReactElement {
   const values = cells.map(
     (cell, index) =>
-      `round ${ROUND_LETTERS[index]} ${joinQuantity(cell).trim()}`,
+      `round ${ROUND_LETTERS[index]} ${cell ? joinQuantity(cell) : 'not measured'}`,
   );
   return (
-    <View
+    <RowLayout
       accessible
       role="group"
       aria-label={[title, ...values, verdict].join(', ')}
-      style={styles.row}
-    >
-      <View style={styles.title}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="detail" color="textMuted">
-          {verdict}
-        </AppText>
-      </View>
-      {cells.map((quantity, index) => (
+      title={
+        <>
+          <AppText variant="bodyStrong">{title}</AppText>
+          <AppText variant="detail" color="textMuted">
+            {verdict}
+          </AppText>
+        </>
+      }
+      cells={cells.map((quantity, index) => (
         <QuantityText
-          key={index}
           quantity={quantity}
           variant="numeral"
-          style={[
-            styles.cell,
-            styles.quantity,
-            index === betterIndex && { color: ROUND_COLORS[index] },
-          ]}
+          style={index === betterIndex && { color: ROUND_COLORS[index] }}
         />
       ))}
-    </View>
+    />
   );
 }
 
@@ -112,29 +75,20 @@ export function DifferenceTable({
   rounds: Round[];
   units: Units;
 }): ReactElement {
-  const rows = [
-    createIndexRow(rounds),
-    ...compareMetrics(rounds, units).map(createMetricRow),
-  ];
   return (
     <ListCard>
-      <View style={styles.row}>
-        <AppText
-          role="heading"
-          variant="overline"
-          color="textMuted"
-          style={styles.title}
-        >
-          Differences
-        </AppText>
-        {rounds.map((_, index) => (
-          <View key={index} style={[styles.cell, styles.letter]}>
-            <RoundLetter roundIndex={index} />
-          </View>
+      <RowLayout
+        title={
+          <AppText role="heading" variant="overline" color="textMuted">
+            Differences
+          </AppText>
+        }
+        cells={rounds.map((_, index) => (
+          <RoundLetter roundIndex={index} />
         ))}
-      </View>
-      {rows.map(row => (
-        <DifferenceRow key={row.title} {...row} />
+      />
+      {listDifferences(rounds, units).map(difference => (
+        <DifferenceRow key={difference.title} {...difference} />
       ))}
     </ListCard>
   );
@@ -146,8 +100,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingVertical: spacing.md - 2,
   },
-  title: { flex: 2 },
-  quantity: { textAlign: 'right' },
-  cell: { flex: 1 },
-  letter: { alignItems: 'flex-end' },
+  stackedRow: { paddingVertical: spacing.md - 2 },
+  title: { flex: 1 },
+  cells: { flexDirection: 'row' },
+  inlineCells: { width: '54%' },
+  cell: { flex: 1, alignItems: 'flex-end' },
 });

@@ -13,8 +13,6 @@ import { Sparkline } from '../progress/Sparkline';
 import { TrendLabel } from '../progress/TrendLabel';
 import { Tile } from './Tile';
 
-const NO_VALUE = { amount: '–', unit: '' };
-
 /** The focus over the last 30 days. It opens Progress. */
 export function FocusCard({ report }: { report: SeriesReport }): ReactElement {
   const navigation = useNavigation();
@@ -39,7 +37,7 @@ export function FocusCard({ report }: { report: SeriesReport }): ReactElement {
     >
       <View>
         <View style={styles.row}>
-          <QuantityText quantity={average ?? NO_VALUE} variant="numeralLarge" />
+          <QuantityText quantity={average} variant="numeralLarge" />
           {trend.status !== 'pending' && (
             <Sparkline report={report} width={44} />
           )}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   formatTrait,
   measureTraits,
@@ -10,10 +10,8 @@ import { joinQuantity } from '../../coaching/metricFormat';
 import type { Round, Units } from '../../storage/schemas';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
-import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { DartBadge } from '../DartBadge';
-import { QuantityText } from '../QuantityText';
+import { DartValueGrid } from '../round/DartValueGrid';
 
 interface DartMetricsProps {
   round: Round;
@@ -62,23 +60,11 @@ export function DartMetrics({
       aria-label={`Dart ${dartIndex + 1}: ${summary}`}
       style={stripStyles.strip}
     >
-      <DartBadge dartNumber={dartIndex + 1} />
-      <View style={styles.cells}>
-        {measurements.map(({ label, quantity }, index) => (
-          <View
-            key={index}
-            style={[styles.cell, isLargeText && styles.halfCell]}
-          >
-            <QuantityText
-              variant="numeral"
-              quantity={quantity ?? { amount: '–', unit: '' }}
-            />
-            <AppText variant="caption" color="textMuted">
-              {label}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      <DartValueGrid
+        dartNumber={dartIndex + 1}
+        values={measurements}
+        columnCount={isLargeText ? 2 : measurements.length}
+      />
     </Card>
   );
 }
@@ -86,17 +72,9 @@ export function DartMetrics({
 /** Exported so that the finding for all three darts takes the same space, and the picture stays still. */
 export const stripStyles = StyleSheet.create({
   strip: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
     minHeight: 64,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-});
-
-const styles = StyleSheet.create({
-  cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { flexGrow: 1, minWidth: '23%' },
-  halfCell: { minWidth: '50%' },
 });

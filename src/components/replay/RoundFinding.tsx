@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { describeFinding } from '../../coaching/finding';
-import { computeRoundCoaching } from '../../coaching/roundCoaching';
-import { useAppSelector } from '../../hooks/useStore';
+import { useRoundCoaching } from '../../hooks/round/useRoundCoaching';
 import type { Round, Units } from '../../storage/schemas';
-import { selectRounds } from '../../store/recordingsSlice';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { stripStyles } from './DartMetrics';
@@ -17,14 +14,10 @@ export function RoundFinding({
   round: Round;
   units: Units;
 }): ReactElement {
-  const { finding } = computeRoundCoaching(round, useAppSelector(selectRounds));
+  const { finding } = useRoundCoaching(round);
   return (
     <Card style={stripStyles.strip}>
-      <AppText variant="bodyStrong" style={styles.text}>
-        {describeFinding(finding, units)}
-      </AppText>
+      <AppText variant="bodyStrong">{describeFinding(finding, units)}</AppText>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ text: { flex: 1 } });

@@ -9,8 +9,8 @@ import {
   type DeltaSubject,
   type SubjectDeltas,
 } from '../../coaching/roundDeltas';
-import type { Units } from '../../storage/schemas';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import type { Units } from '../../storage/schemas';
 import { colors, spacing } from '../../theme';
 import { CircleAlert, CircleCheck } from '../../theme/icons';
 import { AppText } from '../AppText';

@@ -11,6 +11,7 @@ import {
   describeMetricValue,
   METRIC_EXPLANATIONS,
 } from '../../coaching/metricText';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Round, Units } from '../../storage/schemas';
 import { colors, radii, spacing } from '../../theme';
 import { ChevronDown, ChevronUp } from '../../theme/icons';
@@ -51,6 +52,7 @@ export function MetricRow({
   units,
 }: MetricRowProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
+  const isLargeText = useIsLargeText();
   const metric = round.metrics[metricName];
   const spread = metric && formatMetric(metricName, metric.spread, units);
   const valueText = describeMetricValue(round, metricName, units);
@@ -69,29 +71,31 @@ export function MetricRow({
         onPress={() => setIsExpanded(!isExpanded)}
         style={styles.row}
       >
-        <View style={styles.text}>
-          <AppText variant="bodyStrong">{METRIC_LABELS[metricName]}</AppText>
-          <AppText variant="detail" color="textMuted">
-            {isWeakPoint && (
-              <AppText variant="label" color="warning">
-                Weakest ·{' '}
-              </AppText>
-            )}
-            {valueText}
-          </AppText>
-        </View>
-        {metric && spread && (
-          <View style={styles.score}>
-            <QuantityText
-              quantity={{ ...spread, amount: `±${spread.amount}` }}
-              variant="numeral"
-            />
-            <SteadinessBar
-              fraction={1 - normalizeSpread(metricName, metric.spread)}
-              color={isWeakPoint ? colors.warning : colors.accentLight}
-            />
+        <View style={[styles.content, !isLargeText && styles.inlineContent]}>
+          <View style={!isLargeText && styles.text}>
+            <AppText variant="bodyStrong">{METRIC_LABELS[metricName]}</AppText>
+            <AppText variant="detail" color="textMuted">
+              {isWeakPoint && (
+                <AppText variant="label" color="warning">
+                  Weakest ·{' '}
+                </AppText>
+              )}
+              {valueText}
+            </AppText>
           </View>
-        )}
+          {metric && spread && (
+            <View style={isLargeText ? styles.wideScore : styles.score}>
+              <QuantityText
+                quantity={{ ...spread, amount: `±${spread.amount}` }}
+                variant="numeral"
+              />
+              <SteadinessBar
+                fraction={1 - normalizeSpread(metricName, metric.spread)}
+                color={isWeakPoint ? colors.warning : colors.accentLight}
+              />
+            </View>
+          )}
+        </View>
         <Chevron size={18} color={colors.textMuted} />
       </Touchable>
       {isExpanded && (
@@ -115,7 +119,14 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm + 2,
   },
+  content: { flex: 1 },
+  inlineContent: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   text: { flex: 1 },
+  wideScore: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   score: { alignItems: 'flex-end', gap: 2 },
   bar: { height: BAR_HEIGHT, borderRadius: radii.pill },
   track: { width: BAR_WIDTH, backgroundColor: colors.border },
