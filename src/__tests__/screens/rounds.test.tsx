@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createRounds } from '../support/factories';
+import { createRound, createRounds } from '../support/factories';
 import {
   getCurrentRouteName,
   openScreen,
@@ -28,6 +28,12 @@ describe('Rounds', () => {
     const [firstRow] = screen.getAllByRole('button', { name: /, consistency/ });
 
     expect(firstRow).toHaveAccessibleName(/round 2,/);
+  });
+
+  it('gives the year of an old round', async () => {
+    await openRounds({ rounds: [createRound({ localDay: '2020-03-14' })] });
+
+    expect(screen.getByText(/^14 Mar 2020, /)).toBeVisible();
   });
 
   it('opens a round', async () => {

@@ -1,4 +1,3 @@
-import moment from 'moment';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ROUND_LETTERS } from '../../replay/comparison';
@@ -7,6 +6,7 @@ import { colors, spacing } from '../../theme';
 import { ChevronDown } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { cardStyles } from '../Card';
+import { formatRoundTime } from '../round/formatRoundTime';
 import { Touchable } from '../Touchable';
 import { RoundLetter } from './RoundLetter';
 
@@ -32,9 +32,7 @@ export function RoundSlots({
           <View style={styles.heading}>
             <RoundLetter roundIndex={index} />
             <AppText variant="caption" color="textMuted" style={styles.date}>
-              {round.isSample
-                ? 'Illustration'
-                : moment(round.createdAt).format('D MMM, HH:mm')}
+              {formatRoundTime(round)}
             </AppText>
             <ChevronDown size={16} color={colors.textMuted} />
           </View>

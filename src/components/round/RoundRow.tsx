@@ -1,4 +1,3 @@
-import moment from 'moment';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QUALITY_LABELS } from '../../coaching/qualityText';
@@ -9,29 +8,28 @@ import { AppText } from '../AppText';
 import { cardStyles } from '../Card';
 import { IndexRing } from '../IndexRing';
 import { Touchable } from '../Touchable';
+import { formatRoundTime } from './formatRoundTime';
 
 interface RoundRowProps {
   round: Round;
-  /** A row without it is not a control. */
-  onPress?(): void;
-}
-
-function getDetails(round: Round): string[] {
-  return [
-    round.isSample
-      ? 'Illustration'
-      : moment(round.createdAt).format('D MMM, HH:mm'),
-    round.quality === 'usable' ? QUALITY_LABELS.usable : `Level ${round.level}`,
-  ];
+  onPress(): void;
 }
 
 export function RoundRow({ round, onPress }: RoundRowProps): ReactElement {
-  const details = getDetails(round);
-  const label = [round.name, `consistency ${round.consistencyIndex}`]
-    .concat(details)
-    .join(', ');
-  const content = (
-    <>
+  const details = [
+    formatRoundTime(round),
+    round.quality === 'usable' ? QUALITY_LABELS.usable : `Level ${round.level}`,
+  ];
+  return (
+    <Touchable
+      label={[
+        round.name,
+        `consistency ${round.consistencyIndex}`,
+        ...details,
+      ].join(', ')}
+      onPress={onPress}
+      style={[cardStyles.card, styles.row]}
+    >
       <View aria-hidden>
         <IndexRing
           consistencyIndex={round.consistencyIndex}
@@ -47,19 +45,6 @@ export function RoundRow({ round, onPress }: RoundRowProps): ReactElement {
           {details.join(' · ')}
         </AppText>
       </View>
-    </>
-  );
-  const style = [cardStyles.card, styles.row];
-  if (!onPress) {
-    return (
-      <View accessible role="group" aria-label={label} style={style}>
-        {content}
-      </View>
-    );
-  }
-  return (
-    <Touchable label={label} onPress={onPress} style={style}>
-      {content}
       <ChevronRight size={18} color={colors.textMuted} />
     </Touchable>
   );
