@@ -5,6 +5,7 @@ import {
   getVisibleText,
   openApp,
   openScreen,
+  pressButton,
   test,
 } from './support/fixtures';
 
@@ -55,22 +56,36 @@ test('Replay runs through the darts by itself', async ({ page }) => {
   });
 });
 
-test('a pinch zooms, a drag pans and a double tap resets', async ({ page }) => {
+test('a pinch zooms', async ({ page }) => {
   await openPausedReplay(page);
 
   await pinchOpen(page);
-  await expect(getButton(page, 'Reset zoom')).toBeVisible();
 
-  const zoomedPicture = await getPicture(page).screenshot();
+  await expect(getButton(page, 'Reset zoom')).toBeVisible();
+});
+
+test('a drag pans the zoomed picture', async ({ page }) => {
+  await openPausedReplay(page);
+  await pressButton(page, 'Zoom in');
+  await getButton(page, 'Reset zoom').waitFor();
   await getPicture(page).hover();
+  const zoomedPicture = await getPicture(page).screenshot();
+
   await page.mouse.down();
   await page.mouse.move(120, 250, { steps: 5 });
   await page.mouse.up();
-  expect((await getPicture(page).screenshot()).equals(zoomedPicture)).toBe(
-    false,
-  );
+
+  const pannedPicture = await getPicture(page).screenshot();
+  expect(pannedPicture.equals(zoomedPicture)).toBe(false);
+});
+
+test('a double tap resets the zoom', async ({ page }) => {
+  await openPausedReplay(page);
+  await pressButton(page, 'Zoom in');
+  await getButton(page, 'Reset zoom').waitFor();
 
   await getPicture(page).dblclick();
+
   await expect(getButton(page, 'Zoom in')).toBeVisible();
 });
 

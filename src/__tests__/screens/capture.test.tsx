@@ -188,21 +188,25 @@ describe('Recording', () => {
     expect(screen.getByLabelText('1 of 3 darts')).toBeOnTheScreen();
   });
 
-  it('stops 2 s after the third release', async () => {
-    const services = await openSetup();
-    await startRecording(services);
-    jest.useFakeTimers();
+  it.each([
+    [1699, 'Capture'],
+    [1700, 'Review'],
+  ])(
+    'stops 2 s after the third release: %d ms after its confirmation the route is %s',
+    async (elapsedMs, routeName) => {
+      const services = await openSetup();
+      await startRecording(services);
+      jest.useFakeTimers();
 
-    [2000, 5000, 8000].forEach(releaseMs =>
-      confirmThrow(services, releaseMs, 300),
-    );
-    await act(async () => jest.advanceTimersByTime(1699));
-    const routeBefore = getCurrentRouteName();
-    await act(async () => jest.advanceTimersByTime(1));
-    jest.useRealTimers();
+      [2000, 5000, 8000].forEach(releaseMs =>
+        confirmThrow(services, releaseMs, 300),
+      );
+      await act(async () => jest.advanceTimersByTime(elapsedMs));
+      jest.useRealTimers();
 
-    expect([routeBefore, getCurrentRouteName()]).toEqual(['Capture', 'Review']);
-  });
+      expect(getCurrentRouteName()).toBe(routeName);
+    },
+  );
 
   it('shows the full counter briefly when the third dart is confirmed late', async () => {
     const services = await openSetup();
