@@ -12,6 +12,14 @@ test('onboarding shows the choice of hand without scrolling', async ({
   });
 });
 
+test('Home shows the drill beside the latest round', async ({ page }) => {
+  await openApp(page, { seed: 'oneWeek' });
+
+  await expect(
+    page.getByRole('button', { name: /^Today’s drill/ }),
+  ).toBeInViewport({ ratio: 1 });
+});
+
 test('the paywall shows its last plan without scrolling', async ({ page }) => {
   await openApp(page, { seed: 'noRounds' });
 

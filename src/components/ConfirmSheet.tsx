@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -29,14 +27,8 @@ export function ConfirmSheet({
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onCancel}>
       <AppText color="textMuted">{message}</AppText>
-      <View style={styles.actions}>
-        <Button label={confirmLabel} variant={variant} onPress={onConfirm} />
-        <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
-      </View>
+      <Button label={confirmLabel} variant={variant} onPress={onConfirm} />
+      <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { gap: spacing.sm, marginTop: spacing.sm },
-});

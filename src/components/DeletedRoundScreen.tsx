@@ -10,6 +10,7 @@ export function DeletedRoundScreen({ title }: { title: string }): ReactElement {
   return (
     <Screen
       title={title}
+      layout="singleColumn"
       footer={<Button label="Go back" onPress={() => navigation.goBack()} />}
     >
       <StateMessage

@@ -31,8 +31,13 @@ export function NoticeToast(): ReactElement | null {
   if (!notice) {
     return null;
   }
+  const position = {
+    top: insets.top + spacing.sm,
+    left: insets.left + spacing.lg,
+    right: insets.right + spacing.lg,
+  };
   return (
-    <View style={[styles.toast, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.toast, position]}>
       <Touchable
         label={`${notice.title}. ${notice.message} Dismiss`}
         onPress={() => dispatch(noticeDismissed())}
@@ -44,5 +49,5 @@ export function NoticeToast(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  toast: { position: 'absolute', left: spacing.lg, right: spacing.lg },
+  toast: { position: 'absolute' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../theme';
-import { Circle, CircleCheck } from '../theme/icons';
+import { Circle, CircleCheck, type LucideIcon } from '../theme/icons';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -10,6 +10,8 @@ interface OptionRowProps {
   detail?: string;
   /** A prominent value at the end of the row, such as a price. */
   value?: string;
+  /** Illustrates the choice, at the end of the row. */
+  icon?: LucideIcon;
   isSelected: boolean;
   disabled?: boolean;
   onPress(): void;
@@ -20,6 +22,7 @@ export function OptionRow({
   title,
   detail,
   value,
+  icon: Icon,
   isSelected,
   disabled,
   onPress,
@@ -47,6 +50,7 @@ export function OptionRow({
         )}
       </View>
       {value !== undefined && <AppText variant="numeral">{value}</AppText>}
+      {Icon && <Icon size={24} strokeWidth={1.75} color={colors.accentLight} />}
     </Touchable>
   );
 }

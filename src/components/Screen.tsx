@@ -1,18 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsPhoneLandscape } from '../hooks/useIsPhoneLandscape';
 import { colors, MAX_CONTENT_WIDTH, spacing } from '../theme';
+import { ScreenColumn } from './ScreenColumn';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-interface ScreenProps extends ScreenHeaderProps {
-  /** `scroll` pads and scrolls the content. `fill` gives it the bare area, for a list. */
-  layout?: 'scroll' | 'fill';
+export interface ScreenProps extends ScreenHeaderProps {
+  /**
+   * `scroll` pads and scrolls the content. `singleColumn` does too, and keeps
+   * the footer under it in landscape. `fill` gives it the bare area, for a list.
+   */
+  layout?: 'scroll' | 'singleColumn' | 'fill';
+  /** Content that follows `children`, and in landscape stands beside them, above the footer. */
+  aside?: ReactNode;
   /** Actions that stay at the bottom: under the content, or beside it in landscape. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -21,12 +22,15 @@ interface ScreenProps extends ScreenHeaderProps {
 /** The frame of every screen: safe areas, header, content and footer, clear of the keyboard. */
 export function Screen({
   layout = 'scroll',
+  aside,
   footer,
   children,
   ...headerProps
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isLandscape = useIsPhoneLandscape();
+  const hasColumns =
+    isLandscape && layout !== 'singleColumn' && Boolean(aside || footer);
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -37,33 +41,23 @@ export function Screen({
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.fill, safeAreaPadding]}>
-        <View style={isLandscape ? styles.fill : styles.column}>
+        <View style={isLandscape ? styles.fill : styles.centeredColumn}>
           <ScreenHeader {...headerProps} />
-          <View style={[styles.fill, isLandscape && styles.row]}>
-            {layout === 'scroll' ? (
-              <ScrollView
-                tabIndex={0}
-                style={styles.fill}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
+          <View style={styles.columns}>
+            <ScreenColumn
+              isScrollable={layout !== 'fill'}
+              footer={!hasColumns && footer}
+            >
+              {children}
+              {!hasColumns && aside}
+            </ScreenColumn>
+            {hasColumns && (
+              <ScreenColumn
+                footer={footer}
+                style={[styles.side, Boolean(aside) && styles.wideSide]}
               >
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={styles.fill}>{children}</View>
-            )}
-            {footer && (
-              <ScrollView
-                bounces={false}
-                keyboardShouldPersistTaps="handled"
-                style={isLandscape ? styles.sideFooter : styles.bottomFooter}
-                contentContainerStyle={[
-                  styles.footer,
-                  isLandscape && styles.sideFooterContent,
-                ]}
-              >
-                {footer}
-              </ScrollView>
+                {aside}
+              </ScreenColumn>
             )}
           </View>
         </View>
@@ -75,31 +69,14 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  row: { flexDirection: 'row' },
-  column: {
+  centeredColumn: {
     flex: 1,
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
   },
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
-  },
-  bottomFooter: { flexGrow: 0, maxHeight: '50%' },
-  sideFooter: { flexGrow: 0, width: '34%' },
-  sideFooterContent: {
-    flexGrow: 1,
-    justifyContent: 'flex-end',
-    paddingLeft: 0,
-  },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-  },
+  columns: { flex: 1, flexDirection: 'row' },
+  // The columns share one margin.
+  side: { flex: 0.55, marginLeft: -spacing.lg },
+  wideSide: { flex: 1 },
 });

@@ -50,7 +50,13 @@ export function SegmentedControl<Value extends string | number>({
               isWrapped ? styles.halfSegment : styles.equalSegment,
             ]}
           >
-            <View style={[styles.thumb, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.thumb,
+                segment.isLocked && styles.lockedThumb,
+                isSelected && styles.selected,
+              ]}
+            >
               <AppText
                 variant="label"
                 color={isSelected ? 'text' : 'textMuted'}
@@ -87,6 +93,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     borderRadius: radii.control - 2,
   },
+  lockedThumb: { paddingHorizontal: spacing.xs },
   selected: { backgroundColor: colors.border },
   label: { flexShrink: 1 },
 });

@@ -24,17 +24,23 @@ export function StateMessage({
 }: StateMessageProps): ReactElement {
   const isLandscape = useIsPhoneLandscape();
   return (
-    <View style={[styles.container, isLandscape && styles.compact]}>
-      <SegmentRing size={isLandscape ? 88 : 120} fraction={0}>
-        <Icon size={40} strokeWidth={1.75} color={colors[iconColor]} />
-      </SegmentRing>
-      <View style={styles.text}>
-        <AppText role="heading" variant="headline" align="center">
-          {title}
-        </AppText>
-        <AppText color="textMuted" align="center">
-          {message}
-        </AppText>
+    <View style={[styles.container, isLandscape && styles.compactContainer]}>
+      <View style={[styles.message, isLandscape && styles.row]}>
+        <SegmentRing size={isLandscape ? 104 : 120} fraction={0}>
+          <Icon size={40} strokeWidth={1.75} color={colors[iconColor]} />
+        </SegmentRing>
+        <View style={styles.text}>
+          <AppText
+            role="heading"
+            variant="headline"
+            align={isLandscape ? 'left' : 'center'}
+          >
+            {title}
+          </AppText>
+          <AppText color="textMuted" align={isLandscape ? 'left' : 'center'}>
+            {message}
+          </AppText>
+        </View>
       </View>
       {children}
     </View>
@@ -49,6 +55,8 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingVertical: spacing.xl,
   },
-  compact: { gap: spacing.md, paddingVertical: spacing.sm },
-  text: { maxWidth: 320, gap: spacing.sm },
+  compactContainer: { gap: spacing.sm, paddingVertical: spacing.sm },
+  message: { maxWidth: '100%', alignItems: 'center', gap: spacing.xl },
+  row: { flexDirection: 'row' },
+  text: { flexShrink: 1, maxWidth: 320, gap: spacing.sm },
 });

@@ -11,7 +11,7 @@ import { useAppDispatch } from './useStore';
 
 export const ONBOARDING_STEPS = ['welcome', 'focus', 'camera'] as const;
 
-interface Onboarding {
+export interface Onboarding {
   stepIndex: number;
   preferences: Preferences;
   permission: CameraPermission;

@@ -21,7 +21,11 @@ export function CaptureScreen(): ReactElement {
       return <Screen title="Set up your phone" />;
     case 'denied':
       return (
-        <Screen title="Set up your phone" footer={<OpenSettingsButton />}>
+        <Screen
+          title="Set up your phone"
+          layout="singleColumn"
+          footer={<OpenSettingsButton />}
+        >
           <PermissionDeniedMessage />
         </Screen>
       );

@@ -1,20 +1,19 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '../components/Button';
 import { Comparison } from '../components/compare/Comparison';
 import { LockedComparison } from '../components/compare/LockedComparison';
 import { RoundPicker } from '../components/compare/RoundPicker';
 import { DeletedRoundScreen } from '../components/DeletedRoundScreen';
+import { RecordButton } from '../components/RecordButton';
 import { Screen } from '../components/Screen';
 import { StateMessage } from '../components/StateMessage';
 import { useComparedRounds } from '../hooks/replay/useComparedRounds';
 import { useProFeature } from '../hooks/useProFeature';
 import type { RootScreenProps } from '../navigation/routes';
 import { ROUND_LETTERS } from '../replay/comparison';
-import { Columns2, Video } from '../theme/icons';
+import { Columns2 } from '../theme/icons';
 
 export function CompareScreen({
   route,
-  navigation,
 }: RootScreenProps<'Compare'>): ReactElement {
   const { isUnlocked, openPaywall } = useProFeature('compare');
   const { first, second, choices, replaceRound } = useComparedRounds(
@@ -30,16 +29,7 @@ export function CompareScreen({
   }
   if (!second) {
     return (
-      <Screen
-        title="Compare"
-        footer={
-          <Button
-            icon={Video}
-            label="Record a round"
-            onPress={() => navigation.navigate('Capture')}
-          />
-        }
-      >
+      <Screen title="Compare" layout="singleColumn" footer={<RecordButton />}>
         <StateMessage
           icon={Columns2}
           title="Compare needs two rounds"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ExportForm } from '../components/export/ExportForm';
 import { DeletedRoundScreen } from '../components/DeletedRoundScreen';
+import { ExportForm } from '../components/export/ExportForm';
 import { RoundSpinner } from '../components/replay/RoundSpinner';
 import { Screen } from '../components/Screen';
 import { StateMessage } from '../components/StateMessage';

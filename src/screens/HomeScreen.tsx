@@ -5,12 +5,12 @@ import { DrillCard } from '../components/drills/DrillCard';
 import { EmptyHome } from '../components/home/EmptyHome';
 import { FocusCard } from '../components/home/FocusCard';
 import { LatestRoundCard } from '../components/home/LatestRoundCard';
-import { RecordButton } from '../components/RecordButton';
 import { Shortcuts } from '../components/home/Shortcuts';
 import { StreakChip } from '../components/home/StreakChip';
 import { WeeklyGoalCard } from '../components/home/WeeklyGoalCard';
 import { WeekStrip } from '../components/home/WeekStrip';
 import { IconButton } from '../components/IconButton';
+import { RecordButton } from '../components/RecordButton';
 import { Screen } from '../components/Screen';
 import { useHome } from '../hooks/home/useHome';
 import { spacing } from '../theme';
@@ -33,6 +33,15 @@ export function HomeScreen(): ReactElement {
           />
         </>
       }
+      aside={
+        <>
+          <DrillCard drill={home.drill} heading="Today’s drill" />
+          <Shortcuts />
+          {home.latestRound && (
+            <WeekStrip days={home.weekDays} today={home.today} />
+          )}
+        </>
+      }
       footer={<RecordButton />}
     >
       {home.latestRound ? (
@@ -52,11 +61,6 @@ export function HomeScreen(): ReactElement {
         </>
       ) : (
         <EmptyHome />
-      )}
-      <DrillCard drill={home.drill} heading="Today’s drill" />
-      <Shortcuts />
-      {home.latestRound && (
-        <WeekStrip days={home.weekDays} today={home.today} />
       )}
     </Screen>
   );

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { IconButton } from '../components/IconButton';
-import { DartMetrics } from '../components/replay/DartMetrics';
 import { DeletedRoundScreen } from '../components/DeletedRoundScreen';
+import { ExportButton } from '../components/export/ExportButton';
+import { DartMetrics } from '../components/replay/DartMetrics';
 import { ReplayPlayer } from '../components/replay/ReplayPlayer';
 import { RoundSpinner } from '../components/replay/RoundSpinner';
 import { Screen } from '../components/Screen';
@@ -13,10 +12,9 @@ import type { RootScreenProps } from '../navigation/routes';
 import type { Round } from '../storage/schemas';
 import { selectPreferences } from '../store/profileSlice';
 import { selectRoundById } from '../store/roundSelectors';
-import { FileWarning, Share } from '../theme/icons';
+import { FileWarning } from '../theme/icons';
 
 function RoundReplay({ round }: { round: Round }): ReactElement {
-  const navigation = useNavigation();
   const { units } = useAppSelector(selectPreferences);
   const { playback, isUnavailable } = useRoundPlayback(round, {
     autoplay: true,
@@ -24,14 +22,9 @@ function RoundReplay({ round }: { round: Round }): ReactElement {
 
   if (isUnavailable) {
     return (
-      <Screen title="Replay">
-        <StateMessage
-          icon={FileWarning}
-          iconColor="warning"
-          title="This round can’t be replayed"
-          message="Its movement data can’t be read. Your numbers are still here."
-        />
-        {round.darts.map((dart, dartIndex) => (
+      <Screen
+        title="Replay"
+        aside={round.darts.map((dart, dartIndex) => (
           <DartMetrics
             key={dart.index}
             round={round}
@@ -39,6 +32,13 @@ function RoundReplay({ round }: { round: Round }): ReactElement {
             units={units}
           />
         ))}
+      >
+        <StateMessage
+          icon={FileWarning}
+          iconColor="warning"
+          title="This round can’t be replayed"
+          message="Its movement data can’t be read. Your numbers are still here."
+        />
       </Screen>
     );
   }
@@ -46,13 +46,7 @@ function RoundReplay({ round }: { round: Round }): ReactElement {
     <Screen
       title="Replay"
       layout="fill"
-      actions={
-        <IconButton
-          icon={Share}
-          label="Export"
-          onPress={() => navigation.navigate('Export', { roundId: round.id })}
-        />
-      }
+      actions={<ExportButton roundId={round.id} />}
     >
       {playback ? (
         <ReplayPlayer round={round} playback={playback} units={units} />

@@ -50,7 +50,12 @@ export function RoundsScreen(): ReactElement {
 
   if (items.length === 0) {
     return (
-      <Screen variant="tab" title="Rounds" footer={<RecordButton />}>
+      <Screen
+        variant="tab"
+        title="Rounds"
+        layout="singleColumn"
+        footer={<RecordButton />}
+      >
         <StateMessage
           icon={ListVideo}
           title="Your rounds will be here"

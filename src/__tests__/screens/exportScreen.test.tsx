@@ -174,6 +174,16 @@ describe('Export', () => {
   it('offers no video export after the video was removed', async () => {
     await openExport(null, 0);
 
-    expect(screen.getByRole('button', { name: 'Share video' })).toBeDisabled();
+    expect(screen.queryByRole('button', { name: 'Share video' })).toBeNull();
+  });
+
+  it('leads to the data package after the video was removed', async () => {
+    await openExport('yearly', 0);
+
+    await pressButton('See the data package');
+
+    expect(
+      screen.getByRole('button', { name: 'Share data package' }),
+    ).toBeEnabled();
   });
 });

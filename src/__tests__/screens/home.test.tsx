@@ -8,6 +8,7 @@ import {
   pressButton,
   renderApp,
 } from '../support/renderApp';
+import { createRoundWithDarts } from '../support/roundFactories';
 
 describe('Home without rounds', () => {
   it('opens the sample round', async () => {
@@ -52,6 +53,14 @@ describe('Home with rounds', () => {
     expect(navigationRef.getCurrentRoute()?.params).toEqual({
       roundId: 'round-2',
     });
+  });
+
+  it('names the latest weak point until there is a trend', async () => {
+    await renderApp({
+      rounds: [createRoundWithDarts({ releaseY: [100, 100, 104] })],
+    });
+
+    expect(screen.getByText('Work on your release')).toBeOnTheScreen();
   });
 
   it('shows the streak', async () => {

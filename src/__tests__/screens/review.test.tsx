@@ -159,6 +159,12 @@ describe('Processing', () => {
     analyzeVideo.mockReturnValue(new Promise(() => {}));
   });
 
+  it('says what it is doing before the first progress report', async () => {
+    await recordVideo();
+
+    expect(screen.getByText('Finding you in the video')).toBeOnTheScreen();
+  });
+
   it('shows the progress that the analysis reports', async () => {
     await recordVideo();
 

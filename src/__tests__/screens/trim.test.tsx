@@ -114,7 +114,7 @@ describe('manual trim', () => {
     await recordVideo(NO_AUTO_TRIMS);
     await confirmTrim();
 
-    await pressButton('Adjust the window');
+    await pressButton('Trim again');
     await confirmTrim();
 
     expect(await screen.findByText('Good')).toBeOnTheScreen();

@@ -76,10 +76,10 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     flexBasis: 0,
-    minHeight: 190,
+    minHeight: '42%',
     overflow: 'hidden',
     borderRadius: radii.card,
-    backgroundColor: colors.surfaceRaised,
+    backgroundColor: colors.surface,
   },
   fullScreen: StyleSheet.absoluteFill,
   picture: { flex: 1 },

@@ -8,7 +8,7 @@ export function PermissionDeniedMessage(): ReactElement {
       icon={CameraOff}
       iconColor="warning"
       title="Camera access is off"
-      message="Throwprint needs the camera to see your throw. Allow Camera in Settings, then come back."
+      message="Throwprint needs the camera to see your throw. Turn on Camera in Settings, then come back here."
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, {
   Circle,
   Ellipse,
@@ -17,13 +17,14 @@ const HEIGHT = 96;
 
 interface PlacementDiagramProps {
   hand: Hand;
-  width: number;
+  /** Gives the size. The drawing is centred in it. */
+  style: StyleProp<ViewStyle>;
 }
 
 /** The player, board and phone from above. The phone is on the throwing-arm side. */
 export function PlacementDiagram({
   hand,
-  width,
+  style,
 }: PlacementDiagramProps): ReactElement {
   const isRightHanded = hand === 'R';
   const mirrorX = (x: number): number => (isRightHanded ? x : WIDTH - x);
@@ -32,10 +33,12 @@ export function PlacementDiagram({
       accessible
       role="img"
       aria-label={`From above: the phone stands 2 to 3 metres to your ${isRightHanded ? 'right' : 'left'}, level with the throwing line.`}
+      style={style}
     >
       <Svg
-        width={width}
-        height={(width * HEIGHT) / WIDTH}
+        width="100%"
+        height="100%"
+        style={StyleSheet.absoluteFill}
         viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
         aria-hidden
       >
@@ -101,7 +104,7 @@ export function PlacementDiagram({
           <Text x={mirrorX(66)} y={93}>
             Phone
           </Text>
-          <Text x={mirrorX(118)} y={49}>
+          <Text x={mirrorX(117)} y={49}>
             Board
           </Text>
         </G>

@@ -78,7 +78,7 @@ export function RecordingPanel({
       </View>
       <Button
         label="Stop"
-        variant="secondary"
+        variant="danger"
         icon={Square}
         onPress={capture.stopRecording}
       />

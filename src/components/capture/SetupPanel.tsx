@@ -47,12 +47,12 @@ export function SetupPanel({
           />
         )}
         <Card style={styles.placement}>
-          <PlacementDiagram hand={hand} width={104} />
+          <PlacementDiagram hand={hand} style={styles.diagram} />
           <View style={styles.placementText}>
             <AppText variant="bodyStrong">Side-on, hip height</AppText>
             <AppText variant="detail" color="textMuted">
-              On your {hand === 'R' ? 'right' : 'left'}. Same target and stance
-              for all three.
+              2–3 m to your {hand === 'R' ? 'right' : 'left'}. Same target and
+              stance for all three.
             </AppText>
           </View>
         </Card>
@@ -91,12 +91,14 @@ export function SetupPanel({
 
 const styles = StyleSheet.create({
   scroll: { flexShrink: 1 },
-  content: { gap: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.sm },
   placement: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
   },
+  diagram: { width: '40%', minHeight: 84, alignSelf: 'stretch' },
   placementText: { flex: 1, gap: 2 },
 });

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useFootage } from '../../hooks/replay/useFootage';
 import { usePlayback } from '../../hooks/replay/usePlayback';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { useProFeature } from '../../hooks/useProFeature';
 import { useAppSelector } from '../../hooks/useStore';
 import { describeComparison } from '../../replay/comparison';
@@ -37,10 +38,19 @@ export function Comparison({
   );
   const playback = usePlayback(footages, { autoplay: true });
   const isUnavailable = !footages && !first.isLoading && !second.isLoading;
+  const isLandscape = useIsPhoneLandscape();
+
+  const summary = (
+    <>
+      <AppText variant="heading">{describeComparison(rounds)}</AppText>
+      <RoundSlots rounds={rounds} onChange={onChangeRound} />
+    </>
+  );
 
   return (
     <Screen
       title="Compare"
+      aside={isLandscape && summary}
       footer={
         playback && (
           <>
@@ -54,8 +64,7 @@ export function Comparison({
         )
       }
     >
-      <AppText variant="heading">{describeComparison(rounds)}</AppText>
-      <RoundSlots rounds={rounds} onChange={onChangeRound} />
+      {!isLandscape && summary}
       {playback && <ComparisonPlayer playback={playback} />}
       {!playback && !isUnavailable && <RoundSpinner />}
       {isUnavailable && (

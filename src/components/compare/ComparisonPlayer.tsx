@@ -68,7 +68,6 @@ export function ComparisonPlayer({
             <RoundLetter roundIndex={1} />
           </View>
         </View>
-
         <AppText
           variant="caption"
           color="textMuted"

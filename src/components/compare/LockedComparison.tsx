@@ -6,6 +6,7 @@ import { createFootage } from '../../replay/footage';
 import { getSample } from '../../storage/sample';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { Card } from '../Card';
 import { ProPrompt } from '../ProPrompt';
 import { PictureView } from '../replay/PictureView';
 import { Screen } from '../Screen';
@@ -28,34 +29,39 @@ export function LockedComparison({
   return (
     <Screen
       title="Compare"
+      aside={<ProPrompt feature="compare" />}
       footer={<Button label="Unlock with PRO" onPress={onUnlock} />}
     >
-      <View style={styles.content}>
-        <ProPrompt feature="compare">
-          <View onLayout={onLayout} style={styles.preview}>
-            {size.width > 0 && (
-              <PictureView
-                draw={canvas =>
-                  drawPathOverlay(canvas, {
-                    footages: [footage, footage],
-                    dartIndexes: PREVIEW_DART_INDEXES,
-                    offsetMs: 0,
-                    size,
-                  })
-                }
-              />
-            )}
-          </View>
-          <AppText variant="caption" color="textMuted" align="center">
-            An example, from the sample round
-          </AppText>
-        </ProPrompt>
-      </View>
+      <Card style={styles.card}>
+        <View
+          accessible
+          role="img"
+          aria-label="Two arms and their hand paths, overlaid in two colours"
+          onLayout={onLayout}
+          style={styles.preview}
+        >
+          {size.width > 0 && (
+            <PictureView
+              draw={canvas =>
+                drawPathOverlay(canvas, {
+                  footages: [footage, footage],
+                  dartIndexes: PREVIEW_DART_INDEXES,
+                  offsetMs: 0,
+                  size,
+                })
+              }
+            />
+          )}
+        </View>
+        <AppText variant="caption" color="textMuted" align="center">
+          An example, from the sample round
+        </AppText>
+      </Card>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center' },
-  preview: { height: 240 },
+  card: { flexGrow: 1 },
+  preview: { flexGrow: 1, minHeight: 200 },
 });

@@ -1,8 +1,5 @@
 import type { ReactElement } from 'react';
 import { ChartNoAxesColumn, PersonStanding, Spline } from '../../theme/icons';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { HandPathsArt } from '../HandPathsArt';
 import { ListCard } from '../ListCard';
 import { ListRow } from '../ListRow';
 import { ProPrompt } from '../ProPrompt';
@@ -13,19 +10,9 @@ export function DataContents({
 }: {
   isUnlocked: boolean;
 }): ReactElement {
-  const picture = <HandPathsArt height={112} />;
   return (
     <>
-      {isUnlocked ? (
-        <Card>
-          {picture}
-          <AppText variant="detail" color="textMuted" align="center">
-            A ZIP of three JSON files, for you or your coach. It holds no video.
-          </AppText>
-        </Card>
-      ) : (
-        <ProPrompt feature="dataExport">{picture}</ProPrompt>
-      )}
+      {!isUnlocked && <ProPrompt feature="dataExport" />}
       <ListCard>
         <ListRow
           icon={ChartNoAxesColumn}

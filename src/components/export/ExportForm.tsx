@@ -4,13 +4,17 @@ import { usePlaybackValue } from '../../hooks/replay/usePlayback';
 import { useProFeature } from '../../hooks/useProFeature';
 import type { Playback } from '../../replay/playback/Playback';
 import type { Round } from '../../storage/schemas';
-import { Share } from '../../theme/icons';
+import { Share, VideoOff } from '../../theme/icons';
 import { Button } from '../Button';
+import { DISK_FULL_ADVICE, PROBLEM_TITLES } from '../replay/playbackText';
 import { Screen } from '../Screen';
 import { SegmentedControl } from '../SegmentedControl';
+import { StateMessage } from '../StateMessage';
 import { DataContents } from './DataContents';
+import { DataPreview } from './DataPreview';
 import { ExportStatus } from './ExportStatus';
 import { VideoOptions } from './VideoOptions';
+import { VideoPreview } from './VideoPreview';
 
 const SHARE_LABELS: Record<ExportFormat, string> = {
   video: 'Share video',
@@ -27,17 +31,59 @@ export function ExportForm({ round, playback }: ExportFormProps): ReactElement {
   const dataExport = useProFeature('dataExport');
   const hasWatermark = !useProFeature('cleanVideoExport').isUnlocked;
   const speed = usePlaybackValue(playback, state => state.speed);
-  const problem = usePlaybackValue(playback, state => state.problems[0]);
+  const problem = usePlaybackValue(playback, state =>
+    format === 'video' ? state.problems[0] : null,
+  );
   const { state, shareExport, cancelExport } = useExport(
     round,
     playback.footages[0],
     { format, speed, hasWatermark },
   );
 
+  const renderPreview = (): ReactElement => {
+    if (problem) {
+      return (
+        <StateMessage
+          icon={VideoOff}
+          title={PROBLEM_TITLES[problem]}
+          message={
+            problem === 'diskFull'
+              ? DISK_FULL_ADVICE
+              : 'This round can only be exported as a data package.'
+          }
+        />
+      );
+    }
+    return format === 'video' ? (
+      <VideoPreview
+        playback={playback}
+        speed={speed}
+        hasWatermark={hasWatermark}
+      />
+    ) : (
+      <DataPreview />
+    );
+  };
+
+  const details =
+    format === 'video' ? (
+      <VideoOptions playback={playback} hasWatermark={hasWatermark} />
+    ) : (
+      <DataContents isUnlocked={dataExport.isUnlocked} />
+    );
+
   const renderAction = (): ReactElement => {
     if (state.status === 'creating') {
       return (
         <Button variant="secondary" label="Cancel" onPress={cancelExport} />
+      );
+    }
+    if (problem) {
+      return (
+        <Button
+          label="See the data package"
+          onPress={() => setFormat('data')}
+        />
       );
     }
     if (format === 'data' && !dataExport.isUnlocked) {
@@ -49,7 +95,6 @@ export function ExportForm({ round, playback }: ExportFormProps): ReactElement {
       <Button
         icon={Share}
         label={SHARE_LABELS[format]}
-        disabled={format === 'video' && problem !== null}
         isBusy={state.status === 'sharing'}
         onPress={shareExport}
       />
@@ -59,6 +104,8 @@ export function ExportForm({ round, playback }: ExportFormProps): ReactElement {
   return (
     <Screen
       title="Export"
+      layout={problem ? 'singleColumn' : 'scroll'}
+      aside={!problem && details}
       footer={
         <>
           <ExportStatus state={state} />
@@ -79,16 +126,7 @@ export function ExportForm({ round, playback }: ExportFormProps): ReactElement {
         value={format}
         onChange={setFormat}
       />
-      {format === 'video' ? (
-        <VideoOptions
-          playback={playback}
-          problem={problem}
-          speed={speed}
-          hasWatermark={hasWatermark}
-        />
-      ) : (
-        <DataContents isUnlocked={dataExport.isUnlocked} />
-      )}
+      {renderPreview()}
     </Screen>
   );
 }

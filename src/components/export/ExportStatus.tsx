@@ -1,8 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { ExportOutcome, ExportState } from '../../hooks/replay/useExport';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
-import { spacing } from '../../theme';
 import {
   CircleAlert,
   CircleCheck,
@@ -10,10 +8,8 @@ import {
   Info,
   VideoOff,
 } from '../../theme/icons';
-import { AppText } from '../AppText';
 import { Banner } from '../Banner';
-import { Card } from '../Card';
-import { ProgressBar } from '../ProgressBar';
+import { ProgressCard } from '../ProgressCard';
 
 const OUTCOME_BANNERS: Record<ExportOutcome, ComponentProps<typeof Banner>> = {
   shared: { tone: 'success', icon: CircleCheck, title: 'Export shared' },
@@ -45,25 +41,7 @@ const OUTCOME_BANNERS: Record<ExportOutcome, ComponentProps<typeof Banner>> = {
 
 function ExportProgress({ percent }: { percent: number }): ReactElement {
   useKeepAwake();
-  return (
-    <Card
-      accessible
-      role="progressbar"
-      aria-label="Preparing your export"
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.card}
-    >
-      <View style={styles.row}>
-        <AppText variant="bodyStrong" style={styles.title}>
-          Preparing your export
-        </AppText>
-        <AppText variant="numeral">{percent}%</AppText>
-      </View>
-      <ProgressBar percent={percent} />
-    </Card>
-  );
+  return <ProgressCard title="Preparing your export" percent={percent} />;
 }
 
 /** The progress of a running export, or how the last one ended. */
@@ -80,9 +58,3 @@ export function ExportStatus({
   }
   return <ExportProgress percent={state.percent} />;
 }
-
-const styles = StyleSheet.create({
-  card: { paddingTop: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
-});

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { SAMPLE_ID } from '../../storage/sample';
 import { spacing } from '../../theme';
 import { CirclePlay } from '../../theme/icons';
@@ -11,9 +12,10 @@ import { HandPathsArt } from '../HandPathsArt';
 
 export function EmptyHome(): ReactElement {
   const navigation = useNavigation();
+  const isLandscape = useIsPhoneLandscape();
   return (
     <Card style={styles.card}>
-      <HandPathsArt height={96} />
+      <HandPathsArt height={isLandscape ? 64 : 112} />
       <View style={styles.text}>
         <AppText role="heading" variant="headline" align="center">
           No rounds yet
@@ -35,6 +37,6 @@ export function EmptyHome(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
+  card: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   text: { alignSelf: 'center', maxWidth: 300, gap: spacing.sm },
 });

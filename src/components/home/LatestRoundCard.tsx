@@ -3,11 +3,15 @@ import moment from 'moment';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from '../../analysis/statistics';
+import { METRIC_AREAS } from '../../coaching/areas';
+import type { Finding } from '../../coaching/finding';
 import { addDays, formatDate, type LocalDay } from '../../coaching/localDay';
 import { INDEX_SERIES } from '../../coaching/series';
 import type { Trend } from '../../coaching/trend';
 import { describeTrend } from '../../coaching/trendText';
+import { useRoundCoaching } from '../../hooks/round/useRoundCoaching';
 import { useElementSize } from '../../hooks/useElementSize';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import type { Round } from '../../storage/schemas';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -27,6 +31,16 @@ function describeRoundTime(round: Round, today: LocalDay): string {
     : formatDate(round.localDay, today);
 }
 
+/** Until there is a trend, the latest round's weak point is the news. */
+function getHeadline(indexTrend: Trend, finding: Finding): string {
+  if (indexTrend.status !== 'pending') {
+    return describeTrend(INDEX_SERIES, indexTrend);
+  }
+  return finding.kind === 'weakPoint'
+    ? `Work on your ${METRIC_AREAS[finding.metricName]}`
+    : 'No real weak point';
+}
+
 interface LatestRoundCardProps {
   round: Round;
   indexTrend: Trend;
@@ -42,7 +56,14 @@ export function LatestRoundCard({
   const navigation = useNavigation();
   const [{ width }, onLayout] = useElementSize();
   const { id, consistencyIndex, level } = round;
-  const headline = describeTrend(INDEX_SERIES, indexTrend);
+  const headline = getHeadline(indexTrend, useRoundCoaching(round).finding);
+  const ringSize = useIsPhoneLandscape()
+    ? RING_SIZE_RANGE.min
+    : clamp(
+        Math.round(width * RING_WIDTH_FRACTION),
+        RING_SIZE_RANGE.min,
+        RING_SIZE_RANGE.max,
+      );
   const time = `Last round, ${describeRoundTime(round, today)}`;
   return (
     <Touchable
@@ -55,11 +76,7 @@ export function LatestRoundCard({
         consistencyIndex={consistencyIndex}
         level={level}
         isAnimated
-        size={clamp(
-          Math.round(width * RING_WIDTH_FRACTION),
-          RING_SIZE_RANGE.min,
-          RING_SIZE_RANGE.max,
-        )}
+        size={ringSize}
       />
       <View style={styles.text}>
         <AppText

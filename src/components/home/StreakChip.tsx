@@ -7,7 +7,7 @@ import { AppText } from '../AppText';
 
 export function StreakChip({ dayCount }: { dayCount: number }): ReactElement {
   const text = formatCount(dayCount, 'day');
-  const isAlive = dayCount > 0;
+  const isActive = dayCount > 0;
   return (
     <View
       accessible
@@ -15,10 +15,10 @@ export function StreakChip({ dayCount }: { dayCount: number }): ReactElement {
       aria-label={`Streak: ${text}`}
       style={styles.chip}
     >
-      <Flame size={16} color={isAlive ? colors.warning : colors.textMuted} />
+      <Flame size={16} color={isActive ? colors.warning : colors.textMuted} />
       <AppText
         variant="label"
-        color={isAlive ? 'text' : 'textMuted'}
+        color={isActive ? 'text' : 'textMuted'}
         maxFontSizeMultiplier={1.5}
       >
         {text}

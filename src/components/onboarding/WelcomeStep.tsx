@@ -1,29 +1,48 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Hand } from '../../analysis/types';
 import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { ButtonRow } from '../ButtonRow';
 import { HandPathsArt } from '../HandPathsArt';
 import { OptionRow } from '../OptionRow';
+import { StepScreen, type StepProps } from './StepScreen';
 
 const QUESTION = 'Which hand do you throw with?';
 
-interface WelcomeStepProps {
-  hand: Hand;
-  onChange(hand: Hand): void;
-}
-
-export function WelcomeStep({
-  hand,
-  onChange,
-}: WelcomeStepProps): ReactElement {
+function HandQuestion({
+  onboarding: { preferences, changePreferences },
+}: StepProps): ReactElement {
   const isLandscape = useIsPhoneLandscape();
   return (
-    <>
-      <View style={styles.hero}>
-        {!isLandscape && <HandPathsArt height={112} />}
+    <View style={[styles.question, isLandscape && styles.centered]}>
+      <AppText variant="heading">{QUESTION}</AppText>
+      <View role="radiogroup" aria-label={QUESTION}>
+        <ButtonRow minCellWidth={84}>
+          <OptionRow
+            title="Left"
+            isSelected={preferences.hand === 'L'}
+            onPress={() => changePreferences({ hand: 'L' })}
+          />
+          <OptionRow
+            title="Right"
+            isSelected={preferences.hand === 'R'}
+            onPress={() => changePreferences({ hand: 'R' })}
+          />
+        </ButtonRow>
+      </View>
+    </View>
+  );
+}
+
+export function WelcomeStep({ onboarding }: StepProps): ReactElement {
+  return (
+    <StepScreen
+      onboarding={onboarding}
+      aside={<HandQuestion onboarding={onboarding} />}
+    >
+      <View style={[styles.hero, styles.centered]}>
+        <HandPathsArt height={112} />
         <AppText role="heading" variant="display" align="center">
           Throwprint
         </AppText>
@@ -32,31 +51,13 @@ export function WelcomeStep({
           what to work on.
         </AppText>
       </View>
-      <AppText variant="heading">{QUESTION}</AppText>
-      <View role="radiogroup" aria-label={QUESTION}>
-        <ButtonRow minCellWidth={84}>
-          <OptionRow
-            title="Left"
-            isSelected={hand === 'L'}
-            onPress={() => onChange('L')}
-          />
-          <OptionRow
-            title="Right"
-            isSelected={hand === 'R'}
-            onPress={() => onChange('R')}
-          />
-        </ButtonRow>
-      </View>
-    </>
+    </StepScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingBottom: spacing.lg,
-  },
-  tagline: { maxWidth: 270, alignSelf: 'center' },
+  centered: { flexGrow: 1, justifyContent: 'center' },
+  hero: { gap: spacing.sm, paddingBottom: spacing.lg },
+  tagline: { maxWidth: 340, alignSelf: 'center' },
+  question: { gap: spacing.md },
 });

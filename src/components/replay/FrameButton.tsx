@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { ProFeatureAccess } from '../../hooks/useProFeature';
 import type { LucideIcon } from '../../theme/icons';
 import { IconButton } from '../IconButton';
-import { LockMark } from './LockMark';
+import { LockMark } from '../LockMark';
 
 interface FrameButtonProps {
   icon: LucideIcon;

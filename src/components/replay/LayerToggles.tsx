@@ -12,8 +12,8 @@ import {
   type LucideIcon,
 } from '../../theme/icons';
 import { AppText } from '../AppText';
+import { LockMark } from '../LockMark';
 import { Touchable } from '../Touchable';
-import { LockMark } from './LockMark';
 
 const TOGGLES: {
   layer: Layer;
@@ -87,7 +87,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm - 2 },
   toggle: {
     flexGrow: 1,
-
     alignItems: 'center',
     justifyContent: 'center',
     gap: 1,

@@ -5,6 +5,7 @@ import { useLayers } from '../../hooks/replay/useLayers';
 import { usePlaybackValue } from '../../hooks/replay/usePlayback';
 import { useElementSize } from '../../hooks/useElementSize';
 import { useProFeature } from '../../hooks/useProFeature';
+import { useScrollOverflow } from '../../hooks/useScrollOverflow';
 import type { Playback } from '../../replay/playback/Playback';
 import { SAMPLE_ID } from '../../storage/sample';
 import type { Round, Units } from '../../storage/schemas';
@@ -39,6 +40,7 @@ export function ReplayPlayer({
   const layerControls = useLayers(frameByFrame);
   const selection = usePlaybackValue(playback, state => state.selection);
   const problem = usePlaybackValue(playback, state => state.problems[0]);
+  const [isOverflowing, measuringProps] = useScrollOverflow();
   const isWide = size.width > size.height * WIDE_ASPECT_RATIO;
 
   const stage = (
@@ -53,7 +55,11 @@ export function ReplayPlayer({
     <View onLayout={onLayout} style={styles.player}>
       {isWide && <View style={styles.widePicture}>{stage}</View>}
       <View style={styles.column}>
-        <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <ScrollView
+          {...measuringProps}
+          tabIndex={0}
+          contentContainerStyle={styles.content}
+        >
           <DartSelector playback={playback} selections={[0, 1, 2, 'all']} />
           {problem && <VideoProblemBanner problem={problem} />}
           {!isWide && stage}
@@ -75,7 +81,7 @@ export function ReplayPlayer({
             />
           )}
         </ScrollView>
-        <View style={styles.controls}>
+        <View style={[styles.controls, isOverflowing && styles.divider]}>
           <Scrubber
             playback={playback}
             color={
@@ -101,5 +107,11 @@ const styles = StyleSheet.create({
   widePicture: { flex: 1 },
   column: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.sm },
-  controls: { gap: spacing.sm, paddingTop: spacing.sm },
+  controls: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: 'transparent',
+  },
+  divider: { borderTopColor: colors.surfaceRaised },
 });

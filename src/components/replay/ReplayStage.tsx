@@ -89,7 +89,7 @@ export function ReplayStage({
 const styles = StyleSheet.create({
   stage: {
     flexGrow: 1,
-    minHeight: 256,
+    minHeight: 224,
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: colors.surface,

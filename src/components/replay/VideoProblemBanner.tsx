@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { VideoProblem } from '../../replay/playback/FrameCache';
 import { HardDrive, VideoOff } from '../../theme/icons';
 import { Banner } from '../Banner';
-import { PROBLEM_TITLES } from './playbackText';
+import { DISK_FULL_ADVICE, PROBLEM_TITLES } from './playbackText';
 
 interface VideoProblemBannerProps {
   problem: VideoProblem;
@@ -26,7 +26,7 @@ export function VideoProblemBanner({
       }
       message={
         isDiskFull
-          ? 'Free some space on your phone, then open this again.'
+          ? DISK_FULL_ADVICE
           : 'The skeleton and your numbers are still here.'
       }
     />

@@ -18,6 +18,9 @@ export const PROBLEM_TITLES: Record<VideoProblem, string> = {
   diskFull: 'No space to load the video',
 };
 
+export const DISK_FULL_ADVICE =
+  'Free some space on your phone, then open this again.';
+
 /** Formats a time from the release with its sign: "−120 ms", "0 ms", "+8 ms". */
 export function formatOffset(offsetMs: number): string {
   return `${addPlusSign(formatNumber(offsetMs, 0))} ms`;

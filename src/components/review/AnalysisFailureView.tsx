@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { AnalysisFailure } from '../../hooks/review/useAnalysis';
 import { VideoOff } from '../../theme/icons';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { Screen } from '../Screen';
 import { StateMessage } from '../StateMessage';
 
@@ -42,15 +43,16 @@ export function AnalysisFailureView({
   return (
     <Screen
       title="Your recording"
+      layout="singleColumn"
       footer={
-        <>
+        <ButtonRow minCellWidth={200}>
           {canRetry && <Button label="Try again" onPress={onRetryAnalysis} />}
           <Button
             label="Record again"
             variant={canRetry ? 'secondary' : 'primary'}
             onPress={onRecordAgain}
           />
-        </>
+        </ButtonRow>
       }
     >
       <StateMessage

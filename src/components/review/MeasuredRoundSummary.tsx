@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MeasuredRound } from '../../analysis/types';
 import { formatClock } from '../../capture/formatClock';
+import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { IndexRing } from '../IndexRing';
-import { spacing } from '../../theme';
 
 interface MeasuredRoundSummaryProps {
   round: MeasuredRound;

@@ -6,7 +6,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { HandPathsArt } from '../HandPathsArt';
 import { ListCard } from '../ListCard';
-import { ProgressBar } from '../ProgressBar';
+import { ProgressCard } from '../ProgressCard';
 import { Screen } from '../Screen';
 import { MeasuredRoundSummary } from './MeasuredRoundSummary';
 
@@ -25,56 +25,45 @@ export function ProcessingView({
   return (
     <Screen
       variant="plain"
+      aside={
+        <>
+          <ProgressCard
+            label="Analysis"
+            title={
+              percent === 0 ? 'Finding you in the video' : 'Following your arm'
+            }
+            percent={percent}
+          />
+          {showsRounds && rounds.length > 0 && (
+            <ListCard>
+              {rounds
+                .map((round, index) => (
+                  <MeasuredRoundSummary
+                    key={round.startMs}
+                    round={round}
+                    roundNumber={index + 1}
+                  />
+                ))
+                .reverse()}
+            </ListCard>
+          )}
+        </>
+      }
       footer={<Button label="Cancel" variant="secondary" onPress={onCancel} />}
     >
-      <View style={styles.content}>
+      <View style={styles.hero}>
         <HandPathsArt height={112} />
-        <View style={styles.text}>
-          <AppText role="heading" variant="title" align="center">
-            Measuring your throws
-          </AppText>
-          <AppText color="textMuted" align="center">
-            Time to fetch your darts.
-          </AppText>
-        </View>
-        <View
-          accessible
-          role="progressbar"
-          aria-label="Analysis"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={styles.text}
-        >
-          <ProgressBar percent={percent} />
-          <AppText variant="numeral" align="center">
-            {percent}%
-          </AppText>
-        </View>
-        {showsRounds && rounds.length > 0 && (
-          <ListCard>
-            {rounds
-              .map((round, index) => (
-                <MeasuredRoundSummary
-                  key={round.startMs}
-                  round={round}
-                  roundNumber={index + 1}
-                />
-              ))
-              .reverse()}
-          </ListCard>
-        )}
+        <AppText role="heading" variant="title" align="center">
+          Measuring your throws
+        </AppText>
+        <AppText color="textMuted" align="center">
+          Time to fetch your darts.
+        </AppText>
       </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: spacing.xl,
-    paddingHorizontal: spacing.sm,
-  },
-  text: { gap: spacing.sm },
+  hero: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm },
 });

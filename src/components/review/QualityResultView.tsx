@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { AnalysisResult } from '../../analysis/types';
 import { formatCount } from '../../coaching/metricFormat';
 import type { Review } from '../../hooks/review/useReview';
 import type { ReviewExit } from '../../hooks/review/useReviewExit';
-import { spacing } from '../../theme';
 import { Info, RotateCcw, Scissors } from '../../theme/icons';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
@@ -37,7 +35,7 @@ export function QualityResultView({
     <>
       {isManual && isFailed && (
         <Button
-          label="Adjust the window"
+          label="Trim again"
           icon={Scissors}
           onPress={review.returnToTrim}
         />
@@ -69,39 +67,38 @@ export function QualityResultView({
     </>
   );
 
-  return (
-    <Screen title="Your recording" footer={footer}>
-      <View style={styles.content}>
-        <QualityVerdict result={result} />
-        <QualityReasonList reasons={result.qualityReasons} />
-        {result.rounds.length === 1 && (
-          <DartTimeList darts={result.rounds[0].darts} />
-        )}
-        <HandMismatchCard
-          detectedHand={result.detectedHand}
-          onSwitchHand={review.switchHand}
+  const details = (
+    <>
+      <QualityReasonList reasons={result.qualityReasons} />
+      {result.rounds.length === 1 && (
+        <DartTimeList darts={result.rounds[0].darts} />
+      )}
+      <HandMismatchCard
+        detectedHand={result.detectedHand}
+        onSwitchHand={review.switchHand}
+      />
+      {!isFailed && result.incompleteVisitCount > 0 && (
+        <Banner
+          tone="info"
+          icon={Info}
+          title={`${formatCount(result.incompleteVisitCount, 'visit')} skipped`}
+          message="A round needs three clear darts in a row."
         />
-        {!isFailed && result.incompleteVisitCount > 0 && (
-          <Banner
-            tone="info"
-            icon={Info}
-            title={`${formatCount(result.incompleteVisitCount, 'visit')} skipped`}
-            message="A round needs three clear darts in a row."
-          />
-        )}
-        {hasSeveralRounds && (
-          <RoundChecklist
-            rounds={result.rounds}
-            selectedRounds={selectedRounds}
-            onChange={setSelectedRounds}
-          />
-        )}
-      </View>
+      )}
+      {hasSeveralRounds && (
+        <RoundChecklist
+          rounds={result.rounds}
+          selectedRounds={selectedRounds}
+          onChange={setSelectedRounds}
+        />
+      )}
       {!isManual && <AutoTrimCount />}
+    </>
+  );
+
+  return (
+    <Screen title="Your recording" aside={details} footer={footer}>
+      <QualityVerdict result={result} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
-});

@@ -43,7 +43,7 @@ export function QualityVerdict({
   const onlyRound = result.rounds.length === 1 ? result.rounds[0] : null;
   const isLandscape = useIsPhoneLandscape();
   return (
-    <View style={[styles.verdict, isLandscape && styles.row]}>
+    <View style={styles.verdict}>
       {onlyRound ? (
         <IndexRing
           consistencyIndex={onlyRound.consistencyIndex}
@@ -62,6 +62,9 @@ export function QualityVerdict({
         </SegmentRing>
       )}
       <View style={styles.text}>
+        <AppText variant="overline" color="textMuted" align="center">
+          Recording quality
+        </AppText>
         <View style={styles.titleRow}>
           {onlyRound && (
             <Icon size={28} strokeWidth={2.5} color={colors[color]} />
@@ -80,11 +83,12 @@ export function QualityVerdict({
 
 const styles = StyleSheet.create({
   verdict: {
+    flexGrow: 1,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.xs,
   },
-  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xl },
-  text: { flexShrink: 1, alignItems: 'center', gap: spacing.xs, maxWidth: 320 },
+  text: { alignItems: 'center', gap: spacing.xs, maxWidth: 320 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -21,6 +21,23 @@ interface TrimViewProps {
   onRecordAgain(): void;
 }
 
+function EdgeTime({
+  label,
+  timeMs,
+}: {
+  label: string;
+  timeMs: number;
+}): ReactElement {
+  return (
+    <View style={styles.edgeTime}>
+      <AppText variant="overline" color="textMuted">
+        {label}
+      </AppText>
+      <AppText variant="numeral">{formatClock(timeMs, 'tenths')}</AppText>
+    </View>
+  );
+}
+
 /** The manual trim step, where the player marks the window that holds three darts. */
 export function TrimView({
   videoPath,
@@ -58,6 +75,15 @@ export function TrimView({
   return (
     <Screen
       title="Mark your three darts"
+      aside={
+        <>
+          <AppText variant="detail" color="textMuted">
+            Keep all three throws between the handles. If the clip holds only
+            one round, just tap Analyse.
+          </AppText>
+          <ProPrompt feature="unlimitedAutoTrim" />
+        </>
+      }
       footer={
         <Button
           label="Analyse"
@@ -91,19 +117,10 @@ export function TrimView({
           onMoveEdge={moveEdge}
         />
       )}
-      <View style={styles.times}>
-        <AppText variant="numeral">
-          {formatClock(range.startMs, 'tenths')}
-        </AppText>
-        <AppText variant="numeral">
-          {formatClock(range.endMs, 'tenths')}
-        </AppText>
+      <View aria-hidden style={styles.times}>
+        <EdgeTime label="Start" timeMs={range.startMs} />
+        <EdgeTime label="End" timeMs={range.endMs} />
       </View>
-      <AppText variant="detail" color="textMuted">
-        Keep all three throws between the handles. If the clip holds only one
-        round, just tap Analyse.
-      </AppText>
-      <ProPrompt feature="unlimitedAutoTrim" />
     </Screen>
   );
 }
@@ -119,7 +136,9 @@ const styles = StyleSheet.create({
   },
   times: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
     marginVertical: -spacing.xs,
   },
+  edgeTime: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
 });

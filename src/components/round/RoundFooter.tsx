@@ -1,11 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useProFeature } from '../../hooks/useProFeature';
-import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
+import type { RootScreenProps } from '../../navigation/routes';
+import type { Round } from '../../storage/schemas';
 import { colors, radii, spacing } from '../../theme';
-import { Columns2, Lock, Play, type LucideIcon } from '../../theme/icons';
+import { Columns2, Play, type LucideIcon } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
+import { LockMark } from '../LockMark';
 import { Touchable } from '../Touchable';
 
 interface CompactButtonProps {
@@ -32,43 +36,35 @@ function CompactButton({
       <AppText variant="caption" maxFontSizeMultiplier={1.5}>
         {label}
       </AppText>
-      {isLocked && (
-        <View style={styles.lock}>
-          <Lock size={11} color={colors.warning} />
-        </View>
-      )}
+      {isLocked && <LockMark />}
     </Touchable>
   );
 }
 
-interface RoundFooterProps {
-  recordLabel: string;
-  onReplay(): void;
-  /** Called only once Compare is unlocked. */
-  onCompare(): void;
-  onRecord(): void;
-}
-
-export function RoundFooter({
-  recordLabel,
-  onReplay,
-  onCompare,
-  onRecord,
-}: RoundFooterProps): ReactElement {
+export function RoundFooter({ round }: { round: Round }): ReactElement {
+  const navigation =
+    useNavigation<RootScreenProps<'RoundDetail'>['navigation']>();
   const { isUnlocked, runWhenUnlocked } = useProFeature('compare');
-  const isStacked = useIsPhoneLandscape();
+  const isStacked = useIsLargeText();
+  const params = { roundId: round.id };
   return (
     <View style={[styles.footer, isStacked && styles.stackedFooter]}>
-      <CompactButton icon={Play} label="Replay" onPress={onReplay} />
+      <CompactButton
+        icon={Play}
+        label="Replay"
+        onPress={() => navigation.navigate('Replay', params)}
+      />
       <CompactButton
         icon={Columns2}
         label="Compare"
         isLocked={!isUnlocked}
-        onPress={() => runWhenUnlocked(onCompare)}
+        onPress={() =>
+          runWhenUnlocked(() => navigation.navigate('Compare', params))
+        }
       />
       <Button
-        label={recordLabel}
-        onPress={onRecord}
+        label={round.isSample ? 'Record your own' : 'Record next round'}
+        onPress={() => navigation.replace('Capture')}
         style={[styles.record, isStacked && styles.stackedRecord]}
       />
     </View>
@@ -89,7 +85,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceRaised,
   },
-  lock: { position: 'absolute', top: spacing.xs, right: spacing.xs },
   record: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   stackedRecord: { width: '100%' },
 });

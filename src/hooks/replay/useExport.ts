@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-import type { Footage } from '../../replay/footage';
-import type { PlaybackSpeed } from '../../replay/timeline';
-import { exportRoundData } from '../../store/exportThunks';
 import type { ExportTask } from '../../replay/export/exportFile';
 import { exportVideo } from '../../replay/export/exportVideo';
+import type { Footage } from '../../replay/footage';
+import type { PlaybackSpeed } from '../../replay/timeline';
 import { VideoError } from '../../services/VideoService';
 import type { Round } from '../../storage/schemas';
+import { exportRoundData } from '../../store/exportThunks';
 import { useServices } from '../useServices';
 import { useAppDispatch } from '../useStore';
 
@@ -83,7 +83,7 @@ export function useExport(
     abortController.current?.abort();
     abortController.current = new AbortController();
     const { signal } = abortController.current;
-    const report = (nextState: ExportState): void => {
+    const reportState = (nextState: ExportState): void => {
       if (!signal.aborted) {
         setState(nextState);
       }
@@ -93,17 +93,17 @@ export function useExport(
       const percent = Math.floor(fraction * 100);
       if (percent > reportedPercent) {
         reportedPercent = percent;
-        report({ status: 'creating', percent });
+        reportState({ status: 'creating', percent });
       }
     };
 
-    report({ status: 'creating', percent: 0 });
+    reportState({ status: 'creating', percent: 0 });
     try {
       const path = await getFilePath({ signal, onProgress });
       if (!signal.aborted) {
         finishedPath.current = path;
-        report({ status: 'sharing' });
-        report({
+        reportState({ status: 'sharing' });
+        reportState({
           status: await services.share.shareFile({
             path,
             mimeType: MIME_TYPES[format],
@@ -111,7 +111,7 @@ export function useExport(
         });
       }
     } catch (error) {
-      report({ status: classifyError(error) });
+      reportState({ status: classifyError(error) });
     }
   };
 

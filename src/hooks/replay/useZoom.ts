@@ -21,7 +21,7 @@ export interface ZoomControls {
 
 export function useZoom(size: Size): ZoomControls {
   const [zoom, setZoom] = useState(NO_ZOOM);
-  const toFraction = (x: number, y: number): Point => ({
+  const normalizePoint = (x: number, y: number): Point => ({
     x: x / size.width,
     y: y / size.height,
   });
@@ -30,7 +30,7 @@ export function useZoom(size: Size): ZoomControls {
     disableReanimated: true,
     onUpdate: ({ scaleChange, focalX, focalY }) =>
       setZoom(current =>
-        scaleZoom(current, scaleChange, toFraction(focalX, focalY)),
+        scaleZoom(current, scaleChange, normalizePoint(focalX, focalY)),
       ),
   });
   const pan = usePanGesture({
@@ -39,7 +39,7 @@ export function useZoom(size: Size): ZoomControls {
     enabled: zoom.scale > 1,
     averageTouches: true,
     onUpdate: ({ changeX, changeY }) =>
-      setZoom(current => panZoom(current, toFraction(changeX, changeY))),
+      setZoom(current => panZoom(current, normalizePoint(changeX, changeY))),
   });
   const doubleTap = useTapGesture({
     disableReanimated: true,
@@ -55,7 +55,7 @@ export function useZoom(size: Size): ZoomControls {
       setZoom(
         zoom.scale > 1
           ? NO_ZOOM
-          : scaleZoom(zoom, BUTTON_ZOOM_FACTOR, toFraction(x, y)),
+          : scaleZoom(zoom, BUTTON_ZOOM_FACTOR, normalizePoint(x, y)),
       ),
   };
 }

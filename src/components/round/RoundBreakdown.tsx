@@ -1,44 +1,32 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { METRIC_NAMES } from '../../analysis/types';
 import { METRIC_LABELS } from '../../coaching/metricFormat';
-import { computeRoundCoaching } from '../../coaching/roundCoaching';
-import { useAppSelector } from '../../hooks/useStore';
-import type { Round } from '../../storage/schemas';
-import { selectPreferences } from '../../store/profileSlice';
-import { selectRounds } from '../../store/recordingsSlice';
+import type { RoundCoaching } from '../../coaching/roundCoaching';
+import type { Round, Units } from '../../storage/schemas';
 import { AppText } from '../AppText';
 import { DrillCard } from '../drills/DrillCard';
 import { ListCard } from '../ListCard';
 import { BaselineSection } from './BaselineSection';
 import { DartTable } from './DartTable';
-import { HeatmapCard } from './HeatmapCard';
 import { MetricRow } from './MetricRow';
-import { RoundHeadline } from './RoundHeadline';
 import { TipCard } from './TipCard';
-import { UsableBanner } from './UsableBanner';
 
-/** The content of Round detail: the finding, then its numbers, then the advice. */
-export function RoundReport({ round }: { round: Round }): ReactElement {
-  const allRounds = useAppSelector(selectRounds);
-  const { units } = useAppSelector(selectPreferences);
-  const coaching = useMemo(
-    () => computeRoundCoaching(round, allRounds),
-    [round, allRounds],
-  );
-  const { finding, deltas, tips, drill } = coaching;
+interface RoundBreakdownProps {
+  round: Round;
+  coaching: RoundCoaching;
+  units: Units;
+}
+
+/** A round's numbers, then its advice. */
+export function RoundBreakdown({
+  round,
+  coaching,
+  units,
+}: RoundBreakdownProps): ReactElement {
+  const { finding, tips, drill } = coaching;
   const hasWeakPoint = finding.kind === 'weakPoint';
   return (
     <>
-      <RoundHeadline
-        round={round}
-        finding={finding}
-        indexDeltas={deltas?.[0]}
-        units={units}
-      />
-      {round.quality === 'usable' && (
-        <UsableBanner recordingId={round.recordingId} />
-      )}
-      <HeatmapCard round={round} units={units} />
       <ListCard>
         {METRIC_NAMES.map(metricName => (
           <MetricRow

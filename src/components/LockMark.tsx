@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../theme';
-import { Lock } from '../../theme/icons';
+import { colors } from '../theme';
+import { Lock } from '../theme/icons';
 
 /** A small lock in the top corner of a control that needs PRO. */
 export function LockMark(): ReactElement {
