@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { formatCount } from '../coaching/metricFormat';
 import { getClockTarget } from './aroundTheClock';
 import { BULL_SEGMENT, formatDart } from './darts';
@@ -55,6 +56,30 @@ export function formatGameTitle(game: Game): string {
   const name = game.type === 'atc' ? 'Clock' : GAME_NAMES[game.type];
   const suffix = game.players.length > 2 ? '' : ` of ${game.legCount}`;
   return `${name} · Leg ${game.legIndex + 1}${suffix}`;
+}
+
+/** For example "Alex beat Sam 2–1". */
+export function formatOutcome({
+  players,
+  winner,
+  legCount,
+  legWinCounts,
+}: GameSetup & Pick<Game, 'winner' | 'legWinCounts'>): string {
+  const opponents = players.filter(name => name !== winner);
+  if (opponents.length === 0) {
+    return `${winner}, solo`;
+  }
+  const legScore = [...legWinCounts].sort((a, b) => b - a).join('–');
+  const outcome = `${winner} beat ${opponents.join(', ')}`;
+  return legCount > 1 ? `${outcome} ${legScore}` : outcome;
+}
+
+/** Gives the time of day within the current year, and the year otherwise. */
+export function formatPlayedAt(playedAt: string, nowMs: number): string {
+  const time = moment(playedAt);
+  return time.format(
+    time.isSame(nowMs, 'year') ? 'D MMM, HH:mm' : 'D MMM YYYY',
+  );
 }
 
 export function formatVisitDarts(visit: Visit): string {

@@ -28,9 +28,9 @@ type Formatters = Record<string, (visits: Visit[]) => string>;
 
 function formatHardestTarget(visits: Visit[]): string {
   const dartCounts = countDartsPerTarget(visits);
-  const dartCount = Math.max(...dartCounts);
-  const target = getClockTarget(dartCounts.indexOf(dartCount));
-  return `${formatSegment(target)} (${dartCount})`;
+  return formatSegment(
+    getClockTarget(dartCounts.indexOf(Math.max(...dartCounts))),
+  );
 }
 
 const X01_FORMATTERS: Formatters = {
@@ -57,7 +57,9 @@ const FORMATTERS: Record<GameType, Formatters> = {
   atc: {
     'Hit rate': visits => formatPercentage(computeHitRate(visits)),
     'Targets hit': visits => String(countPoints(visits)),
-    'Hardest target (darts)': formatHardestTarget,
+    'Hardest target': formatHardestTarget,
+    'Darts at that target': visits =>
+      String(Math.max(...countDartsPerTarget(visits))),
   },
 };
 
@@ -90,5 +92,5 @@ export function formatRunningStatistic(
   const visits = getPlayerVisits(game, playerIndex);
   return game.type === 'atc'
     ? `Hit rate ${formatPercentage(computeHitRate(visits))}`
-    : `Average ${formatStatistic(computeThreeDartAverage(visits), 1)}`;
+    : `Avg ${formatStatistic(computeThreeDartAverage(visits), 1)}`;
 }

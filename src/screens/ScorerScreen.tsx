@@ -4,17 +4,15 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
-import {
-  ActiveGameCard,
-  FinishedGameRow,
-} from '../components/scorer/GameListItems';
+import { ActiveGameCard } from '../components/scorer/ActiveGameCard';
+import { EmptyScorer } from '../components/scorer/EmptyScorer';
+import { FinishedGameRow } from '../components/scorer/FinishedGameRow';
 import { Screen } from '../components/Screen';
-import { StateMessage } from '../components/StateMessage';
 import { useAppSelector } from '../hooks/useStore';
 import type { StoredGame } from '../storage/gameRecords';
 import { selectGames } from '../store/gamesSlice';
 import { spacing } from '../theme';
-import { Plus, Target } from '../theme/icons';
+import { Plus } from '../theme/icons';
 
 /** A string is a section title. */
 type ListItem = string | StoredGame;
@@ -79,11 +77,7 @@ export function ScorerScreen(): ReactElement {
       }
     >
       {isEmpty ? (
-        <StateMessage
-          icon={Target}
-          title="No games yet"
-          message="Score 501, 301, Cricket or Around the Clock, on your own or with up to three others."
-        />
+        <EmptyScorer />
       ) : (
         <FlashList
           data={items}

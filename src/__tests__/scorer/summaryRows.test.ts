@@ -116,7 +116,10 @@ describe('an Around the Clock summary', () => {
   const game = throwDarts(createTestGame('atc'), 'Miss Miss Miss 1');
 
   it('counts the darts for a target across visits', () => {
-    expect(getSummary(game)['Hardest target (darts)']).toBe('1 (4)');
+    expect(getSummary(game)).toMatchObject({
+      'Hardest target': '1',
+      'Darts at that target': '4',
+    });
   });
 
   it('gives the share of darts that hit', () => {

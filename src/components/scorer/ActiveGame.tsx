@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGamePlay } from '../../hooks/scorer/useGamePlay';
+import { useGameTextScale } from '../../hooks/scorer/useGameTextScale';
 import { useElementSize, type Size } from '../../hooks/useElementSize';
 import { formatGameTitle } from '../../scorer/gameText';
 import type { Game } from '../../scorer/types';
@@ -17,9 +18,12 @@ import { X01Game } from './X01Game';
 
 const MIN_REGULAR_HEIGHT = 640;
 
-function getViewport({ width, height }: Size): GameViewport {
+function getViewport(
+  { width, height }: Size,
+  isLargeText: boolean,
+): GameViewport {
   if (height === 0 || height >= MIN_REGULAR_HEIGHT) {
-    return 'regular';
+    return isLargeText ? 'compact' : 'regular';
   }
   return width > height ? 'wide' : 'compact';
 }
@@ -28,7 +32,8 @@ export function ActiveGame({ game }: { game: Game }): ReactElement {
   const { padMode, setPadMode, legWinningVisit, startNextLeg } =
     useGamePlay(game);
   const [size, onLayout] = useElementSize();
-  const viewport = getViewport(size);
+  const { isLargeText } = useGameTextScale();
+  const viewport = getViewport(size, isLargeText);
 
   if (legWinningVisit) {
     return (
@@ -40,7 +45,7 @@ export function ActiveGame({ game }: { game: Game }): ReactElement {
     );
   }
 
-  // A small screen has no room for the pad switch above the pad.
+  // Only the regular viewport has room for the pad switch above the pad.
   const padSwitch = isX01(game.type) && viewport !== 'regular' && (
     <IconButton
       icon={padMode === 'darts' ? Calculator : Target}

@@ -31,9 +31,7 @@ interface ClockGameProps {
 export function ClockGame({ game, viewport }: ClockGameProps): ReactElement {
   const { submitEntry } = useGameEntry(game);
   const target = getCurrentTarget(game);
-  const scoreboard = (
-    <Scoreboard game={game} isCompact={viewport !== 'regular'} />
-  );
+  const scoreboard = <Scoreboard game={game} viewport={viewport} />;
   return (
     <GameLayout
       viewport={viewport}

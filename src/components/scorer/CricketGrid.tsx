@@ -3,6 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../coaching/metricFormat';
 import type { DartInput } from '../../hooks/scorer/useDartInput';
 import {
+  MAX_READOUT_FONT_SCALE,
+  useGameTextScale,
+} from '../../hooks/scorer/useGameTextScale';
+import {
   CRICKET_SEGMENTS,
   getMarkCount,
   isClosedByAll,
@@ -14,36 +18,58 @@ import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { CricketKeys } from './CricketKeys';
 import { CricketMarks } from './CricketMarks';
+import { FittedScore } from './FittedScore';
 import type { GameViewport } from './GameLayout';
 import { LegPips } from './LegPips';
-import { KEY_GAP, MAX_GAME_FONT_SCALE } from './PadKey';
+import { KEY_GAP } from './PadKey';
 import { PlayerName } from './PlayerName';
 
 const ROW_GAP = 2;
-
-/** The heights are fixed so that the rows of every column line up. */
-const SIZES = {
-  regular: { header: 108, row: MIN_TOUCH_SIZE, marks: 36, score: 'display' },
-  compact: { header: 68, row: MIN_TOUCH_SIZE, marks: 32, score: 'title' },
-  wide: { header: 68, row: 28, marks: 26, score: 'title' },
-} as const;
+const HEADER_HEIGHTS = { regular: 108, compact: 72, wide: 72 };
+const LABEL_ROW_HEIGHT = 28;
+const LABEL_COLUMN_WIDTH = 48;
+const MAX_MARKS_SIZE = 36;
 
 interface CricketGridProps {
   game: Game;
-  input: DartInput;
+  /** Makes the numbers keys. With null they are labels. */
+  input: DartInput | null;
   viewport: GameViewport;
+}
+
+/** The heights are fixed so that the rows of every column line up. */
+interface GridSizes {
+  headerHeight: number;
+  rowHeight: number;
+  labelColumnWidth: number;
+}
+
+function computeSizes(
+  { input, viewport }: CricketGridProps,
+  fontScale: number,
+): GridSizes {
+  const labelScale = Math.min(fontScale, MAX_READOUT_FONT_SCALE);
+  return {
+    headerHeight: HEADER_HEIGHTS[viewport] * labelScale,
+    rowHeight: input ? MIN_TOUCH_SIZE : LABEL_ROW_HEIGHT * labelScale,
+    labelColumnWidth: LABEL_COLUMN_WIDTH * labelScale,
+  };
+}
+
+interface PlayerColumnProps {
+  game: Game;
+  playerIndex: number;
+  sizes: GridSizes;
 }
 
 function PlayerColumn({
   game,
-  viewport,
   playerIndex,
-}: CricketGridProps & { playerIndex: number }): ReactElement {
-  const sizes = SIZES[viewport];
+  sizes,
+}: PlayerColumnProps): ReactElement {
   const standing = game.standings[playerIndex];
   const name = game.players[playerIndex];
   const isActive = playerIndex === game.playerIndex;
-  const isNarrow = game.players.length > 2;
   const color = isActive ? 'text' : 'textMuted';
   return (
     <View style={styles.column}>
@@ -52,22 +78,14 @@ function PlayerColumn({
         accessible
         role="group"
         aria-label={describePlayer(game, playerIndex)}
-        style={[styles.header, { height: sizes.header }]}
+        style={[styles.header, { height: sizes.headerHeight }]}
       >
         <PlayerName
           name={name}
-          variant={isNarrow ? 'caption' : 'label'}
+          variant={game.players.length > 2 ? 'caption' : 'label'}
           color={color}
         />
-        <AppText
-          variant={isNarrow ? 'numeralLarge' : sizes.score}
-          color={color}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          maxFontSizeMultiplier={1}
-        >
-          {standing.score}
-        </AppText>
+        <FittedScore score={String(standing.score)} isActive={isActive} />
         <LegPips game={game} playerIndex={playerIndex} />
       </View>
       {CRICKET_SEGMENTS.map(seg => {
@@ -82,13 +100,13 @@ function PlayerColumn({
               styles.cell,
               styles.centered,
               styles.marksCell,
-              { height: sizes.row },
+              { height: sizes.rowHeight },
               isClosedByAll(game.standings, seg) && styles.closedByAll,
             ]}
           >
             <CricketMarks
               markCount={markCount}
-              size={sizes.marks}
+              size={Math.min(sizes.rowHeight - 2, MAX_MARKS_SIZE)}
               color={colors[color]}
             />
           </View>
@@ -98,23 +116,21 @@ function PlayerColumn({
   );
 }
 
-/** The numbers are the keys, except in landscape, where the rows are too low to tap. */
 function NumberColumn({
   game,
   input,
-  viewport,
-}: CricketGridProps): ReactElement {
-  const sizes = SIZES[viewport];
-  const isWide = viewport === 'wide';
+  sizes,
+}: Omit<CricketGridProps, 'viewport'> & { sizes: GridSizes }): ReactElement {
   return (
-    <View style={[styles.column, !isWide && styles.keyColumn]}>
-      <View style={[styles.header, { height: sizes.header }]}>
-        <AppText
-          variant="overline"
-          color="textMuted"
-          align="center"
-          maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
-        >
+    <View
+      style={
+        input
+          ? [styles.column, styles.keyColumn]
+          : [styles.labelColumn, { width: sizes.labelColumnWidth }]
+      }
+    >
+      <View style={[styles.centered, { height: sizes.headerHeight }]}>
+        <AppText variant="caption" color="textMuted" align="center">
           {`Round ${getRoundNumber(game)}`}
         </AppText>
       </View>
@@ -123,16 +139,19 @@ function NumberColumn({
           key={seg}
           style={[
             styles.cell,
-            isWide && styles.centered,
-            { height: sizes.row },
+            !input && styles.centered,
+            { height: sizes.rowHeight },
           ]}
         >
-          {isWide ? (
-            <AppText variant="numeral" maxFontSizeMultiplier={1}>
+          {input ? (
+            <CricketKeys game={game} input={input} segments={[seg]} />
+          ) : (
+            <AppText
+              variant="numeral"
+              maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}
+            >
               {formatSegment(seg)}
             </AppText>
-          ) : (
-            <CricketKeys game={game} input={input} segments={[seg]} />
           )}
         </View>
       ))}
@@ -142,16 +161,23 @@ function NumberColumn({
 
 /** The marks grid, with its numbers between an even number of players, or after an odd number. */
 export function CricketGrid(props: CricketGridProps): ReactElement {
-  const { players } = props.game;
+  const { game, input } = props;
+  const { players } = game;
+  const sizes = computeSizes(props, useGameTextScale().fontScale);
   const splitIndex =
     players.length % 2 === 0 ? players.length / 2 : players.length;
   const playerColumns = players.map((name, playerIndex) => (
-    <PlayerColumn key={name} {...props} playerIndex={playerIndex} />
+    <PlayerColumn
+      key={name}
+      game={game}
+      playerIndex={playerIndex}
+      sizes={sizes}
+    />
   ));
   return (
     <View style={styles.grid}>
       {playerColumns.slice(0, splitIndex)}
-      <NumberColumn {...props} />
+      <NumberColumn game={game} input={input} sizes={sizes} />
       {playerColumns.slice(splitIndex)}
     </View>
   );
@@ -161,6 +187,7 @@ const styles = StyleSheet.create({
   grid: { flexGrow: 1, flexDirection: 'row', gap: KEY_GAP },
   column: { flex: 1, gap: ROW_GAP },
   keyColumn: { minWidth: 2 * MIN_TOUCH_SIZE + ROW_GAP },
+  labelColumn: { gap: ROW_GAP },
   background: {
     ...StyleSheet.absoluteFill,
     borderWidth: 2,
@@ -174,8 +201,9 @@ const styles = StyleSheet.create({
   },
   header: {
     alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 2,
+    paddingTop: spacing.xs + 2,
+    paddingBottom: 2,
+    paddingHorizontal: spacing.xs,
   },
   cell: { flexGrow: 1, flexDirection: 'row', gap: ROW_GAP },
   centered: { alignItems: 'center', justifyContent: 'center' },

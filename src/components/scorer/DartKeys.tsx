@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { DartInput } from '../../hooks/scorer/useDartInput';
+import { useGameTextScale } from '../../hooks/scorer/useGameTextScale';
 import { formatDart } from '../../scorer/darts';
 import type { Dart } from '../../scorer/types';
 import type { TextVariant } from '../../theme';
@@ -26,11 +27,15 @@ export function DartKey({
   dart,
   ...keyProps
 }: DartKeyProps): ReactElement {
+  const { isLargeText } = useGameTextScale();
   const keyDart = input.getKeyDart(dart);
+  const notation = formatDart(keyDart ?? dart);
   return (
     <PadKey
       {...keyProps}
-      text={formatDart(keyDart ?? dart)}
+      // Large text leaves no room for the D or T, which the lit multiplier key shows.
+      text={isLargeText ? formatDart(dart) : notation}
+      label={notation}
       disabled={keyDart === null}
       onPress={() => keyDart && input.enterDart(keyDart)}
     />

@@ -84,5 +84,5 @@ export function Dartboard({ target }: { target: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 4, minHeight: 160 },
+  container: { flexGrow: 4, minHeight: 128 },
 });

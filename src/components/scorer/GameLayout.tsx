@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { spacing } from '../../theme';
 import { TapGuard } from './TapGuard';
 
-/** How much room the game has. `wide` is a phone in landscape. */
+/** How much room the game has. `compact` is a small phone or large text, and `wide` a phone in landscape. */
 export type GameViewport = 'regular' | 'compact' | 'wide';
 
 interface GameLayoutProps {

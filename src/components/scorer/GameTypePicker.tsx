@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { GAME_NAMES } from '../../scorer/gameText';
 import { GAME_TYPES, type GameType } from '../../scorer/types';
 import { colors, radii, spacing } from '../../theme';
@@ -8,7 +9,7 @@ import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
 const DESCRIPTIONS: Record<GameType, string> = {
-  501: 'The match game, double out',
+  501: 'The classic, double out',
   301: 'A shorter leg, double out',
   cricket: 'Close 15 to 20 and the bull',
   atc: '1 to 20 in order, then the bull',
@@ -23,6 +24,7 @@ export function GameTypePicker({
   value,
   onChange,
 }: GameTypePickerProps): ReactElement {
+  const flexBasis = useIsLargeText() ? '100%' : '40%';
   return (
     <View role="radiogroup" aria-label="Game" style={styles.grid}>
       {GAME_TYPES.map(type => (
@@ -32,7 +34,11 @@ export function GameTypePicker({
           aria-checked={type === value}
           label={`${GAME_NAMES[type]}, ${DESCRIPTIONS[type]}`}
           onPress={() => onChange(type)}
-          style={[styles.tile, type === value && styles.selected]}
+          style={[
+            styles.tile,
+            { flexBasis },
+            type === value && styles.selected,
+          ]}
         >
           <AppText variant="numeral">{GAME_NAMES[type]}</AppText>
           <AppText variant="detail" color="textMuted" style={styles.detail}>
@@ -53,7 +59,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
     padding: spacing.md - 2,
     borderWidth: 2,
     borderColor: colors.surface,

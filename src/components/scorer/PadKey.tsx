@@ -14,9 +14,6 @@ import { Touchable } from '../Touchable';
 
 export const KEY_GAP = spacing.xs;
 
-/** The game screen must fit without scrolling, and its text is already large. */
-export const MAX_GAME_FONT_SCALE = 1.3;
-
 const TONES = {
   number: { background: colors.surface, content: 'text' },
   action: { background: colors.surfaceRaised, content: 'text' },
@@ -66,7 +63,7 @@ export function PadKey({
           color={content}
           align="center"
           selectable={false}
-          maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
+          style={styles.text}
         >
           {text}
         </AppText>
@@ -87,6 +84,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.control,
   },
+  // The line's leading would otherwise make enlarged keys taller than their text needs.
+  text: { marginVertical: -spacing.xs },
   row: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { NewGameForm } from '../../hooks/scorer/useNewGameForm';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import {
   getDefaultPlayerName,
   MAX_PLAYER_NAME_LENGTH,
@@ -23,6 +24,7 @@ const PLAYER_COUNT_SEGMENTS = Array.from(
 
 export function PlayerFields({ form }: { form: NewGameForm }): ReactElement {
   const { players } = form.setup;
+  const flexBasis = useIsLargeText() ? '100%' : '40%';
   return (
     <>
       <SegmentedControl
@@ -33,10 +35,10 @@ export function PlayerFields({ form }: { form: NewGameForm }): ReactElement {
       />
       <View style={styles.wrap}>
         {players.map((name, index) => (
-          <View key={index} style={styles.field}>
+          <View key={index} style={[styles.field, { flexBasis }]}>
             <TextField
               label={getDefaultPlayerName(index)}
-              placeholder="Name"
+              placeholder="Name (optional)"
               value={name}
               maxLength={MAX_PLAYER_NAME_LENGTH}
               autoCapitalize="words"
@@ -48,26 +50,28 @@ export function PlayerFields({ form }: { form: NewGameForm }): ReactElement {
           </View>
         ))}
       </View>
-      <View style={styles.wrap}>
-        {form.suggestedNames.map(name => (
-          <Touchable
-            key={name}
-            label={`Add ${name}`}
-            onPress={() => form.addPlayer(name)}
-            style={styles.chip}
-          >
-            <Plus size={16} color={colors.accentLight} />
-            <PlayerName name={name} />
-          </Touchable>
-        ))}
-      </View>
+      {form.suggestedNames.length > 0 && (
+        <View style={styles.wrap}>
+          {form.suggestedNames.map(name => (
+            <Touchable
+              key={name}
+              label={`Add ${name}`}
+              onPress={() => form.addPlayer(name)}
+              style={styles.chip}
+            >
+              <Plus size={16} color={colors.accentLight} />
+              <PlayerName name={name} />
+            </Touchable>
+          ))}
+        </View>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  field: { flexGrow: 1, flexBasis: '40%' },
+  field: { flexGrow: 1 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

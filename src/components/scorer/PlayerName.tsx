@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorName, TextVariant } from '../../theme';
 import { AppText } from '../AppText';
-import { MAX_GAME_FONT_SCALE } from './PadKey';
 
 const NUMBERED_NAME = /^(.+?)(?: (\d))?$/;
 
@@ -19,11 +18,7 @@ export function PlayerName({
   color,
 }: PlayerNameProps): ReactElement {
   const [, baseName, suffix] = NUMBERED_NAME.exec(name) ?? [];
-  const textProps = {
-    variant,
-    color,
-    maxFontSizeMultiplier: MAX_GAME_FONT_SCALE,
-  };
+  const textProps = { variant, color };
   return (
     <View style={styles.row}>
       <AppText {...textProps} numberOfLines={1} style={styles.baseName}>

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useAppDispatch } from '../../hooks/useStore';
 import { undoEntry } from '../../scorer/game';
 import type { Game } from '../../scorer/types';
-import { useAppDispatch } from '../../hooks/useStore';
 import { updateGame } from '../../store/gameThunks';
 import { Undo2 } from '../../theme/icons';
 import { Button } from '../Button';

@@ -1,116 +1,62 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useElementSize } from '../../hooks/useElementSize';
-import { describePlayer, formatScore } from '../../scorer/gameText';
-import { formatRunningStatistic } from '../../scorer/summaryRows';
+import { useGameTextScale } from '../../hooks/scorer/useGameTextScale';
 import type { Game } from '../../scorer/types';
-import { colors, radii, spacing, typography } from '../../theme';
-import { AppText } from '../AppText';
-import { LegPips } from './LegPips';
-import { KEY_GAP, MAX_GAME_FONT_SCALE } from './PadKey';
-import { PlayerName } from './PlayerName';
+import type { GameViewport } from './GameLayout';
+import { KEY_GAP } from './PadKey';
+import { PlayerCard, type PlayerCardShape } from './PlayerCard';
 
-/** The width of the widest score, in font sizes. */
-const SCORE_WIDTH_EM = 1.55;
-
-interface FittedScoreProps {
-  score: string;
-  isActive: boolean;
+interface CardRow {
+  shape: PlayerCardShape;
+  playerIndexes: number[];
 }
 
-/** Fills its box. The size does not depend on the score, so nothing moves as the score changes. */
-function FittedScore({ score, isActive }: FittedScoreProps): ReactElement {
-  const [{ width, height }, onLayout] = useElementSize();
-  const fontSize = Math.floor(
-    Math.min(width / SCORE_WIDTH_EM, height, typography.counter.fontSize),
+/**
+ * Three or four players form a grid. Where that would make every score small,
+ * the player to throw has a row alone, above the others in throwing order.
+ */
+function arrangeCards(game: Game, isCramped: boolean): CardRow[] {
+  const indexes = [...game.players.keys()];
+  if (indexes.length <= 2) {
+    return [{ shape: isCramped ? 'short' : 'tall', playerIndexes: indexes }];
+  }
+  if (!isCramped) {
+    return [
+      { shape: 'short', playerIndexes: indexes.slice(0, 2) },
+      { shape: 'short', playerIndexes: indexes.slice(2) },
+    ];
+  }
+  const [throwerIndex, ...waitingIndexes] = indexes.map(
+    offset => (game.playerIndex + offset) % indexes.length,
   );
-  return (
-    <View onLayout={onLayout} style={styles.scoreBox}>
-      {fontSize > 0 && (
-        <View style={styles.scoreLayer}>
-          <AppText
-            variant="counter"
-            color={isActive ? 'text' : 'textMuted'}
-            style={{ fontSize, lineHeight: fontSize }}
-          >
-            {score}
-          </AppText>
-        </View>
-      )}
-    </View>
-  );
-}
-
-interface PlayerCardProps {
-  game: Game;
-  playerIndex: number;
-  hasStatistic: boolean;
-}
-
-function PlayerCard({
-  game,
-  playerIndex,
-  hasStatistic,
-}: PlayerCardProps): ReactElement {
-  const isActive = playerIndex === game.playerIndex;
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={describePlayer(game, playerIndex)}
-      style={[
-        styles.card,
-        game.players.length <= 2 && styles.tallCard,
-        isActive && styles.activeCard,
-      ]}
-    >
-      <View style={styles.line}>
-        <PlayerName
-          name={game.players[playerIndex]}
-          variant={game.players.length > 2 ? 'label' : 'heading'}
-          color={isActive ? 'text' : 'textMuted'}
-        />
-        <LegPips game={game} playerIndex={playerIndex} />
-      </View>
-      <FittedScore
-        score={formatScore(game.type, game.standings[playerIndex].score)}
-        isActive={isActive}
-      />
-      {hasStatistic && (
-        <AppText
-          variant="detail"
-          color="textMuted"
-          align="center"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
-        >
-          {formatRunningStatistic(game, playerIndex)}
-        </AppText>
-      )}
-    </View>
-  );
+  return [
+    { shape: 'wide', playerIndexes: [throwerIndex] },
+    { shape: 'narrow', playerIndexes: waitingIndexes },
+  ];
 }
 
 interface ScoreboardProps {
   game: Game;
-  /** Leaves the statistics out of a two-row scoreboard. */
-  isCompact: boolean;
+  viewport: GameViewport;
 }
 
-export function Scoreboard({ game, isCompact }: ScoreboardProps): ReactElement {
-  const indexes = [...game.players.keys()];
-  const hasTwoRows = indexes.length > 2;
-  const rows = hasTwoRows ? [indexes.slice(0, 2), indexes.slice(2)] : [indexes];
+export function Scoreboard({ game, viewport }: ScoreboardProps): ReactElement {
+  const { isLargeText } = useGameTextScale();
+  const rows = arrangeCards(game, viewport === 'compact' || isLargeText);
+  // The keys are positions, so that a card keeps its measured size when the turn passes.
   return (
     <View style={styles.board}>
-      {rows.map(row => (
-        <View key={row[0]} style={styles.row}>
-          {row.map(playerIndex => (
+      {rows.map(({ shape, playerIndexes }, rowIndex) => (
+        <View
+          key={rowIndex}
+          style={[styles.row, shape === 'narrow' && styles.waitingRow]}
+        >
+          {playerIndexes.map((playerIndex, columnIndex) => (
             <PlayerCard
-              key={playerIndex}
+              key={columnIndex}
               game={game}
               playerIndex={playerIndex}
-              hasStatistic={!(hasTwoRows && isCompact)}
+              shape={shape}
             />
           ))}
         </View>
@@ -122,30 +68,5 @@ export function Scoreboard({ game, isCompact }: ScoreboardProps): ReactElement {
 const styles = StyleSheet.create({
   board: { flexGrow: 1, gap: KEY_GAP },
   row: { flexGrow: 1, flexDirection: 'row', gap: KEY_GAP },
-  card: {
-    flex: 1,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderWidth: 2,
-    borderColor: colors.surface,
-    borderRadius: radii.card,
-    backgroundColor: colors.surface,
-  },
-  tallCard: { paddingVertical: spacing.sm },
-  activeCard: {
-    borderColor: colors.accentLight,
-    backgroundColor: colors.accentSurface,
-  },
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-  },
-  scoreBox: { flexGrow: 1, minHeight: 32 },
-  scoreLayer: {
-    ...StyleSheet.absoluteFill,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  waitingRow: { flexGrow: 0.35 },
 });

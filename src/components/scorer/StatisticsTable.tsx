@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { SummaryRow } from '../../scorer/summaryRows';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { ListCard } from '../ListCard';
-import { MAX_GAME_FONT_SCALE } from './PadKey';
 import { PlayerName } from './PlayerName';
+
+/** A cell's width beside the label, whose flex is 1. */
+const INLINE_CELL_FLEX = 0.52;
 
 interface TableRowProps {
   label: string;
@@ -13,13 +16,13 @@ interface TableRowProps {
   accessibilityText: string;
 }
 
-/** With three or four players, the label has a line of its own. */
+/** Where the cells need the whole width, the label has a line of its own. */
 function TableRow({
   label,
   cells,
   accessibilityText,
 }: TableRowProps): ReactElement {
-  const isStacked = cells.length > 2;
+  const isStacked = cells.length > (useIsLargeText() ? 1 : 2);
   return (
     <View
       accessible
@@ -37,7 +40,12 @@ function TableRow({
           {label}
         </AppText>
       )}
-      <View style={[styles.cells, !isStacked && styles.inlineCells]}>
+      <View
+        style={[
+          styles.cells,
+          !isStacked && { flex: cells.length * INLINE_CELL_FLEX },
+        ]}
+      >
         {cells.map((cell, index) => (
           <View key={index} style={[styles.cell, isStacked && styles.centered]}>
             {cell}
@@ -54,7 +62,7 @@ interface StatisticsTableProps {
   rows: SummaryRow[];
 }
 
-export function StatisticsTable({
+function Table({
   players,
   winnerIndex,
   rows,
@@ -79,17 +87,38 @@ export function StatisticsTable({
             .map((value, index) => `${players[index]} ${value}`)
             .join(', ')}`}
           cells={values.map(value => (
-            <AppText
-              variant="numeral"
-              maxFontSizeMultiplier={MAX_GAME_FONT_SCALE}
-            >
-              {value}
-            </AppText>
+            <AppText variant="numeral">{value}</AppText>
           ))}
         />
       ))}
     </ListCard>
   );
+}
+
+/** A column for each player. With large text only two fit, so more players have a table for each pair. */
+export function StatisticsTable({
+  players,
+  winnerIndex,
+  rows,
+}: StatisticsTableProps): ReactElement[] {
+  const columnCount = useIsLargeText() ? 2 : players.length;
+  const startIndexes = [...players.keys()].filter(
+    index => index % columnCount === 0,
+  );
+  return startIndexes.map(startIndex => {
+    const endIndex = startIndex + columnCount;
+    return (
+      <Table
+        key={startIndex}
+        players={players.slice(startIndex, endIndex)}
+        winnerIndex={winnerIndex - startIndex}
+        rows={rows.map(({ label, values }) => ({
+          label,
+          values: values.slice(startIndex, endIndex),
+        }))}
+      />
+    );
+  });
 }
 
 const styles = StyleSheet.create({
@@ -101,7 +130,6 @@ const styles = StyleSheet.create({
   inlineRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1 },
   cells: { flexDirection: 'row', gap: spacing.sm },
-  inlineCells: { flex: 1.05 },
   cell: { flex: 1, alignItems: 'flex-end' },
   centered: { alignItems: 'center' },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useGameTextScale } from '../../hooks/scorer/useGameTextScale';
 import type { TotalInput } from '../../hooks/scorer/useTotalInput';
 import { canBust, isCheckoutTotal, isValidVisitTotal } from '../../scorer/x01';
 import { Delete } from '../../theme/icons';
@@ -35,10 +36,12 @@ function EnterKey({ input, remainingScore }: TotalPadProps): ReactElement {
   );
 }
 
+/** With large text, the keys that have words move to rows of their own. */
 export function TotalPad({
   input,
   remainingScore,
 }: TotalPadProps): ReactElement {
+  const { isLargeText } = useGameTextScale();
   const renderTotalKey = (total: number): ReactElement => (
     <PadKey
       text={String(total)}
@@ -55,6 +58,33 @@ export function TotalPad({
       onPress={() => input.appendDigit(digit)}
     />
   );
+  const deleteKey = (
+    <PadKey
+      text="Delete digit"
+      icon={Delete}
+      tone="action"
+      onPress={input.deleteDigit}
+    />
+  );
+  const bustKey = (
+    <PadKey
+      text="Bust"
+      tone="action"
+      textVariant="heading"
+      disabled={!canBust(remainingScore)}
+      onPress={input.enterBust}
+    />
+  );
+  const noScoreKey = (
+    <PadKey
+      text={isLargeText ? 'No score' : 'No\nscore'}
+      label="No score"
+      tone="shortcut"
+      textVariant={isLargeText ? 'heading' : 'label'}
+      onPress={() => input.enterTotal(0)}
+    />
+  );
+  const enterKey = <EnterKey input={input} remainingScore={remainingScore} />;
   return (
     <>
       {DIGIT_ROWS.map(({ leftTotal, digits, rightTotal }) => (
@@ -66,33 +96,26 @@ export function TotalPad({
       ))}
       <KeyRow>
         {renderTotalKey(60)}
-        <PadKey
-          text="Bust"
-          tone="action"
-          textVariant="heading"
-          disabled={!canBust(remainingScore)}
-          onPress={input.enterBust}
-        />
+        {isLargeText ? renderTotalKey(180) : bustKey}
         {renderDigitKey(0)}
-        <PadKey
-          text="Delete digit"
-          icon={Delete}
-          tone="action"
-          onPress={input.deleteDigit}
-        />
+        {deleteKey}
         {renderTotalKey(140)}
       </KeyRow>
-      <KeyRow>
-        <PadKey
-          text={'No\nscore'}
-          label="No score"
-          tone="shortcut"
-          textVariant="label"
-          onPress={() => input.enterTotal(0)}
-        />
-        <EnterKey input={input} remainingScore={remainingScore} />
-        {renderTotalKey(180)}
-      </KeyRow>
+      {isLargeText ? (
+        <>
+          <KeyRow>
+            {noScoreKey}
+            {bustKey}
+          </KeyRow>
+          <KeyRow>{enterKey}</KeyRow>
+        </>
+      ) : (
+        <KeyRow>
+          {noScoreKey}
+          {enterKey}
+          {renderTotalKey(180)}
+        </KeyRow>
+      )}
     </>
   );
 }

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGameEntry } from '../../hooks/scorer/useGameEntry';
+import {
+  MAX_READOUT_FONT_SCALE,
+  useGameTextScale,
+} from '../../hooks/scorer/useGameTextScale';
 import { formatDart } from '../../scorer/darts';
 import {
   describeVisit,
@@ -9,12 +13,16 @@ import {
 } from '../../scorer/gameText';
 import { DARTS_PER_VISIT, type Dart, type Game } from '../../scorer/types';
 import { isValidVisitTotal } from '../../scorer/x01';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii, spacing, typography } from '../../theme';
 import { Undo2 } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { KEY_GAP } from './PadKey';
 import { PlayerName } from './PlayerName';
+
+const BORDER_WIDTH = 2;
+const TWO_LINE_HEIGHT =
+  typography.caption.lineHeight + typography.label.lineHeight;
 
 function DartSlots({ darts }: { darts: Dart[] }): ReactElement[] {
   return Array.from({ length: DARTS_PER_VISIT }, (_, index) => {
@@ -24,13 +32,19 @@ function DartSlots({ darts }: { darts: Dart[] }): ReactElement[] {
         key={index}
         style={[styles.slot, index === darts.length && styles.active]}
       >
-        <AppText
-          variant={dart ? 'numeralLarge' : 'detail'}
-          color={dart ? 'text' : 'textMuted'}
-          maxFontSizeMultiplier={1}
-        >
-          {dart ? formatDart(dart) : `Dart ${index + 1}`}
-        </AppText>
+        {dart ? (
+          <AppText
+            variant="numeralLarge"
+            maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}
+          >
+            {formatDart(dart)}
+          </AppText>
+        ) : (
+          <AppText
+            variant="detail"
+            color="textMuted"
+          >{`Dart ${index + 1}`}</AppText>
+        )}
       </View>
     );
   });
@@ -64,19 +78,14 @@ function WideSlot({
         {player !== undefined && (
           <PlayerName name={player} variant="caption" color={textColor} />
         )}
-        <AppText
-          variant="label"
-          color={textColor}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1}
-        >
+        <AppText variant="label" color={textColor}>
           {text}
         </AppText>
       </View>
       <AppText
         variant="numeralLarge"
         color={isError ? 'error' : 'text'}
-        maxFontSizeMultiplier={1}
+        maxFontSizeMultiplier={MAX_READOUT_FONT_SCALE}
       >
         {value}
       </AppText>
@@ -127,8 +136,11 @@ function VisitSlots({ game, draft }: VisitBarProps): ReactElement {
 export function VisitBar({ game, draft }: VisitBarProps): ReactElement {
   const { undoLastEntry } = useGameEntry(game);
   const hasDraft = draft !== undefined && draft.total !== null;
+  // The height of the tallest slot, so that the keys never move.
+  const minHeight =
+    TWO_LINE_HEIGHT * useGameTextScale().fontScale + 2 * BORDER_WIDTH;
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { minHeight }]}>
       <VisitSlots game={game} draft={draft} />
       <IconButton
         icon={Undo2}
@@ -148,7 +160,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 2,
+    borderWidth: BORDER_WIDTH,
     borderColor: colors.surfaceRaised,
     borderRadius: radii.control,
   },

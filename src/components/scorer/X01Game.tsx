@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { PadMode } from '../../hooks/scorer/useGamePlay';
+import { useGameTextScale } from '../../hooks/scorer/useGameTextScale';
 import { useTotalInput } from '../../hooks/scorer/useTotalInput';
 import { getCurrentScore } from '../../scorer/game';
 import { getOpenVisit } from '../../scorer/replayEntries';
@@ -29,14 +30,15 @@ export function X01Game({
   padMode,
   onPadModeChange,
 }: X01GameProps): ReactElement {
-  const isCompact = viewport !== 'regular';
+  const { isLargeText } = useGameTextScale();
+  const isPadCompact = viewport !== 'regular' && !isLargeText;
   // A visit that has begun dart by dart also ends that way.
   const isTotalDeferred = padMode === 'total' && getOpenVisit(game) !== null;
   const isTotalPad = padMode === 'total' && !isTotalDeferred;
   const totalInput = useTotalInput(game, isTotalPad);
   const { typedTotal, checkoutTotal, clearInput } = totalInput;
   // Every pad has the height of the dart pad, so switching moves nothing.
-  const padRowCount = isCompact ? 5 : 6;
+  const padRowCount = isPadCompact ? 5 : 6;
   const padStyle = {
     flexGrow: 1,
     gap: KEY_GAP,
@@ -45,7 +47,7 @@ export function X01Game({
 
   function renderPad(): ReactElement {
     if (!isTotalPad) {
-      return <DartPad game={game} isCompact={isCompact} />;
+      return <DartPad game={game} isCompact={isPadCompact} />;
     }
     return checkoutTotal === null ? (
       <TotalPad input={totalInput} remainingScore={getCurrentScore(game)} />
@@ -62,17 +64,17 @@ export function X01Game({
   return (
     <GameLayout
       viewport={viewport}
-      controlsGrowth={game.players.length > 2 ? 0.2 : 0.7}
+      controlsGrowth={game.players.length > 2 || isLargeText ? 0.1 : 0.7}
       display={
         <>
-          <Scoreboard game={game} isCompact={isCompact} />
+          <Scoreboard game={game} viewport={viewport} />
           <CheckoutBar game={game} />
           <VisitBar game={game} draft={isTotalPad ? draft : undefined} />
         </>
       }
       controls={
         <>
-          {!isCompact && (
+          {viewport === 'regular' && (
             <SegmentedControl<PadMode>
               label="Score entry"
               segments={[
