@@ -37,6 +37,10 @@ export async function enlargeText(page: Page) {
       .map((element, index) => {
         const { fontSize, lineHeight } = getComputedStyle(element);
         const multiplier = getMultiplier(element);
+        // Fixed text keeps its own styles, which can follow the layout.
+        if (multiplier === 1) {
+          return '';
+        }
         element.dataset.textIndex = String(index);
         return `[data-text-index="${index}"] {
           font-size: calc(${fontSize} * ${multiplier}) !important;
