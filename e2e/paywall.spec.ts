@@ -9,7 +9,7 @@ import {
   test,
 } from './support/fixtures';
 
-const TRIAL_BUTTON = 'Start 14-day free trial';
+const TRIAL_BUTTON_LABEL = 'Start 14-day free trial';
 
 function getRouteName(page: Page) {
   return page.evaluate(
@@ -26,14 +26,14 @@ test.beforeEach(async ({ page }) => {
 test('acceptance 8: Compare shows a free player the paywall', async ({
   page,
 }) => {
-  await expect(getButton(page, TRIAL_BUTTON)).toBeVisible();
+  await expect(getButton(page, TRIAL_BUTTON_LABEL)).toBeVisible();
   await expect(getVisibleText(page, 'Compare any two rounds')).toBeVisible();
 });
 
 test('a purchase continues to the feature that opened the paywall', async ({
   page,
 }) => {
-  await pressButton(page, TRIAL_BUTTON);
+  await pressButton(page, TRIAL_BUTTON_LABEL);
 
   await expect.poll(() => getRouteName(page)).toBe('Compare');
 });

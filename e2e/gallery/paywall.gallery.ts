@@ -10,7 +10,7 @@ import {
   test,
 } from '../support/fixtures';
 
-const TRIAL_BUTTON = 'Start 14-day free trial';
+const TRIAL_BUTTON_LABEL = 'Start 14-day free trial';
 
 function setStoreBehavior(page: Page, behavior: StoreBehavior) {
   return page.evaluate(value => {
@@ -25,7 +25,7 @@ test('paywall offer', async ({ page }) => {
 
   await pressButton(page, 'Close');
   await openScreen(page, 'Paywall', { feature: 'frameByFrame' });
-  await captureState(page, 'paywall-feature');
+  await captureState(page, 'paywall-feature', { isTall: true });
 
   await pressButton(page, 'Restore purchases');
   await captureState(page, 'paywall-nothing-to-restore');
@@ -56,7 +56,7 @@ test('paywall purchase', async ({ page }) => {
   await openScreen(page, 'Paywall', { feature: 'compare' });
   for (const behavior of ['cancel', 'refuse', 'pending', 'timeout'] as const) {
     await setStoreBehavior(page, behavior);
-    await pressButton(page, TRIAL_BUTTON);
+    await pressButton(page, TRIAL_BUTTON_LABEL);
     await captureState(page, `paywall-purchase-${behavior}`);
   }
 

@@ -12,8 +12,8 @@ export function PaywallActions({
 }: {
   paywall: Paywall;
 }): ReactElement {
-  const { catalog, checkout, selectedProduct, subscription } = paywall;
-  if (checkout.isSlow) {
+  const { catalog, billing, selectedProduct, subscription } = paywall;
+  if (billing.isSlow) {
     return (
       <>
         <View role="alert" style={styles.waiting}>
@@ -22,7 +22,7 @@ export function PaywallActions({
             Still waiting for the store
           </AppText>
         </View>
-        <Button label="Cancel" variant="secondary" onPress={checkout.cancel} />
+        <Button label="Cancel" variant="secondary" onPress={billing.cancel} />
       </>
     );
   }
@@ -49,9 +49,9 @@ export function PaywallActions({
     <>
       <Button
         label={action}
-        isBusy={checkout.operation === 'purchase'}
-        disabled={checkout.operation === 'restore'}
-        onPress={() => checkout.purchase(selectedProduct.id)}
+        isBusy={billing.operation === 'purchase'}
+        disabled={billing.operation === 'restore'}
+        onPress={() => billing.purchase(selectedProduct.id)}
       />
       <AppText variant="caption" color="textMuted" align="center">
         {terms}

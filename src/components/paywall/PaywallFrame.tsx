@@ -13,12 +13,15 @@ interface PaywallFrameProps {
   actions?: ReactNode;
   /** What the actions apply to. In landscape, both form a second column. */
   choices?: ReactNode;
+  /** What can wait until the player scrolls. It comes last. */
+  details?: ReactNode;
   children: ReactNode;
 }
 
 export function PaywallFrame({
   actions,
   choices,
+  details,
   children,
 }: PaywallFrameProps): ReactElement {
   const navigation = useNavigation();
@@ -45,6 +48,7 @@ export function PaywallFrame({
         <View style={[styles.choices, hasColumns && styles.column]}>
           {choices}
           {!areActionsPinned && actions}
+          {details}
         </View>
       </View>
     </Screen>

@@ -1,23 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Checkout } from '../../hooks/paywall/useCheckout';
+import type { Billing } from '../../hooks/paywall/useBilling';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
-export function PaywallLinks({
-  checkout,
-}: {
-  checkout: Checkout;
-}): ReactElement {
+export function PaywallLinks({ billing }: { billing: Billing }): ReactElement {
   const navigation = useNavigation();
   const links = [
     {
       label:
-        checkout.operation === 'restore' ? 'Restoring…' : 'Restore purchases',
-      disabled: checkout.operation !== null,
-      onPress: checkout.restore,
+        billing.operation === 'restore' ? 'Restoring…' : 'Restore purchases',
+      disabled: billing.operation !== null,
+      onPress: billing.restore,
     },
     {
       label: 'Terms',

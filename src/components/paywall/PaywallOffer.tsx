@@ -4,73 +4,76 @@ import type { Paywall } from '../../hooks/paywall/usePaywall';
 import { useElementSize } from '../../hooks/useElementSize';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
-import type { ProFeature } from '../../subscription/proFeatures';
-import { spacing } from '../../theme';
-import { HandPathsArt } from '../HandPathsArt';
-import { CheckoutBanner } from './CheckoutBanner';
+import { PRO_FEATURES, type ProFeature } from '../../subscription/proFeatures';
+import { AppText } from '../AppText';
+import { BenefitList } from './BenefitList';
+import { BillingOutcomeBanner } from './BillingOutcomeBanner';
 import { PaywallActions } from './PaywallActions';
+import { PaywallArt } from './PaywallArt';
 import { PaywallFrame } from './PaywallFrame';
 import { PaywallLinks } from './PaywallLinks';
-import { BenefitList, PaywallTitle } from './PaywallPitch';
+import { PaywallTitle } from './PaywallTitle';
 import { ProductPicker } from './ProductPicker';
 
-/** On a shorter portrait screen, the prices come before the benefits so that they show without scrolling. */
 const MIN_FULL_LAYOUT_HEIGHT = 760;
-const MIN_ART_HEIGHT = 48;
-const MAX_ART_HEIGHT = 132;
 
 interface PaywallOfferProps {
   paywall: Paywall;
   feature?: ProFeature;
 }
 
-/** The paywall as a free player sees it. */
+/**
+ * The paywall as a free player sees it. On a short screen or with large text,
+ * the prices come before the benefits, so that they show without scrolling.
+ */
 export function PaywallOffer({
   paywall,
   feature,
 }: PaywallOfferProps): ReactElement {
-  const [screenSize, onScreenLayout] = useElementSize();
-  const [artSize, onArtLayout] = useElementSize();
+  const [{ height }, onLayout] = useElementSize();
   const isLargeText = useIsLargeText();
   const isLandscape = useIsPhoneLandscape();
-  const isShort =
-    screenSize.height > 0 && screenSize.height < MIN_FULL_LAYOUT_HEIGHT;
-  const isCompact = isShort && !isLandscape && !isLargeText;
-  const { checkout } = paywall;
-  const links = <PaywallLinks checkout={checkout} />;
-  const benefits = <BenefitList feature={feature} />;
+  const isShort = height > 0 && height < MIN_FULL_LAYOUT_HEIGHT;
+  const arePricesFirst = isLargeText || (isShort && !isLandscape);
+  const { billing } = paywall;
+  const description = feature
+    ? PRO_FEATURES[feature].description
+    : 'See exactly what changed in your throw.';
+  const links = <PaywallLinks billing={billing} />;
+  const benefits = <BenefitList leadFeature={feature} />;
 
   return (
-    <View style={styles.screen} onLayout={onScreenLayout}>
+    <View style={styles.screen} onLayout={onLayout}>
       <PaywallFrame
-        choices={
-          <>
-            <ProductPicker paywall={paywall} />
-            {isCompact && benefits}
-            {isCompact && links}
-          </>
-        }
+        choices={<ProductPicker paywall={paywall} />}
         actions={
           <>
-            {checkout.outcome && <CheckoutBanner outcome={checkout.outcome} />}
+            {billing.outcome && (
+              <BillingOutcomeBanner outcome={billing.outcome} />
+            )}
             <PaywallActions paywall={paywall} />
-            {!isCompact && links}
+            {!arePricesFirst && !isLandscape && links}
           </>
         }
+        details={
+          arePricesFirst && (
+            <>
+              {isLargeText && (
+                <AppText color="textMuted">{description}</AppText>
+              )}
+              {benefits}
+              {links}
+            </>
+          )
+        }
       >
-        {!isLandscape && (
-          <View style={styles.artArea} onLayout={onArtLayout}>
-            {artSize.height >= MIN_ART_HEIGHT && (
-              <View style={styles.art}>
-                <HandPathsArt
-                  height={Math.min(artSize.height, MAX_ART_HEIGHT)}
-                />
-              </View>
-            )}
-          </View>
-        )}
-        <PaywallTitle feature={feature} />
-        {!isCompact && benefits}
+        {!isLandscape && <PaywallArt />}
+        <PaywallTitle
+          feature={feature}
+          description={isLargeText ? null : description}
+        />
+        {!arePricesFirst && benefits}
+        {!arePricesFirst && isLandscape && links}
       </PaywallFrame>
     </View>
   );
@@ -78,7 +81,4 @@ export function PaywallOffer({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  // The picture takes only the height that the content leaves free.
-  artArea: { flexGrow: 1, justifyContent: 'center', marginTop: -spacing.md },
-  art: { position: 'absolute', left: 0, right: 0 },
 });

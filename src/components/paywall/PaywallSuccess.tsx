@@ -3,11 +3,11 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useAppDispatch } from '../../hooks/useStore';
 import { openSubscriptionSettings } from '../../store/systemThunks';
-import { TriangleAlert } from '../../theme/icons';
+import { Check, TriangleAlert } from '../../theme/icons';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
+import { ResultHeadline } from '../ResultHeadline';
 import { PaywallFrame } from './PaywallFrame';
-import { PlanHero } from './PlanHero';
 
 interface PaywallSuccessProps {
   planText: string;
@@ -28,6 +28,12 @@ export function PaywallSuccess({
 
   const cancellationActions = (
     <>
+      <Banner
+        tone="warning"
+        icon={TriangleAlert}
+        title="Now cancel your subscription"
+        message="The store keeps billing you for it until you do."
+      />
       <Button
         label="Manage subscription"
         onPress={() => dispatch(openSubscriptionSettings())}
@@ -41,15 +47,12 @@ export function PaywallSuccess({
   );
   return (
     <PaywallFrame actions={isUpgrade && cancellationActions}>
-      <PlanHero title={title} planText={planText} />
-      {isUpgrade && (
-        <Banner
-          tone="warning"
-          icon={TriangleAlert}
-          title="Now cancel your subscription"
-          message="The store keeps billing you for it until you do."
-        />
-      )}
+      <ResultHeadline
+        icon={Check}
+        color="success"
+        title={title}
+        detail={planText}
+      />
     </PaywallFrame>
   );
 }

@@ -13,7 +13,7 @@ const PLACEHOLDER_HEIGHT = 199;
 
 /** The products with the store's prices, or why they are missing. */
 export function ProductPicker({ paywall }: { paywall: Paywall }): ReactElement {
-  const { catalog, checkout, subscription } = paywall;
+  const { catalog, billing, subscription } = paywall;
   if (catalog.status === 'loading') {
     return (
       <Card aria-live="polite" style={styles.placeholder}>
@@ -56,7 +56,7 @@ export function ProductPicker({ paywall }: { paywall: Paywall }): ReactElement {
             detail={detail}
             value={product.displayPrice}
             isSelected={isSelected}
-            disabled={checkout.operation !== null && !isSelected}
+            disabled={billing.operation !== null && !isSelected}
             onPress={() => paywall.selectProduct(product.id)}
           />
         );

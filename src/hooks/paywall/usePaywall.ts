@@ -7,8 +7,8 @@ import {
   type PlanSource,
 } from '../../subscription/plans';
 import { useAppSelector } from '../useStore';
-import { useCheckout, type Checkout } from './useCheckout';
-import { useProducts, type Catalog } from './useProducts';
+import { useBilling, type Billing } from './useBilling';
+import { useCatalog, type Catalog } from './useCatalog';
 
 const SUCCESS_DURATION_MS = 1500;
 
@@ -19,7 +19,7 @@ export interface Paywall {
   stage: PaywallStage;
   subscription: Subscription;
   catalog: Catalog;
-  checkout: Checkout;
+  billing: Billing;
   availableProducts: Product[];
   selectedProduct: Product | undefined;
   selectProduct(productId: ProductId): void;
@@ -41,8 +41,8 @@ export function usePaywall(): Paywall {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const subscription = useAppSelector(state => state.subscription);
-  const catalog = useProducts();
-  const checkout = useCheckout();
+  const catalog = useCatalog();
+  const billing = useBilling();
   const [selectedId, selectProduct] = useState<ProductId>();
 
   const { source } = subscription;
@@ -66,7 +66,7 @@ export function usePaywall(): Paywall {
     stage,
     subscription,
     catalog,
-    checkout,
+    billing,
     availableProducts,
     selectedProduct:
       availableProducts.find(({ id }) => id === selectedId) ??

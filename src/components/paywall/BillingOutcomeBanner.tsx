@@ -1,6 +1,6 @@
 import { useEffect, type ComponentProps, type ReactElement } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import type { CheckoutOutcome } from '../../hooks/paywall/useCheckout';
+import type { BillingOutcome } from '../../hooks/paywall/useBilling';
 import {
   CircleAlert,
   CircleCheck,
@@ -10,7 +10,7 @@ import {
 } from '../../theme/icons';
 import { Banner } from '../Banner';
 
-const BANNERS: Record<CheckoutOutcome, ComponentProps<typeof Banner>> = {
+const BANNERS: Record<BillingOutcome, ComponentProps<typeof Banner>> = {
   cancelled: {
     tone: 'info',
     icon: Info,
@@ -51,10 +51,10 @@ const BANNERS: Record<CheckoutOutcome, ComponentProps<typeof Banner>> = {
   },
 };
 
-export function CheckoutBanner({
+export function BillingOutcomeBanner({
   outcome,
 }: {
-  outcome: CheckoutOutcome;
+  outcome: BillingOutcome;
 }): ReactElement {
   const banner = BANNERS[outcome];
   // iOS has no live regions.

@@ -12,7 +12,7 @@ export interface Catalog {
 }
 
 /** Loads the store's products with their prices and trial eligibility. */
-export function useProducts(): Catalog {
+export function useCatalog(): Catalog {
   const { purchases } = useServices();
   const [status, setStatus] = useState<Catalog['status']>('loading');
   const [products, setProducts] = useState<Product[]>([]);

@@ -11,19 +11,19 @@ import {
 import { useAppDispatch } from '../useStore';
 import { useIsSlow } from './useIsSlow';
 
-type Operation = 'purchase' | 'restore';
+type BillingOperation = 'purchase' | 'restore';
 
 /** How the last operation ended. A completed purchase has none, because the entitlement shows it. */
-export type CheckoutOutcome =
+export type BillingOutcome =
   | PurchaseErrorCode
   | 'abandoned'
   | 'restored'
   | 'restoreCancelled'
   | 'nothingToRestore';
 
-export interface Checkout {
-  operation: Operation | null;
-  outcome: CheckoutOutcome | null;
+export interface Billing {
+  operation: BillingOperation | null;
+  outcome: BillingOutcome | null;
   isSlow: boolean;
   purchase(productId: ProductId): void;
   restore(): void;
@@ -32,9 +32,9 @@ export interface Checkout {
 }
 
 function getFailureOutcome(
-  operation: Operation,
+  operation: BillingOperation,
   error: unknown,
-): CheckoutOutcome {
+): BillingOutcome {
   const code = error instanceof PurchaseError ? error.code : 'unreachable';
   return operation === 'restore' && code === 'cancelled'
     ? 'restoreCancelled'
@@ -42,21 +42,21 @@ function getFailureOutcome(
 }
 
 /** Runs one purchase or restore at a time. */
-export function useCheckout(): Checkout {
+export function useBilling(): Billing {
   const dispatch = useAppDispatch();
-  const [operation, setOperation] = useState<Operation | null>(null);
-  const [outcome, setOutcome] = useState<CheckoutOutcome | null>(null);
+  const [operation, setOperation] = useState<BillingOperation | null>(null);
+  const [outcome, setOutcome] = useState<BillingOutcome | null>(null);
   const activeRequest = useRef<Promise<unknown> | null>(null);
 
-  const finishOperation = (result: CheckoutOutcome | null): void => {
+  const finishOperation = (result: BillingOutcome | null): void => {
     activeRequest.current = null;
     setOperation(null);
     setOutcome(result);
   };
 
   const startOperation = (
-    name: Operation,
-    sendRequest: () => Promise<CheckoutOutcome | null>,
+    name: BillingOperation,
+    sendRequest: () => Promise<BillingOutcome | null>,
   ): void => {
     if (activeRequest.current) {
       return;
