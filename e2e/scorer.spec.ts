@@ -24,11 +24,15 @@ async function startSoloGame(page: Page, gameName: RegExp) {
   await pressButton(page, 'Start game');
 }
 
-/** Resumes a 501 game of Alex against Sam. */
-async function resumeGame(page: Page, entries: string) {
+/** Resumes a 501 game. */
+async function resumeGame(
+  page: Page,
+  entries: string,
+  players = ['Alex', 'Sam'],
+) {
   const game = createStoredGame(
     'game',
-    { type: '501', players: ['Alex', 'Sam'], legCount: 1 },
+    { type: '501', players, legCount: 1 },
     entries,
   );
   await openAppWithGames(page, [game]);
@@ -85,6 +89,17 @@ test('the keys stay in position on a small screen', async ({ page }) => {
 
     expect(await getButton(page, 'Miss').boundingBox()).toEqual(expectedBox);
   }
+});
+
+test('on a small screen the player to throw leads a scoreboard of three', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await resumeGame(page, '', ['Alex', 'Sam', 'Jo']);
+
+  await enterDarts(page, '20 20 20');
+
+  await expect(page.getByRole('group')).toHaveText([/^Sam/, /^Jo/, /^Alex/]);
 });
 
 test('501 is played dart by dart to its summary', async ({ page }) => {

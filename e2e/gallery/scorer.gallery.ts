@@ -51,7 +51,7 @@ test('the Scorer tab', async ({ page }) => {
   await pressButton(page, 'Cancel');
   await pressButton(page, 'New game');
   await page.getByRole('radio', { name: '3', exact: true }).click();
-  await captureState(page, 'new-game-remembered');
+  await captureState(page, 'new-game-remembered', { isTall: true });
 });
 
 test('x01', async ({ page }) => {
@@ -93,6 +93,7 @@ test('every game with one to four players', async ({ page }) => {
       ['cricket', ['Alex'], 1, CRICKET_ENTRIES],
       ['cricket', TWO_PLAYERS, 3, CRICKET_ENTRIES],
       ['cricket', AWKWARD_NAMES, 3, CRICKET_ENTRIES],
+      ['cricket', ['Alex', 'Sam', 'Jo'], 1, CRICKET_ENTRIES],
       ['atc', TWO_PLAYERS, 1, CLOCK_ENTRIES],
       ['atc', AWKWARD_NAMES, 3, CLOCK_ENTRIES],
     ] as const
@@ -108,6 +109,9 @@ test('every game with one to four players', async ({ page }) => {
     await openGame(page, id);
     await captureState(page, id);
   }
+  await openGame(page, games[0].id);
+  await pressButton(page, 'Visit history');
+  await captureState(page, 'game-history-empty');
 });
 
 test('summaries', async ({ page }) => {
@@ -115,7 +119,7 @@ test('summaries', async ({ page }) => {
   await openAppWithGames(page, games);
   for (const { id, type } of games) {
     await openScreen(page, 'GameSummary', { gameId: id });
-    await captureState(page, `summary-${type}`);
+    await captureState(page, `summary-${type}`, { isTall: true });
   }
 });
 

@@ -1,20 +1,15 @@
 import { useEffect, type ReactElement } from 'react';
 import { Button } from '../components/Button';
 import { DeleteGameButton } from '../components/scorer/DeleteGameButton';
+import { GameResult } from '../components/scorer/GameResult';
 import { GameUnavailable } from '../components/scorer/GameUnavailable';
-import { ResultActions } from '../components/scorer/ResultActions';
-import { StatisticsTable } from '../components/scorer/StatisticsTable';
-import { SummaryChart } from '../components/scorer/SummaryChart';
 import { VisitHistoryButton } from '../components/scorer/VisitHistoryButton';
-import { WinnerHero } from '../components/scorer/WinnerHero';
-import { Screen } from '../components/Screen';
 import { useGame } from '../hooks/scorer/useGame';
 import { useStartGame } from '../hooks/scorer/useStartGame';
 import type { RootScreenProps } from '../navigation/routes';
 import { getRematchSetup } from '../scorer/game';
 import { countDarts, getPlayerVisits } from '../scorer/gameStatistics';
 import { formatSetup } from '../scorer/gameText';
-import { createSummaryRows } from '../scorer/summaryRows';
 import type { Game } from '../scorer/types';
 
 function formatHeadline(game: Game): string {
@@ -42,35 +37,24 @@ export function GameSummaryScreen({
     return <GameUnavailable gameId={gameId} error={error} />;
   }
   return (
-    <Screen
-      title="Game summary"
-      actions={
+    <GameResult
+      game={game}
+      winnerIndex={game.playerIndex}
+      screenTitle="Game summary"
+      headerActions={
         <>
           <DeleteGameButton gameId={gameId} onDeleted={navigation.goBack} />
           <VisitHistoryButton game={game} />
         </>
       }
-      footer={
-        <ResultActions gameId={gameId}>
-          <Button
-            label="Rematch"
-
-            onPress={() => startGame(getRematchSetup(game))}
-          />
-        </ResultActions>
+      headline={formatHeadline(game)}
+      detail={formatSetup(game)}
+      primaryButton={
+        <Button
+          label="Rematch"
+          onPress={() => startGame(getRematchSetup(game))}
+        />
       }
-    >
-      <WinnerHero
-        title={formatHeadline(game)}
-        detail={formatSetup(game)}
-        fraction={1}
-      />
-      <StatisticsTable
-        players={game.players}
-        winnerIndex={game.playerIndex}
-        rows={createSummaryRows(game)}
-      />
-      {!isActive && <SummaryChart game={game} />}
-    </Screen>
+    />
   );
 }

@@ -7,6 +7,7 @@ import { Section } from '../components/Section';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { useNewGameForm } from '../hooks/scorer/useNewGameForm';
 import { useStartGame } from '../hooks/scorer/useStartGame';
+import { useIsPhoneLandscape } from '../hooks/useIsPhoneLandscape';
 import { formatMatchLength } from '../scorer/gameText';
 
 const LEG_COUNTS = [1, 3, 5, 7];
@@ -15,9 +16,31 @@ export function NewGameScreen(): ReactElement {
   const form = useNewGameForm();
   const { setup, changeSetup } = form;
   const startGame = useStartGame();
+  const isLandscape = useIsPhoneLandscape();
+  const legsSection = (
+    <Section title="Legs">
+      <SegmentedControl
+        label="Legs"
+        segments={LEG_COUNTS.map(legCount => ({
+          value: legCount,
+          label: formatMatchLength({ ...setup, legCount }),
+        }))}
+        value={setup.legCount}
+        onChange={legCount => changeSetup({ legCount })}
+      />
+    </Section>
+  );
   return (
     <Screen
       title="New game"
+      aside={
+        <>
+          <Section title="Players">
+            <PlayerFields form={form} />
+          </Section>
+          {!isLandscape && legsSection}
+        </>
+      }
       footer={<Button label="Start game" onPress={() => startGame(setup)} />}
     >
       <Section title="Game">
@@ -26,20 +49,7 @@ export function NewGameScreen(): ReactElement {
           onChange={type => changeSetup({ type })}
         />
       </Section>
-      <Section title="Players">
-        <PlayerFields form={form} />
-      </Section>
-      <Section title="Legs">
-        <SegmentedControl
-          label="Legs"
-          segments={LEG_COUNTS.map(legCount => ({
-            value: legCount,
-            label: formatMatchLength({ ...setup, legCount }),
-          }))}
-          value={setup.legCount}
-          onChange={legCount => changeSetup({ legCount })}
-        />
-      </Section>
+      {isLandscape && legsSection}
     </Screen>
   );
 }

@@ -67,7 +67,7 @@ export function ScorerScreen(): ReactElement {
     <Screen
       variant="tab"
       title="Scorer"
-      layout={isEmpty ? 'scroll' : 'fill'}
+      layout={isEmpty ? 'singleColumn' : 'fill'}
       footer={
         <Button
           label="New game"

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressControl } from '../support/pressControl';
 import {
   getCurrentRouteName,
   openScreen,
@@ -12,15 +13,17 @@ import {
   throwDarts,
 } from '../support/scorerGames';
 import {
-  pressControl,
   pressRapidly,
   readStoredGames,
   renderAppWithGame,
   renderGame,
   skipTapGuard,
 } from '../support/scorerScreens';
+import { setFontScale } from '../support/setFontScale';
 
 jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+
+beforeEach(() => setFontScale(1));
 
 describe('the dart pad', () => {
   it('applies a multiplier to one dart only', async () => {
@@ -137,6 +140,34 @@ describe('the visit total pad', () => {
   });
 });
 
+describe('with large text', () => {
+  beforeEach(() => setFontScale(2));
+
+  it('names a key by its treble, and shows only its number', async () => {
+    await renderGame(createTestGame('501'));
+
+    await pressControl('switch', 'Treble');
+
+    expect(screen.getByRole('button', { name: 'T19' })).toHaveTextContent('19');
+  });
+
+  it('switches the pad from the header', async () => {
+    await renderGame(createTestGame('501'));
+
+    await pressButton('Enter visit totals');
+
+    expect(screen.getByRole('button', { name: 'Score 180' })).toBeTruthy();
+  });
+
+  it('scores Cricket from the number pad', async () => {
+    await renderGame(createTestGame('cricket'));
+
+    await pressButton('17');
+
+    expect(screen.getByLabelText('Alex, 17: 1 mark')).toBeTruthy();
+  });
+});
+
 describe('a winning dart', () => {
   const gameOn50 = throwDarts(createGameAt(70, 2), '20');
 
@@ -149,6 +180,13 @@ describe('a winning dart', () => {
     expect(games.map(game => game.entries)).toEqual([
       expect.stringMatching(/ 20 Bull$/),
     ]);
+  });
+
+  it('reports no failure after a double tap', async () => {
+    await renderGame(gameOn50);
+
+    await pressRapidly(['Bull', 'Bull']);
+
     expect(screen.queryByText('The score was not changed')).toBeNull();
   });
 
@@ -241,9 +279,15 @@ describe('a game that is killed after dart 2', () => {
     await skipTapGuard();
   });
 
-  it('resumes with the same score, player, dart and suggestion', () => {
+  it('resumes with the same score and player', () => {
     expect(screen.getByLabelText('Alex: 40, to throw')).toBeTruthy();
+  });
+
+  it('resumes with one dart left', () => {
     expect(screen.queryAllByText(/^Dart \d$/)).toHaveLength(1);
+  });
+
+  it('resumes with the same suggestion', () => {
     expect(screen.getByLabelText('Checkout: D20')).toBeTruthy();
   });
 

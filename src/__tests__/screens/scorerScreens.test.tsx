@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '../support/pressControl';
 import {
   getCurrentRouteName,
   getStackRouteNames,
@@ -13,7 +14,6 @@ import {
   throwDarts,
 } from '../support/scorerGames';
 import {
-  pressControl,
   pressRapidly,
   readStoredGames,
   renderAppWithGame,

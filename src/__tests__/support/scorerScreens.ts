@@ -33,13 +33,6 @@ export async function renderGame(game: Game) {
   return services;
 }
 
-export async function pressControl(
-  role: 'switch' | 'radio',
-  name: string | RegExp,
-) {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
-}
-
 /** Presses every button before the first write completes. */
 export async function pressRapidly(names: string[]) {
   const buttons = names.map(name => screen.getByRole('button', { name }));

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import {
   formatOutcome,
   formatPlayedAt,
@@ -20,6 +21,7 @@ export function FinishedGameRow({
   storedGame: StoredGame;
 }): ReactElement {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const outcome = formatOutcome(storedGame);
   const detail = `${formatSetup(storedGame)} · ${formatPlayedAt(storedGame.updatedAt, Date.now())}`;
   return (
@@ -30,7 +32,7 @@ export function FinishedGameRow({
       }
       style={[cardStyles.card, styles.row]}
     >
-      <GameTypeIcon type={storedGame.type} />
+      {!isLargeText && <GameTypeIcon type={storedGame.type} />}
       <View style={styles.text}>
         <AppText variant="bodyStrong">{outcome}</AppText>
         <AppText variant="detail" color="textMuted">

@@ -7,6 +7,8 @@ import { AppText } from '../AppText';
 /** The width of the widest digit, in font sizes. */
 const DIGIT_WIDTH_EM = 0.52;
 const MIN_DIGIT_COUNT = 3;
+/** How far the font's digits sit below the middle of their line, in font sizes. */
+const DIGIT_OFFSET_EM = 0.05;
 
 interface FittedScoreProps {
   score: string;
@@ -30,7 +32,11 @@ export function FittedScore({
           <AppText
             variant="counter"
             color={isActive ? 'text' : 'textMuted'}
-            style={{ fontSize, lineHeight: fontSize }}
+            style={{
+              fontSize,
+              lineHeight: fontSize,
+              top: -DIGIT_OFFSET_EM * fontSize,
+            }}
           >
             {score}
           </AppText>

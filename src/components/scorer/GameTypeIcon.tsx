@@ -12,7 +12,7 @@ export function GameTypeIcon({ type }: { type: GameType }): ReactElement {
   return (
     <View aria-hidden style={styles.tile}>
       {isX01(type) && (
-        <AppText variant="numeral" color="accentLight" allowFontScaling={false}>
+        <AppText variant="numeral" color="accentLight">
           {type}
         </AppText>
       )}

@@ -32,6 +32,7 @@ export function GameUnavailable({
   const { goBack } = useNavigation();
   return (
     <Screen
+      layout="singleColumn"
       actions={
         error === 'damaged' && (
           <DeleteGameButton gameId={gameId} onDeleted={goBack} />

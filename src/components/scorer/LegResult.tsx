@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 import { formatCount } from '../../coaching/metricFormat';
 import { formatSetup } from '../../scorer/gameText';
-import { getRequiredLegCount } from '../../scorer/replayEntries';
-import { createSummaryRows } from '../../scorer/summaryRows';
 import type { Game, Visit } from '../../scorer/types';
 import { Button } from '../Button';
-import { Screen } from '../Screen';
-import { ResultActions } from './ResultActions';
-import { StatisticsTable } from './StatisticsTable';
-import { WinnerHero } from './WinnerHero';
+import { GameResult } from './GameResult';
+import { VisitHistoryButton } from './VisitHistoryButton';
 
 interface LegResultProps {
   game: Game;
@@ -29,24 +25,16 @@ export function LegResult({
   onContinue,
 }: LegResultProps): ReactElement {
   return (
-    <Screen
-      title={formatSetup(game)}
-      footer={
-        <ResultActions gameId={game.id}>
-          <Button label={`Start leg ${legIndex + 2}`} onPress={onContinue} />
-        </ResultActions>
+    <GameResult
+      game={game}
+      winnerIndex={playerIndex}
+      screenTitle={formatSetup(game)}
+      headerActions={<VisitHistoryButton game={game} />}
+      headline={`${player} wins leg ${legIndex + 1}`}
+      detail={describeNextLeg(game)}
+      primaryButton={
+        <Button label={`Start leg ${legIndex + 2}`} onPress={onContinue} />
       }
-    >
-      <WinnerHero
-        title={`${player} wins leg ${legIndex + 1}`}
-        detail={describeNextLeg(game)}
-        fraction={game.legWinCounts[playerIndex] / getRequiredLegCount(game)}
-      />
-      <StatisticsTable
-        players={game.players}
-        winnerIndex={playerIndex}
-        rows={createSummaryRows(game)}
-      />
-    </Screen>
+    />
   );
 }

@@ -100,8 +100,12 @@ const styles = StyleSheet.create({
   },
   tall: { paddingVertical: spacing.sm },
   short: { paddingVertical: spacing.xs },
-  wide: { flexDirection: 'row', paddingLeft: spacing.md },
-  narrow: { paddingHorizontal: spacing.xs, paddingVertical: 2 },
+  wide: { flexDirection: 'row', paddingLeft: spacing.md, paddingVertical: 2 },
+  narrow: {
+    paddingHorizontal: spacing.xs,
+    paddingTop: 2,
+    paddingBottom: spacing.xs,
+  },
   active: {
     borderColor: colors.accentLight,
     backgroundColor: colors.accentSurface,

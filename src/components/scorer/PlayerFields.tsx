@@ -38,7 +38,7 @@ export function PlayerFields({ form }: { form: NewGameForm }): ReactElement {
           <View key={index} style={[styles.field, { flexBasis }]}>
             <TextField
               label={getDefaultPlayerName(index)}
-              placeholder="Name (optional)"
+              placeholder="Name"
               value={name}
               maxLength={MAX_PLAYER_NAME_LENGTH}
               autoCapitalize="words"
