@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getLocalDay } from '../../coaching/localDay';
 import { navigationRef } from '../../navigation/navigationRef';
+import { pressControl } from '../support/pressControl';
 import {
   createMetrics,
   createRoundsDaysAgo,
@@ -17,10 +18,6 @@ async function openProgress(options?: Parameters<typeof renderApp>[0]) {
   const services = await renderApp(options);
   await openScreen('Tabs', { screen: 'Progress' });
   return services;
-}
-
-async function selectRange(name: string) {
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name })));
 }
 
 function expectChartedRoundCount(count: number) {
@@ -40,14 +37,14 @@ describe('fullHistory', () => {
   it('opens the paywall when a free player picks a longer range', async () => {
     await openProgress({ rounds });
 
-    await selectRange('90 days, locked');
+    await pressControl('radio', '90 days, locked');
 
     expect(getCurrentRouteName()).toBe('Paywall');
   });
 
   it('applies the picked range after a purchase', async () => {
     const { purchases } = await openProgress({ rounds });
-    await selectRange('All, locked');
+    await pressControl('radio', 'All, locked');
 
     await act(async () => purchases.setPlan('monthly'));
     await act(async () => navigationRef.goBack());
@@ -62,14 +59,14 @@ describe('fullHistory', () => {
   ])('charts %s for a PRO player', async (range, roundCount) => {
     await openProgress({ rounds, plan: 'monthly' });
 
-    await selectRange(range);
+    await pressControl('radio', range);
 
     expectChartedRoundCount(roundCount);
   });
 
   it('returns to 30 days when PRO lapses with the screen open', async () => {
     const { purchases } = await openProgress({ rounds, plan: 'monthly' });
-    await selectRange('All');
+    await pressControl('radio', 'All');
 
     await act(async () => purchases.expirePlan());
 

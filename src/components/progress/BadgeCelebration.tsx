@@ -4,13 +4,13 @@ import Animated, { FadeInUp, ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BADGE_TEXT } from '../../coaching/badges';
 import { useBadgeCelebration } from '../../hooks/progress/useBadgeCelebration';
-import { navigationRef } from '../../navigation/navigationRef';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
+import { navigationRef } from '../../navigation/navigationRef';
 import {
   colors,
   MAX_CONTENT_WIDTH,
   MIN_TOUCH_SIZE,
-  radii,
   spacing,
 } from '../../theme';
 import { AppText } from '../AppText';
@@ -32,6 +32,7 @@ export function BadgeCelebration(): ReactElement | null {
   const { top, left, right } = useSafeAreaInsets();
   const isOnTab = useSyncExternalStore(subscribeToNavigation, isTabScreenOpen);
   const isLandscape = useIsPhoneLandscape();
+  const isLargeText = useIsLargeText();
   if (!badgeId) {
     return null;
   }
@@ -41,6 +42,7 @@ export function BadgeCelebration(): ReactElement | null {
         style={[
           !isLandscape && styles.header,
           isOnTab ? styles.tabHeader : styles.stackHeader,
+          isLargeText && styles.largeTextHeader,
         ]}
       >
         <Animated.View
@@ -52,16 +54,10 @@ export function BadgeCelebration(): ReactElement | null {
             <BadgeMedal badgeId={badgeId} isEarned size={38} />
           </Animated.View>
           <View style={styles.text}>
-            <AppText
-              variant="overline"
-              color="warning"
-              maxFontSizeMultiplier={1.2}
-            >
+            <AppText variant="overline" color="warning">
               New badge
             </AppText>
-            <AppText variant="bodyStrong" maxFontSizeMultiplier={1.2}>
-              {BADGE_TEXT[badgeId].title}
-            </AppText>
+            <AppText variant="bodyStrong">{BADGE_TEXT[badgeId].title}</AppText>
           </View>
         </Animated.View>
       </View>
@@ -86,6 +82,7 @@ const styles = StyleSheet.create({
     paddingLeft: MIN_TOUCH_SIZE + spacing.xs,
     paddingRight: 2 * MIN_TOUCH_SIZE + spacing.sm,
   },
+  largeTextHeader: { paddingRight: MIN_TOUCH_SIZE + spacing.sm },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -93,7 +90,7 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderWidth: 1,
     borderColor: colors.warning,
-    borderRadius: radii.pill,
+    borderRadius: spacing.xl,
     backgroundColor: colors.warningSurface,
   },
   text: { flex: 1 },

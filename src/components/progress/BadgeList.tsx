@@ -2,6 +2,7 @@ import moment from 'moment';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BADGE_TEXT } from '../../coaching/badges';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppSelector } from '../../hooks/useStore';
 import {
   BADGE_IDS,
@@ -25,6 +26,7 @@ function describeStatus(badge: Badge | undefined): string {
 export function BadgeList(): ReactElement {
   const badges = useAppSelector(state => state.coaching.badges);
   const [tappedId, setTappedId] = useState<BadgeId>();
+  const width = useIsLargeText() ? '50%' : '25%';
   const findBadge = (id: BadgeId): Badge | undefined =>
     badges.find(badge => badge.id === id);
   const selectedId =
@@ -45,14 +47,21 @@ export function BadgeList(): ReactElement {
                 key={id}
                 label={`${title} badge. ${detail} ${describeStatus(badge)}`}
                 onPress={() => setTappedId(id)}
-                style={[styles.badge, id === selectedId && styles.selected]}
+                style={[
+                  styles.badge,
+                  { width },
+                  id === selectedId && styles.selected,
+                ]}
               >
-                <BadgeMedal badgeId={id} isEarned={!!badge} size={52} />
+                <BadgeMedal
+                  badgeId={id}
+                  isEarned={badge !== undefined}
+                  size={52}
+                />
                 <AppText
                   variant="caption"
                   color={badge ? 'text' : 'textMuted'}
                   align="center"
-                  maxFontSizeMultiplier={1.4}
                 >
                   {title}
                 </AppText>
@@ -75,7 +84,6 @@ const styles = StyleSheet.create({
   card: { padding: spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   badge: {
-    width: '25%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,

@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text } from 'react-native-svg';
 import type { SeriesReport } from '../../coaching/overview';
 import { useElementSize } from '../../hooks/useElementSize';
@@ -8,18 +13,14 @@ import { useAppSelector } from '../../hooks/useStore';
 import { selectPreferences } from '../../store/profileSlice';
 import { colors, typography } from '../../theme';
 import { formatPoints } from './chartGeometry';
-import {
-  CHART_HEIGHT,
-  findDotAt,
-  layOutChart,
-  PLOT_INSETS,
-} from './chartLayout';
+import { findDotAt, layOutChart } from './chartLayout';
 
 const AXIS_TEXT = {
   fill: colors.textMuted,
   fontFamily: typography.caption.fontFamily,
-  fontSize: typography.caption.fontSize,
 };
+
+const MAX_FONT_SCALE = 2;
 
 const SPARSE_DOTS = { radius: 5, opacity: 1 };
 const DENSE_DOTS = { radius: 3, opacity: 0.45 };
@@ -39,11 +40,14 @@ export function LineChart({
   const navigation = useNavigation();
   const { units } = useAppSelector(selectPreferences);
   const [{ width }, onLayout] = useElementSize();
-  const { dots, line, ticks, dateLabels } = layOutChart(
+  // SVG text ignores the system text size.
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontSize = typography.caption.fontSize * fontScale;
+  const { height, plotLeft, dots, line, ticks, dateLabels } = layOutChart(
     chart,
     series,
     units,
-    width,
+    { width, fontScale },
   );
   const dotStyle = dots.length > line.length ? DENSE_DOTS : SPARSE_DOTS;
 
@@ -65,20 +69,25 @@ export function LineChart({
       onLayout={onLayout}
       onStartShouldSetResponder={() => true}
       onResponderRelease={openTappedRound}
-      style={styles.chart}
+      style={[styles.chart, { height }]}
     >
       {width > 0 && (
-        <Svg width={width} height={CHART_HEIGHT}>
+        <Svg width={width} height={height}>
           {ticks.map(({ text, y }) => (
             <Fragment key={text}>
               <Line
-                x1={PLOT_INSETS.left}
+                x1={plotLeft}
                 x2={width}
                 y1={y}
                 y2={y}
                 stroke={colors.surfaceRaised}
               />
-              <Text {...AXIS_TEXT} x={0} y={y + AXIS_TEXT.fontSize / 3}>
+              <Text
+                {...AXIS_TEXT}
+                fontSize={fontSize}
+                x={0}
+                y={y + fontSize / 3}
+              >
                 {text}
               </Text>
             </Fragment>
@@ -86,9 +95,10 @@ export function LineChart({
           {dateLabels.map(({ text, x, anchor }) => (
             <Text
               {...AXIS_TEXT}
+              fontSize={fontSize}
               key={anchor}
               x={x}
-              y={CHART_HEIGHT - AXIS_TEXT.fontSize / 2}
+              y={height - fontSize / 2}
               textAnchor={anchor}
             >
               {text}
@@ -115,5 +125,5 @@ export function LineChart({
 
 const styles = StyleSheet.create({
   // The drawing takes no touches, so that their locations are relative to this view.
-  chart: { height: CHART_HEIGHT, pointerEvents: 'box-only' },
+  chart: { pointerEvents: 'box-only' },
 });

@@ -5,6 +5,7 @@ import { AREA_LABELS } from '../../coaching/areas';
 import { addDays, formatDay } from '../../coaching/localDay';
 import type { MonthlySummary } from '../../coaching/monthlySummary';
 import { INDEX_SERIES } from '../../coaching/series';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, spacing } from '../../theme';
 import { ChevronRight } from '../../theme/icons';
 import { AppText } from '../AppText';
@@ -25,8 +26,9 @@ function Statistic({
   value: number;
   label: string;
 }): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View accessible>
+    <View accessible style={isLargeText && styles.largeStatistic}>
       <AppText variant="numeralLarge">{value}</AppText>
       <AppText variant="caption" color="textMuted">
         {label}
@@ -88,6 +90,8 @@ export function MonthlySummaryCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
+  // Two to a row on a phone.
+  largeStatistic: { minWidth: 112 },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,8 +8,8 @@ import { useSeriesFormat } from '../../hooks/progress/useSeriesFormat';
 import { useToday } from '../../hooks/useToday';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
-import { LineChart } from './LineChart';
 import { QuantityText } from '../QuantityText';
+import { LineChart } from './LineChart';
 import { TrendLabel } from './TrendLabel';
 
 /** A series in full: its level and trend, the chart, and how to read it. */

@@ -5,11 +5,12 @@ import type { SeriesReport } from '../../coaching/overview';
 import { describeTrend } from '../../coaching/trendText';
 import { useSeriesFormat } from '../../hooks/progress/useSeriesFormat';
 import { useElementSize } from '../../hooks/useElementSize';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { colors, spacing } from '../../theme';
 import { ChevronDown, ChevronUp } from '../../theme/icons';
 import { AppText } from '../AppText';
-import { Touchable } from '../Touchable';
 import { QuantityText } from '../QuantityText';
+import { Touchable } from '../Touchable';
 import { SeriesChart } from './SeriesChart';
 import { Sparkline } from './Sparkline';
 import { TrendLabel } from './TrendLabel';
@@ -38,9 +39,13 @@ export function SeriesRow({ report, isFocus }: SeriesRowProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const [{ width }, onLayout] = useElementSize();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const formatValue = useSeriesFormat(series);
   const average = level && formatValue(level.average);
   const trendText = describeStatus(report);
+  const averageText = average && (
+    <QuantityText quantity={average} variant="numeral" />
+  );
   const Chevron = isExpanded ? ChevronUp : ChevronDown;
   const label = [
     series.title,
@@ -63,19 +68,18 @@ export function SeriesRow({ report, isFocus }: SeriesRowProps): ReactElement {
             </AppText>
           )}
           <AppText variant="bodyStrong">{series.title}</AppText>
+          {!isExpanded && isLargeText && averageText}
           {!isExpanded && (
             <TrendLabel series={series} trend={trend} text={trendText} />
           )}
         </View>
-        {!isExpanded && average && (
+        {!isExpanded && !isLargeText && average && (
           <>
             {width >= MIN_ROW_WIDTH_WITH_SPARKLINE * fontScale &&
               trend.status !== 'pending' && (
                 <Sparkline report={report} width={SPARKLINE_WIDTH} />
               )}
-            <View style={styles.value}>
-              <QuantityText quantity={average} variant="numeral" />
-            </View>
+            <View style={styles.value}>{averageText}</View>
           </>
         )}
         <Chevron size={18} color={colors.textMuted} />

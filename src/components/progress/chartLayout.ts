@@ -12,8 +12,11 @@ import type { Units } from '../../storage/schemas';
 import { MIN_TOUCH_SIZE } from '../../theme';
 import { createScale, getExtent } from './chartGeometry';
 
-export const CHART_HEIGHT = 184;
-export const PLOT_INSETS = { left: 32, right: 6, top: 10, bottom: 30 };
+const PLOT_HEIGHT = 144;
+
+// These hold the axis labels, so they grow with the text.
+const PLOT_INSETS = { left: 32, right: 6, top: 10, bottom: 30 };
+const MIN_WIDTH_FOR_THREE_DATES = 190;
 
 const MAX_INDEX = 100;
 
@@ -31,6 +34,8 @@ interface DateLabel {
 
 /** A chart's parts in pixels from its top left corner. */
 interface ChartLayout {
+  height: number;
+  plotLeft: number;
   dots: RoundPoint[];
   line: Point[];
   ticks: { text: string; y: number }[];
@@ -51,6 +56,7 @@ function computeValueDomain(
 function layOutDateLabels(
   dots: RoundPoint[],
   [left, right]: [number, number],
+  fontScale: number,
 ): DateLabel[] {
   const firstDay = dots[0].day;
   const lastDay = dots[dots.length - 1].day;
@@ -64,9 +70,11 @@ function layOutDateLabels(
   if (daySpan === 0) {
     return [middleLabel];
   }
+  const hasMiddleLabel =
+    daySpan > 1 && right - left >= MIN_WIDTH_FOR_THREE_DATES * fontScale;
   return [
     { text: formatDay(firstDay, pattern), x: left, anchor: 'start' },
-    ...(daySpan > 1 ? [middleLabel] : []),
+    ...(hasMiddleLabel ? [middleLabel] : []),
     { text: formatDay(lastDay, pattern), x: right, anchor: 'end' },
   ];
 }
@@ -76,14 +84,16 @@ export function layOutChart(
   { dots, line }: ChartData,
   series: Series,
   units: Units,
-  width: number,
+  { width, fontScale }: { width: number; fontScale: number },
 ): ChartLayout {
+  const plotTop = PLOT_INSETS.top * fontScale;
+  const plotLeft = PLOT_INSETS.left * fontScale;
   const convert = (value: number): number =>
     convertSeriesValue(series, value, units);
   const [minY, maxY] = computeValueDomain(series, [...dots, ...line]);
   const tickValues = computeTicks(convert(minY), convert(maxY));
   const horizontalRange: [number, number] = [
-    PLOT_INSETS.left,
+    plotLeft,
     width - PLOT_INSETS.right,
   ];
   const [minX, maxX] = getExtent(dots.map(({ x }) => x));
@@ -92,18 +102,20 @@ export function layOutChart(
     horizontalRange,
   );
   const scaleY = createScale(getExtent(tickValues), [
-    CHART_HEIGHT - PLOT_INSETS.bottom,
-    PLOT_INSETS.top,
+    plotTop + PLOT_HEIGHT,
+    plotTop,
   ]);
   const project = ({ x, y }: Point): Point => ({
     x: scaleX(x),
     y: scaleY(convert(y)),
   });
   return {
+    height: plotTop + PLOT_HEIGHT + PLOT_INSETS.bottom * fontScale,
+    plotLeft,
     dots: dots.map(dot => ({ ...dot, ...project(dot) })),
     line: line.map(project),
     ticks: tickValues.map(value => ({ text: String(value), y: scaleY(value) })),
-    dateLabels: layOutDateLabels(dots, horizontalRange),
+    dateLabels: layOutDateLabels(dots, horizontalRange, fontScale),
   };
 }
 

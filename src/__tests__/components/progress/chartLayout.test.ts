@@ -3,7 +3,6 @@ import { buildChartData } from '../../../coaching/chartData';
 import { groupPracticeDays } from '../../../coaching/practiceDays';
 import { createSpreadSeries, INDEX_SERIES } from '../../../coaching/series';
 import {
-  CHART_HEIGHT,
   findDotAt,
   layOutChart,
 } from '../../../components/progress/chartLayout';
@@ -12,10 +11,13 @@ import { createDays, createMetrics } from '../../support/progressFactories';
 
 const WIDTH = 320;
 
-function layOutIndexes(indexes: number[]) {
+function layOutIndexes(indexes: number[], fontScale = 1) {
   const overrides = indexes.map(consistencyIndex => ({ consistencyIndex }));
   const chart = buildChartData(INDEX_SERIES, createDays(overrides, 1));
-  return layOutChart(chart, INDEX_SERIES, 'metric', WIDTH);
+  return layOutChart(chart, INDEX_SERIES, 'metric', {
+    width: WIDTH,
+    fontScale,
+  });
 }
 
 const indexesArbitrary = fc.array(fc.integer({ min: 0, max: 100 }), {
@@ -44,11 +46,12 @@ describe('buildChartData', () => {
 describe('layOutChart', () => {
   it('keeps every dot inside the chart', () => {
     fc.assert(
-      fc.property(indexesArbitrary, indexes =>
-        layOutIndexes(indexes).dots.every(
-          ({ x, y }) => x > 0 && x < WIDTH && y > 0 && y < CHART_HEIGHT,
-        ),
-      ),
+      fc.property(indexesArbitrary, indexes => {
+        const { dots, height } = layOutIndexes(indexes);
+        return dots.every(
+          ({ x, y }) => x > 0 && x < WIDTH && y > 0 && y < height,
+        );
+      }),
       { seed: 1 },
     );
   });
@@ -74,6 +77,15 @@ describe('layOutChart', () => {
     expect(layOutIndexes([60]).dateLabels).toMatchObject([{ text: '2 Mar' }]);
   });
 
+  it.each([
+    [1, 3],
+    [2, 2],
+  ])('at the font scale %i labels %i dates', (fontScale, expectedCount) => {
+    const { dateLabels } = layOutIndexes([60, 65, 70, 75], fontScale);
+
+    expect(dateLabels).toHaveLength(expectedCount);
+  });
+
   it("labels the axis in the player's units", () => {
     const series = createSpreadSeries('release');
     const days = createDays(
@@ -84,7 +96,7 @@ describe('layOutChart', () => {
       buildChartData(series, days),
       series,
       'imperial',
-      WIDTH,
+      { width: WIDTH, fontScale: 1 },
     );
 
     expect(ticks.map(({ text }) => text)).toEqual(['0', '1', '2', '3']);
