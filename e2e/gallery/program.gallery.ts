@@ -24,7 +24,14 @@ test('program-free', async ({ page }) => {
   await openApp(page, { seed: 'fortyDays' });
   await openTab(page, 'Program');
   await markSessionDone(page, 1);
-  await captureState(page, 'program-week-1');
+  await captureState(page, 'program-week-1', { isTall: true });
+
+  await pressButton(page, /^Session 1:/);
+  await captureState(page, 'drill-session-done');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Start week 1, session 2');
+  await captureState(page, 'drill-session', { isTall: true });
+  await pressButton(page, 'Back');
 
   await page.getByRole('radio', { name: 'Week 2' }).click();
   await captureState(page, 'program-locked');

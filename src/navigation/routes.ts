@@ -26,7 +26,8 @@ export type RootStackParamList = {
   Replay: { roundId: string };
   Compare: { roundId: string };
   Export: { roundId: string };
-  Drill: { drillId: string };
+  /** `sessionId` names the program session that the drill is opened for. */
+  Drill: { drillId: string; sessionId?: string };
   NewGame: undefined;
   Game: { gameId: string };
   GameSummary: { gameId: string };

@@ -1,24 +1,28 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { AREA_LABELS } from '../coaching/areas';
+import { getDrill, getDrillsForArea } from '../coaching/drills';
 import { AppText } from '../components/AppText';
-import { Card } from '../components/Card';
+import { Button } from '../components/Button';
+import { ButtonRow } from '../components/ButtonRow';
 import { DrillDiagram } from '../components/drills/DrillDiagram';
 import { DrillSteps } from '../components/drills/DrillSteps';
+import { TargetCard } from '../components/drills/TargetCard';
 import { ListCard } from '../components/ListCard';
 import { ListRow } from '../components/ListRow';
 import { RecordButton } from '../components/RecordButton';
 import { Screen } from '../components/Screen';
-import { AREA_LABELS } from '../coaching/areas';
-import { getDrill, getDrillsForArea } from '../coaching/drills';
+import { Section } from '../components/Section';
+import { useDrillSession } from '../hooks/program/useDrillSession';
 import type { RootScreenProps } from '../navigation/routes';
-import { colors, spacing } from '../theme';
-import { Flag } from '../theme/icons';
+import { Check } from '../theme/icons';
 
 export function DrillScreen({
   navigation,
   route,
 }: RootScreenProps<'Drill'>): ReactElement {
   const drill = getDrill(route.params.drillId);
+  const session = useDrillSession(drill.id, route.params.sessionId);
   const areaLabel = AREA_LABELS[drill.area];
   const otherDrills = getDrillsForArea(drill.area).filter(
     ({ id }) => id !== drill.id,
@@ -26,7 +30,39 @@ export function DrillScreen({
   return (
     <Screen
       title={`${areaLabel} drill · ${drill.durationMinutes} min`}
-      footer={<RecordButton />}
+      aside={
+        <>
+          <DrillSteps steps={drill.steps} />
+          <TargetCard heading="Drill target" target={drill.target} />
+          {!session && (
+            <Section title={`More ${areaLabel.toLowerCase()} drills`}>
+              <ListCard>
+                {otherDrills.map(({ id, title, summary }) => (
+                  <ListRow
+                    key={id}
+                    title={title}
+                    detail={summary}
+                    onPress={() => navigation.push('Drill', { drillId: id })}
+                  />
+                ))}
+              </ListCard>
+            </Section>
+          )}
+        </>
+      }
+      footer={
+        <ButtonRow minCellWidth={170}>
+          {session?.isDone === false && (
+            <Button
+              label="Mark done"
+              icon={Check}
+              variant="secondary"
+              onPress={session.finishSession}
+            />
+          )}
+          <RecordButton />
+        </ButtonRow>
+      }
     >
       <View>
         <AppText role="heading" variant="title">
@@ -34,46 +70,14 @@ export function DrillScreen({
         </AppText>
         <AppText color="textMuted">{drill.summary}</AppText>
       </View>
+      {session && (
+        <TargetCard
+          heading={session.isDone ? `${session.name} · Done` : session.name}
+          target={session.target}
+          status={session.isDone ? 'done' : 'open'}
+        />
+      )}
       <DrillDiagram drillId={drill.id} />
-      <DrillSteps steps={drill.steps} />
-      <Card style={styles.target}>
-        <Flag size={22} color={colors.accentLight} />
-        <View style={styles.targetText}>
-          <AppText variant="overline" color="accentLight">
-            Your target
-          </AppText>
-          <AppText variant="bodyStrong">{drill.target}</AppText>
-        </View>
-      </Card>
-      <AppText
-        role="heading"
-        variant="overline"
-        color="textMuted"
-        style={styles.sectionTitle}
-      >
-        More {areaLabel.toLowerCase()} drills
-      </AppText>
-      <ListCard>
-        {otherDrills.map(({ id, title, summary }) => (
-          <ListRow
-            key={id}
-            title={title}
-            detail={summary}
-            onPress={() => navigation.push('Drill', { drillId: id })}
-          />
-        ))}
-      </ListCard>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  target: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    backgroundColor: colors.accentSurface,
-  },
-  targetText: { flex: 1, gap: 2 },
-  sectionTitle: { marginTop: spacing.md },
-});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AREA_LABELS, METRIC_AREAS } from '../../coaching/areas';
 import { joinQuantity } from '../../coaching/metricFormat';
 import {
@@ -7,12 +7,17 @@ import {
   MIN_STARTING_ROUND_COUNT,
 } from '../../coaching/programTargets';
 import { useSeriesFormat } from '../../hooks/progress/useSeriesFormat';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Program } from '../../storage/coachingRecords';
 import { colors, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { SegmentRing } from '../SegmentRing';
 import { GOAL_TITLES } from './goalText';
+
+const RING_SIZE = 88;
+/** A ring of this scale holds its text at 200%. */
+const MAX_RING_SCALE = 1.6;
 
 interface GoalCardProps {
   program: Program;
@@ -25,13 +30,15 @@ export function GoalCard({
   doneCount,
   startingLevel,
 }: GoalCardProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const series = getProgramSeries(program);
   const formatValue = useSeriesFormat(series);
   const sessionCount = program.sessions.length;
   const isComplete = doneCount === sessionCount;
   const areaLabel = AREA_LABELS[METRIC_AREAS[program.metricName]];
   return (
-    <Card style={styles.card}>
+    <Card style={!isLargeText && styles.row}>
       <View
         accessible
         role="img"
@@ -39,19 +46,12 @@ export function GoalCard({
       >
         <SegmentRing
           isAnimated
-          size={88}
+          size={RING_SIZE * Math.min(fontScale, MAX_RING_SCALE)}
           fraction={doneCount / sessionCount}
           color={isComplete ? colors.success : colors.accentLight}
         >
-          <AppText variant="numeralLarge" maxFontSizeMultiplier={1.2}>
-            {doneCount}
-          </AppText>
-          <AppText
-            variant="caption"
-            color="textMuted"
-            maxFontSizeMultiplier={1.2}
-            style={styles.total}
-          >
+          <AppText variant="numeralLarge">{doneCount}</AppText>
+          <AppText variant="caption" color="textMuted" style={styles.total}>
             of {sessionCount}
           </AppText>
         </SegmentRing>
@@ -75,7 +75,7 @@ export function GoalCard({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   total: { marginTop: -spacing.xs },
-  text: { flex: 1, gap: 2 },
+  text: { flexShrink: 1, gap: 2 },
 });

@@ -39,7 +39,10 @@ export function ProgramAction({
       icon={Play}
       onPress={() => {
         onStart(nextSession);
-        navigation.navigate('Drill', { drillId: nextSession.drillId });
+        navigation.navigate('Drill', {
+          drillId: nextSession.drillId,
+          sessionId: nextSession.id,
+        });
       }}
     />
   );

@@ -44,7 +44,12 @@ export function SessionCard({
       </Touchable>
       <Touchable
         label={`${name}: ${drill.title}, ${drill.durationMinutes} minutes. Target: ${target}`}
-        onPress={() => navigation.navigate('Drill', { drillId: drill.id })}
+        onPress={() =>
+          navigation.navigate('Drill', {
+            drillId: drill.id,
+            sessionId: session.id,
+          })
+        }
         style={styles.drill}
       >
         <View style={styles.text}>

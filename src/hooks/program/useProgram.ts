@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import type { Focus } from '../../coaching/focus';
 import {
   countDoneSessions,
   createProgram,
@@ -10,7 +11,6 @@ import {
   describeTarget,
   getProgramSeries,
 } from '../../coaching/programTargets';
-import type { Focus } from '../../coaching/focus';
 import type { Program, ProgramSession } from '../../storage/coachingRecords';
 import { markSession, startProgram } from '../../store/coachingThunks';
 import { selectPreferences } from '../../store/profileSlice';
@@ -25,13 +25,11 @@ interface ProgramState {
   startingLevel: number | null;
   doneCount: number;
   nextSession: ProgramSession | undefined;
-  /** The week on screen, from 1 to 4. */
-  week: number;
   isWeekLocked(week: number): boolean;
-  selectWeek(week: number): void;
   getTarget(session: ProgramSession): string;
-  toggleSession(session: ProgramSession): void;
-  changeGoal(goal: Focus): Promise<void>;
+  /** This and `changeGoal` resolve to whether the change was saved. */
+  toggleSession(session: ProgramSession): Promise<boolean>;
+  changeGoal(goal: Focus): Promise<boolean>;
 }
 
 export function useProgram(): ProgramState {
@@ -45,33 +43,21 @@ export function useProgram(): ProgramState {
     [storedProgram, focus, rounds, today],
   );
   const { isUnlocked } = useProFeature('fullProgram');
-  const nextSession = findNextSession(program);
-  const [week, selectWeek] = useState(
-    nextSession?.programWeek ?? FREE_PROGRAM_WEEK,
-  );
   const startingLevel = useMemo(
     () => computeStartingLevel(program, rounds),
     [program, rounds],
   );
 
-  const changeGoal = async (goal: Focus): Promise<void> => {
-    if (await dispatch(startProgram(goal))) {
-      selectWeek(FREE_PROGRAM_WEEK);
-    }
-  };
-
   return {
     program,
     startingLevel,
     doneCount: countDoneSessions(program),
-    nextSession,
-    week,
+    nextSession: findNextSession(program),
     isWeekLocked: programWeek => !isUnlocked && programWeek > FREE_PROGRAM_WEEK,
-    selectWeek,
     getTarget: session =>
       describeTarget(session, getProgramSeries(program), startingLevel, units),
     toggleSession: ({ id, doneAt }) =>
       dispatch(markSession(id, doneAt === null)),
-    changeGoal,
+    changeGoal: goal => dispatch(startProgram(goal)),
   };
 }
