@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HomeScreen } from '../screens/HomeScreen';
 import { ProgramScreen } from '../screens/ProgramScreen';
@@ -19,26 +20,42 @@ import {
   type LucideIcon,
 } from '../theme/icons';
 import type { TabParamList } from './routes';
+import { TAB_ICON_SIZE, TabIcon } from './TabIcon';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
-const TAB_BAR_HEIGHT = 56;
+const HEIGHT_WITHOUT_LABEL = 40;
+/** The width at which the five labels just fit their tabs at the default text size. */
+const MIN_WIDTH = 290;
+const MAX_LABEL_SCALE = 2;
 
-function createTabOptions(Icon: LucideIcon): BottomTabNavigationOptions {
-  return { tabBarIcon: ({ color }) => <Icon size={22} color={color} /> };
+function createTabOptions(icon: LucideIcon): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ color, focused }) => (
+      <TabIcon icon={icon} color={color} isSelected={focused} />
+    ),
+  };
 }
 
 export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
+  // Labels follow the system text size as far as they fit.
+  const labelScale = Math.min(fontScale, width / MIN_WIDTH, MAX_LABEL_SCALE);
+  const fontSize = typography.caption.fontSize * labelScale;
+  const lineHeight = typography.caption.lineHeight * labelScale;
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accentLight,
         tabBarInactiveTintColor: colors.textMuted,
-        tabBarLabelStyle: typography.caption,
+        tabBarIconStyle: TAB_ICON_SIZE,
+        tabBarLabelStyle: { ...typography.caption, fontSize, lineHeight },
         tabBarAllowFontScaling: false,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: {
+          height: HEIGHT_WITHOUT_LABEL + lineHeight + insets.bottom,
+        },
       }}
     >
       <Tab.Screen
