@@ -1,12 +1,18 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAppDispatch } from '../hooks/useStore';
 import { NewerSchemaError } from '../storage/schemaVersion';
 import { launchApp, removeOrphanFiles } from '../store/launchThunks';
 import { colors, spacing } from '../theme';
 import { CircleArrowUp, DatabaseZap } from '../theme/icons';
 import { Button } from './Button';
+import { HandPathsArt } from './HandPathsArt';
 import { StateMessage } from './StateMessage';
+
+/** A shorter launch shows only the background, so that nothing flashes. */
+const LOADING_DELAY_MS = 300;
 
 type LaunchStatus = 'loading' | 'ready' | 'newerSchema' | 'failed';
 
@@ -33,43 +39,49 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
     return children;
   }
   return (
-    <ScrollView style={styles.screen} contentContainerStyle={styles.content}>
-      {status === 'loading' && (
-        <ActivityIndicator
-          aria-label="Opening your rounds"
-          size="large"
-          color={colors.textMuted}
-          style={styles.spinner}
-        />
-      )}
-      {status === 'newerSchema' && (
-        <StateMessage
-          icon={CircleArrowUp}
-          title="Update Throwprint"
-          message="Your rounds were saved by a newer version. They are safe, and will open once you update the app."
-        />
-      )}
-      {status === 'failed' && (
-        <StateMessage
-          icon={DatabaseZap}
-          iconColor="error"
-          title="Your data did not open"
-          message="Nothing has been changed. Check that your phone has free space, then try again."
-        >
-          <Button
-            label="Try again"
-            onPress={startLaunch}
-            style={styles.retry}
+    <SafeAreaView style={styles.screen}>
+      <ScrollView contentContainerStyle={styles.content}>
+        {status === 'loading' && (
+          <Animated.View
+            entering={FadeIn.delay(LOADING_DELAY_MS)}
+            style={styles.loading}
+          >
+            <HandPathsArt height={88} />
+            <ActivityIndicator
+              aria-label="Opening your rounds"
+              color={colors.textMuted}
+            />
+          </Animated.View>
+        )}
+        {status === 'newerSchema' && (
+          <StateMessage
+            icon={CircleArrowUp}
+            title="Update Throwprint"
+            message="Your rounds were saved by a newer version. They are safe, and will open once you update the app."
           />
-        </StateMessage>
-      )}
-    </ScrollView>
+        )}
+        {status === 'failed' && (
+          <StateMessage
+            icon={DatabaseZap}
+            iconColor="error"
+            title="Your data did not open"
+            message="Nothing has been changed. Check that your phone has free space, then try again."
+          >
+            <Button
+              label="Try again"
+              onPress={startLaunch}
+              style={styles.retry}
+            />
+          </StateMessage>
+        )}
+      </ScrollView>
+    </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { backgroundColor: colors.background },
+  screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1, padding: spacing.lg },
-  spinner: { flex: 1 },
+  loading: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
   retry: { minWidth: 200 },
 });
