@@ -26,7 +26,7 @@ test('settings of a free player', async ({ page }) => {
   await captureState(page, 'settings-height-error');
   await pressButton(page, 'Cancel');
 
-  await pressButton(page, 'Remove old videos, keep the numbers');
+  await pressButton(page, /^Remove old videos/);
   await page.getByRole('radio', { name: 'All videos' }).click();
   await captureState(page, 'settings-remove-videos');
   await pressButton(page, 'Cancel');

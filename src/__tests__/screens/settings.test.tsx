@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import packageJson from '../../../package.json';
 import { LICENSE_NOTICES } from '../../components/settings/licenseNotices';
 import { loadState } from '../../storage/loadState';
 import { createTestServices } from '../support/createTestServices';
 import { createRounds } from '../support/factories';
+import { pressControl } from '../support/pressControl';
 import {
   getCurrentRouteName,
   openScreen,
@@ -17,11 +18,6 @@ async function openSettings(options = {}) {
   await openScreen('Settings');
   await screen.findByText(/ free$/);
   return services;
-}
-
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
 }
 
 async function readProfile({ storage }) {
@@ -132,12 +128,19 @@ describe('reminders', () => {
     expect(notifications.reminders).toEqual([]);
   });
 
-  it('stays off and explains when the permission is denied', async () => {
+  it('stays off when the permission is denied', async () => {
     await openSettings({ services: createDeniedServices() });
 
     await pressControl('switch', /^Weekly goal/);
 
     expect(screen.getByRole('switch', { name: /^Weekly/ })).not.toBeChecked();
+  });
+
+  it('explains a denied permission', async () => {
+    await openSettings({ services: createDeniedServices() });
+
+    await pressControl('switch', /^Weekly goal/);
+
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
   });
 
@@ -162,7 +165,7 @@ describe('reminders', () => {
 describe('data', () => {
   it('removes only the videos older than the chosen age', async () => {
     await openSettings({ rounds: createRounds(6, 40), videoCount: 6 });
-    await pressButton('Remove old videos, keep the numbers');
+    await pressButton(/^Remove old videos/);
 
     await pressButton('Remove 3 videos');
 

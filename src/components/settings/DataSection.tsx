@@ -69,7 +69,8 @@ export function DataSection(): ReactElement {
         <UsageRow usage={usage} onRetry={refreshUsage} />
         {videos.length > 0 && (
           <ListRow
-            title="Remove old videos, keep the numbers"
+            title="Remove old videos"
+            detail="Your rounds keep their numbers"
             onPress={() => setOpenSheet('videos')}
           />
         )}

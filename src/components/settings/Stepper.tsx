@@ -26,7 +26,7 @@ export function Stepper({
         disabled={value <= range.min}
         onPress={() => onChange(value - 1)}
       />
-      <AppText variant="numeral" accessibilityLiveRegion="polite">
+      <AppText variant="numeral" aria-live="polite">
         {value}
       </AppText>
       <IconButton
