@@ -29,7 +29,7 @@ const PANEL_COLORS = ['#27414b', '#5b3d29', '#8d9094', '#3d5140'];
 /** How much each metric differs between the darts, as a fraction of a wild player's difference. */
 export type Inconsistency = Partial<Record<MetricName, number>>;
 
-export function createRandomPlayer(random: Random): Player {
+function createRandomPlayer(random: Random): Player {
   return {
     hand: random.pickItem(HANDS),
     heightCm: Math.round(random.getNumber(158, 192)),

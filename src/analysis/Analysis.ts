@@ -67,7 +67,7 @@ export class Analysis {
     if (maxRoundCount !== 1 || timesMs.length !== DARTS_PER_ROUND) {
       return null;
     }
-    const collector = new RoundCollector(this.settings);
+    const collector = new RoundCollector(this.source, this.settings);
     const samplers: ThrowSampler[] = [];
     await scanHints(this.source, range, timesMs, {
       onSurvey: survey => collector.addSurvey(survey),
@@ -81,7 +81,7 @@ export class Analysis {
       const sampledThrow = await sampler.sampleThrow();
       if (sampledThrow) {
         this.hintedThrows.push(sampledThrow);
-        this.addThrow(collector, sampledThrow);
+        await this.addThrow(collector, sampledThrow);
         this.reportProgress(0.25 + 0.22 * this.hintedThrows.length);
       }
     }
@@ -89,7 +89,7 @@ export class Analysis {
   }
 
   private async analyzeRange(): Promise<RoundCollector> {
-    const collector = new RoundCollector(this.settings);
+    const collector = new RoundCollector(this.source, this.settings);
     const detector = new CandidateDetector();
     const queue: {
       dueMs: number;
@@ -101,7 +101,7 @@ export class Analysis {
       while (!isComplete() && queue.length > 0 && queue[0].dueMs <= nowMs) {
         const sampledThrow = await queue.shift()?.sampleThrow();
         if (sampledThrow) {
-          this.addThrow(collector, sampledThrow);
+          await this.addThrow(collector, sampledThrow);
         }
       }
     };
@@ -169,11 +169,11 @@ export class Analysis {
     return getThrowCrop(this.cropOwner.stance, this.cropOwner.direction);
   }
 
-  private addThrow(
+  private async addThrow(
     collector: RoundCollector,
     sampledThrow: SampledThrow,
-  ): void {
-    const round = collector.addThrow(sampledThrow);
+  ): Promise<void> {
+    const round = await collector.addThrow(sampledThrow);
     if (round) {
       this.options.onRound?.(round);
     }

@@ -1,7 +1,9 @@
 import type { VideoMetadata } from '../services/VideoService';
+import type { FrameSource } from './frames/FrameSource';
 import { computeDistance } from './geometry';
 import { measureDuration } from './measureDuration';
 import { measureRound } from './measureRound';
+import { reduceNoise } from './mirroredPass';
 import { findBody } from './pose/body';
 import {
   getFailureReasons,
@@ -56,7 +58,10 @@ export class RoundCollector {
   private visit: SampledThrow[] = [];
   private incompleteVisitCount = 0;
 
-  constructor(private readonly settings: CollectorSettings) {}
+  constructor(
+    private readonly source: FrameSource,
+    private readonly settings: CollectorSettings,
+  ) {}
 
   addSurvey({ frame, luma }: Survey): void {
     this.addFrame(frame);
@@ -71,7 +76,7 @@ export class RoundCollector {
   }
 
   /** Throws must arrive in ascending time. Returns the round that this throw completes. */
-  addThrow(sampledThrow: SampledThrow): MeasuredRound | null {
+  async addThrow(sampledThrow: SampledThrow): Promise<MeasuredRound | null> {
     const { range, video } = this.settings;
     const releaseMs = sampledThrow.stroke.centerMs;
     const previousMs =
@@ -93,7 +98,7 @@ export class RoundCollector {
       this.visit.length > 0 &&
       this.isNewVisit(this.visit[this.visit.length - 1], sampledThrow)
     ) {
-      this.closeVisit();
+      await this.closeVisit();
     }
     this.visit.push(sampledThrow);
     return this.visit.length === DARTS_PER_ROUND ? this.closeVisit() : null;
@@ -155,7 +160,7 @@ export class RoundCollector {
     return hasWalked || direction !== next.candidate.direction;
   }
 
-  private closeVisit(): MeasuredRound | null {
+  private async closeVisit(): Promise<MeasuredRound | null> {
     const { video, bodyHeightCm } = this.settings;
     const throws = this.visit;
     this.visit = [];
@@ -163,7 +168,11 @@ export class RoundCollector {
       this.incompleteVisitCount++;
       return null;
     }
-    const round = measureRound(throws, bodyHeightCm, video.durationMs);
+    const round = measureRound(
+      await reduceNoise(this.source, throws),
+      bodyHeightCm,
+      video.durationMs,
+    );
     this.rounds.push(round);
     this.roundReasons.push(...getRoundReasons(throws, video));
     return round;

@@ -1,14 +1,22 @@
 import type { Rect } from '../services/VideoService';
 import { fitBackswing, type Backswing } from './fit/backswing';
-import { convertToMetersPerSecond, fitStroke, type Stroke } from './fit/stroke';
-import { trackArm, type ArmTrack } from './fit/trackArm';
+import { isNoseReliable } from './fit/joints';
+import {
+  convertToMetersPerSecond,
+  fitStroke,
+  type Stroke,
+  type TrackedStroke,
+} from './fit/stroke';
+import { trackArm } from './fit/trackArm';
 import {
   getPictureRect,
   type FrameBatch,
+  type FrameImage,
   type FrameSource,
 } from './frames/FrameSource';
 import type { Image } from './frames/image';
 import { visitPoses } from './frames/visitPoses';
+import { addMirroredPass } from './mirroredPass';
 import { hasArm, isForearmRaised } from './pose/arm';
 import { getProbeTimes, type Candidate } from './scan/CandidateDetector';
 import { createSequence } from './statistics';
@@ -46,13 +54,14 @@ const SECOND_PROBE_STEP_MS = 40;
 const BACKSWING_FRAME_COUNT = 6;
 
 /** A confirmed throw. */
-export interface SampledThrow {
+export interface SampledThrow extends TrackedStroke {
   candidate: Candidate;
   crop: Rect;
   frames: PoseFrame[];
-  track: ArmTrack;
-  stroke: Stroke;
+  /** The model's input for each of `frames`, in ascending time. */
+  images: FrameImage[];
   backswing: Backswing | null;
+  isNoseReliable: boolean;
   /** The whole picture near the release. */
   overview: Image;
 }
@@ -62,6 +71,7 @@ export class ThrowSampler {
   private readonly centerMs: number;
   private readonly batch: FrameBatch;
   private readonly frames = new Map<number, PoseFrame>();
+  private readonly images: FrameImage[] = [];
 
   constructor(
     private readonly source: FrameSource,
@@ -79,7 +89,10 @@ export class ThrowSampler {
   async sampleThrow(): Promise<SampledThrow | null> {
     try {
       const stroke = await this.probeStroke();
-      return stroke && (await this.refineThrow(stroke.centerMs));
+      const sampledThrow = stroke && (await this.refineThrow(stroke.centerMs));
+      return sampledThrow && (await this.confirmSpeed(sampledThrow))
+        ? sampledThrow
+        : null;
     } finally {
       this.batch.close();
     }
@@ -87,7 +100,7 @@ export class ThrowSampler {
 
   private async probeStroke(): Promise<Stroke | null> {
     await this.addFrames(getProbeTimes(this.candidate));
-    const fit = this.fitThrow(MIN_SPARSE_THROW_SPEED_MPS);
+    const fit = this.fitThrow();
     if (fit || !this.isInconclusive()) {
       return fit?.stroke ?? null;
     }
@@ -99,7 +112,7 @@ export class ThrowSampler {
         SECOND_PROBE_STEP_MS,
       ),
     );
-    return this.fitThrow(MIN_SPARSE_THROW_SPEED_MPS)?.stroke ?? null;
+    return this.fitThrow()?.stroke ?? null;
   }
 
   /** True when the frames show a raised forearm, but have a gap that could hide a throw. */
@@ -123,20 +136,21 @@ export class ThrowSampler {
     });
     try {
       await this.addFrames(this.getTimes(releaseMs, STROKE_OFFSETS_MS));
-      const denseFit = this.fitThrow(MIN_THROW_SPEED_MPS);
-      if (!denseFit) {
+      if (!this.fitThrow()) {
         return null;
       }
       await this.addFrames(this.getTimes(releaseMs, CONTEXT_OFFSETS_MS));
       await this.sampleBackswing(releaseMs);
-      const fit = this.fitThrow(MIN_THROW_SPEED_MPS);
+      const fit = this.fitThrow();
       return (
         fit && {
           ...fit,
           candidate: this.candidate,
           crop: this.crop,
           frames: [...this.frames.values()],
+          images: this.images.sort((a, b) => a.t - b.t),
           backswing: fitBackswing(fit.stroke),
+          isNoseReliable: isNoseReliable(fit),
           overview: await overviewBatch.readImage(releaseMs),
         }
       );
@@ -146,7 +160,7 @@ export class ThrowSampler {
   }
 
   private async sampleBackswing(releaseMs: number): Promise<void> {
-    const fit = this.fitThrow(MIN_THROW_SPEED_MPS);
+    const fit = this.fitThrow();
     const backswing = fit && fitBackswing(fit.stroke);
     const earlierTimesMs = this.getTimes(releaseMs, LONG_BACKSWING_OFFSETS_MS);
     if (backswing?.isTruncated && earlierTimesMs.length > 0) {
@@ -165,15 +179,26 @@ export class ThrowSampler {
     }
   }
 
-  private fitThrow(
-    minSpeedMps: number,
-  ): { track: ArmTrack; stroke: Stroke } | null {
+  /** Blurred frames that lose the wrist understate its speed, so a stroke that seems too slow gets a second pass. */
+  private async confirmSpeed(sampledThrow: SampledThrow): Promise<boolean> {
+    if (this.getSpeedMps(sampledThrow.stroke) > MIN_THROW_SPEED_MPS) {
+      return true;
+    }
+    const { stroke } = await addMirroredPass(this.source, sampledThrow);
+    return this.getSpeedMps(stroke) > MIN_THROW_SPEED_MPS;
+  }
+
+  private getSpeedMps({ peakSpeed }: Stroke): number {
+    return convertToMetersPerSecond(peakSpeed, this.bodyHeightCm);
+  }
+
+  /** Returns null when the frames so far rule out a complete throw. */
+  private fitThrow(): TrackedStroke | null {
     const track = trackArm([...this.frames.values()], this.candidate);
     const stroke = fitStroke(track, this.candidate);
     const isThrow =
       stroke &&
-      convertToMetersPerSecond(stroke.peakSpeed, this.bodyHeightCm) >
-        minSpeedMps &&
+      this.getSpeedMps(stroke) > MIN_SPARSE_THROW_SPEED_MPS &&
       stroke.centerMs >= MIN_LEAD_IN_MS &&
       stroke.centerMs <=
         this.source.metadata.durationMs - MIN_FOLLOW_THROUGH_MS;
@@ -200,8 +225,11 @@ export class ThrowSampler {
     timesMs: number[],
     batch = this.batch,
   ): Promise<void> {
-    await visitPoses(batch, timesMs, frame => {
-      this.frames.set(frame.t, frame);
+    await visitPoses(batch, timesMs, async frame => {
+      if (!this.frames.has(frame.t)) {
+        this.frames.set(frame.t, frame);
+        this.images.push({ t: frame.t, image: await batch.readImage(frame.t) });
+      }
       return false;
     });
   }

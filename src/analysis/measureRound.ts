@@ -1,18 +1,18 @@
 import { computeConsistencyIndex, computeLevel } from './consistency';
+import { alignStrokes } from './fit/alignStrokes';
+import { hasBackswing } from './fit/backswing';
 import { fitJoints } from './fit/joints';
-import { getStrokeOnsetMs, getStrokeStartMs } from './fit/stroke';
-import type { ArmTrack } from './fit/trackArm';
+import {
+  computeMedianArmLength,
+  fitReleasePoints,
+  measureWristNoise,
+} from './fit/sharedPath';
+import { getStrokeOnsetMs } from './fit/stroke';
 import { computeDistance } from './geometry';
 import { computeRoundMetrics } from './metrics';
 import { computeElbowAngleDeg } from './pose/arm';
-import { computeMean, computeMedian, createSequence } from './statistics';
-import {
-  ARM_TO_HEIGHT_RATIO,
-  MAX_BACKSWING_PAUSE_MS,
-  MAX_NOSE_SCATTER_ARMS,
-  MIN_BACKSWING_DEPTH_ARMS,
-  MIN_BACKSWING_SPEED_ARMS,
-} from './thresholds';
+import { createSequence } from './statistics';
+import { ARM_TO_HEIGHT_RATIO } from './thresholds';
 import type { SampledThrow } from './ThrowSampler';
 import type { Dart, DartMotion, MeasuredRound, MotionSample } from './types';
 
@@ -26,22 +26,6 @@ const SLOW_STEP_MS = 40;
 
 /** A round includes this much video before its first throw and after its last. */
 const ROUND_MARGIN_MS = 1000;
-
-/**
- * Decides for all the darts together whether the player has a backswing, so
- * that one near the threshold cannot make the rhythm look uneven.
- */
-function hasBackswing(throws: SampledThrow[]): boolean {
-  const count = throws.filter(
-    ({ backswing, stroke }) =>
-      backswing &&
-      backswing.depth >= MIN_BACKSWING_DEPTH_ARMS &&
-      (1000 * backswing.depth) / (backswing.endMs - backswing.startMs) >=
-        MIN_BACKSWING_SPEED_ARMS &&
-      getStrokeStartMs(stroke) - backswing.endMs <= MAX_BACKSWING_PAUSE_MS,
-  ).length;
-  return count > throws.length / 2;
-}
 
 function getMotionTimes(
   { track, stroke }: SampledThrow,
@@ -71,24 +55,12 @@ function getMotionTimes(
   ];
 }
 
-/** False when the nose scatters around its curve so much that its drift would measure the noise. */
-function isNoseReliable(
-  { samples, armLength }: ArmTrack,
-  getJoints: (timeMs: number) => MotionSample,
-): boolean {
-  const errors = samples.flatMap(({ t, nose }) => {
-    const fittedNose = getJoints(t).nose;
-    return nose && fittedNose ? [computeDistance(nose, fittedNose)] : [];
-  });
-  return computeMean(errors) <= MAX_NOSE_SCATTER_ARMS * armLength;
-}
-
 function measureDart(
   sampledThrow: SampledThrow,
   index: number,
   startMs: number,
+  getJoints: (timeMs: number) => MotionSample,
 ): { dart: Dart; motion: DartMotion } {
-  const getJoints = fitJoints(sampledThrow.track, sampledThrow.stroke);
   const releaseMs = sampledThrow.stroke.centerMs;
   const start = getJoints(startMs);
   const release = getJoints(releaseMs);
@@ -103,9 +75,7 @@ function measureDart(
       elbowDriftPx: release.elbow.y - start.elbow.y,
       elbowAngleDeg: computeElbowAngleDeg(release),
       headDriftPx:
-        start.nose &&
-        release.nose &&
-        isNoseReliable(sampledThrow.track, getJoints)
+        start.nose && release.nose && sampledThrow.isNoseReliable
           ? computeDistance(start.nose, release.nose)
           : null,
     },
@@ -114,10 +84,14 @@ function measureDart(
 }
 
 export function measureRound(
-  throws: SampledThrow[],
+  sampledThrows: SampledThrow[],
   bodyHeightCm: number,
   videoDurationMs: number,
 ): MeasuredRound {
+  const noiseArms = measureWristNoise(sampledThrows);
+  const throws = alignStrokes(sampledThrows, noiseArms);
+  const wrists = fitReleasePoints(throws, 'wrist', noiseArms);
+  const elbows = fitReleasePoints(throws, 'elbow', noiseArms);
   const isFromBackswing = hasBackswing(throws);
   const measurements = throws.map((sampledThrow, index) => {
     const { backswing, stroke } = sampledThrow;
@@ -125,10 +99,14 @@ export function measureRound(
       isFromBackswing && backswing
         ? backswing.startMs
         : getStrokeOnsetMs(stroke);
-    return measureDart(sampledThrow, index + 1, startMs);
+    const getJoints = fitJoints(sampledThrow, {
+      wrist: wrists[index],
+      elbow: elbows[index],
+    });
+    return measureDart(sampledThrow, index + 1, startMs, getJoints);
   });
   const darts = measurements.map(({ dart }) => dart);
-  const armLength = computeMedian(throws.map(({ track }) => track.armLength));
+  const armLength = computeMedianArmLength(throws);
   const metersPerPixel = (ARM_TO_HEIGHT_RATIO * bodyHeightCm) / 100 / armLength;
   const metrics = computeRoundMetrics(darts, metersPerPixel);
   const consistencyIndex = computeConsistencyIndex(metrics);

@@ -19,24 +19,11 @@ export function computeMean(values: readonly number[]): number {
   return computeSum(values) / values.length;
 }
 
-/** Interpolates between ranks; `fraction` is from 0 to 1. Returns NaN for no values. */
-export function computeQuantile(
-  values: readonly number[],
-  fraction: number,
-): number {
-  const sorted = [...values].sort((a, b) => a - b);
-  const rank = (sorted.length - 1) * fraction;
-  const lowerRank = Math.floor(rank);
-  return interpolate(
-    sorted[lowerRank],
-    sorted[Math.ceil(rank)],
-    rank - lowerRank,
-  );
-}
-
 /** Returns NaN for no values. */
 export function computeMedian(values: readonly number[]): number {
-  return computeQuantile(values, 0.5);
+  const sorted = [...values].sort((a, b) => a - b);
+  const middle = (sorted.length - 1) / 2;
+  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
 }
 
 /** The sample standard deviation. Returns 0 for fewer than two values. */

@@ -135,7 +135,7 @@ export const MAX_EXTENDED_BELOW_SHOULDER_ARMS = 0.55;
 /** The wrist's peak speed toward the board, above its baseline, in metres a second. */
 export const MIN_THROW_SPEED_MPS = 1.5;
 
-/** The same limit for sparse samples, which understate the peak. */
+/** A slower stroke is dismissed before all its frames are analysed. Sparse samples understate the peak. */
 export const MIN_SPARSE_THROW_SPEED_MPS = 1;
 
 /** A stroke moves the wrist forward by this much... */
@@ -166,7 +166,13 @@ export const MAX_BACKSWING_DEPTH_ARMS = 0.4;
 /** Head drift is not measured when the nose lies further than this from its curve, on average. */
 export const MAX_NOSE_SCATTER_ARMS = 0.01;
 
+/** A round whose wrist positions scatter more than this around their paths gets a second, mirrored pass. */
+export const MAX_SINGLE_PASS_NOISE_ARMS = 0.015;
+
 // Quality
+
+/** With more scatter than this, the arm is not clear enough for a Good round. */
+export const MAX_GOOD_NOISE_ARMS = 0.03;
 
 /** A throw is occluded when the wrist or the elbow is missing for more than this share of its time. */
 export const MAX_OCCLUDED_SHARE = 0.2;

@@ -1,9 +1,11 @@
+import { getGroundTruth } from '../../../dev/synthetic/groundTruth';
 import {
   createScene,
   createThrows,
   createVisit,
 } from '../../../dev/synthetic/scene';
 import {
+  addNoise,
   analyzeScene,
   createBackground,
   getTrueReleases,
@@ -12,6 +14,7 @@ import {
 
 const SCENE = createScene();
 const RELEASES_MS = getTrueReleases(SCENE);
+const METERS_PER_PIXEL = getGroundTruth(SCENE).metersPerPixel;
 const GOOD = { quality: 'good', qualityReasons: [] };
 
 /** Hides keypoints between two times relative to the second release. */
@@ -158,6 +161,25 @@ describe('occludedArm', () => {
     });
 
     expect(qualityReasons).toContain('occludedArm');
+  });
+
+  it('makes a round usable when the joints scatter by 3 cm', async () => {
+    const result = await analyzeScene(SCENE, {
+      editFrame: frame => addNoise(frame, 0.035 / METERS_PER_PIXEL),
+    });
+
+    expect(result).toMatchObject({
+      quality: 'usable',
+      qualityReasons: ['occludedArm'],
+    });
+  });
+
+  it('is not raised when the joints scatter by 1.5 cm', async () => {
+    expect(
+      await analyzeScene(SCENE, {
+        editFrame: frame => addNoise(frame, 0.018 / METERS_PER_PIXEL),
+      }),
+    ).toMatchObject(GOOD);
   });
 
   it('is not raised by 70 ms without the wrist, however many frames that is', async () => {

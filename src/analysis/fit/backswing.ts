@@ -1,5 +1,11 @@
 import { createSequence, interpolate } from '../statistics';
-import { MAX_BACKSWING_DEPTH_ARMS, OUTLIER_SCALE_ARMS } from '../thresholds';
+import {
+  MAX_BACKSWING_DEPTH_ARMS,
+  MAX_BACKSWING_PAUSE_MS,
+  MIN_BACKSWING_DEPTH_ARMS,
+  MIN_BACKSWING_SPEED_ARMS,
+  OUTLIER_SCALE_ARMS,
+} from '../thresholds';
 import { fitCurve } from './curve';
 import { getStrokeStartMs, type Stroke } from './stroke';
 
@@ -67,8 +73,13 @@ export function fitBackswing(stroke: Stroke): Backswing | null {
     return null;
   }
   const curve = fitCurve(
-    positions.map(({ t, value }) => ({ s: t / TIME_SCALE_MS, x: value, y: 0 })),
-    { noiseRatio: NOISE_RATIO, outlierScale: OUTLIER_SCALE_ARMS },
+    positions.map(({ t, value }) => ({
+      input: t / TIME_SCALE_MS,
+      x: value,
+      y: 0,
+      noiseRatio: NOISE_RATIO,
+    })),
+    OUTLIER_SCALE_ARMS,
   );
   const lastMs = positions[positions.length - 1].t;
   const values = createSequence(0, lastMs - positions[0].t, STEP_MS).map(
@@ -100,4 +111,22 @@ export function fitBackswing(stroke: Stroke): Backswing | null {
     depth,
     isTruncated,
   };
+}
+
+/**
+ * Decides for all the darts together whether the player has a backswing, so
+ * that one near the threshold cannot make the rhythm look uneven.
+ */
+export function hasBackswing(
+  throws: { stroke: Stroke; backswing: Backswing | null }[],
+): boolean {
+  const count = throws.filter(
+    ({ backswing, stroke }) =>
+      backswing &&
+      backswing.depth >= MIN_BACKSWING_DEPTH_ARMS &&
+      (1000 * backswing.depth) / (backswing.endMs - backswing.startMs) >=
+        MIN_BACKSWING_SPEED_ARMS &&
+      getStrokeStartMs(stroke) - backswing.endMs <= MAX_BACKSWING_PAUSE_MS,
+  ).length;
+  return count > throws.length / 2;
 }

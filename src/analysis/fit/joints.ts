@@ -1,9 +1,11 @@
+import { computeDistance } from '../geometry';
 import type { JointName } from '../pose/arm';
-import { OUTLIER_SCALE_ARMS } from '../thresholds';
+import { computeMean } from '../statistics';
+import { MAX_NOSE_SCATTER_ARMS, OUTLIER_SCALE_ARMS } from '../thresholds';
 import type { MotionSample, Point } from '../types';
 import { fitCurve } from './curve';
 import { getPhase } from './sigmoid';
-import { type Stroke } from './stroke';
+import type { Stroke, TrackedStroke } from './stroke';
 import type { ArmTrack } from './trackArm';
 
 interface Smoothing {
@@ -22,13 +24,6 @@ const SMOOTHING: Record<JointName, Smoothing> = {
   hip: { timeScaleMs: 2000, strokeSpan: 0, noiseRatio: 0.5 },
 };
 
-/** A stiffer curve cuts the path's corners, but averages more frames into the release point. */
-const RELEASE_SMOOTHING: Smoothing = {
-  timeScaleMs: 1000,
-  strokeSpan: 0.33,
-  noiseRatio: 0.03,
-};
-
 /** The nose and the hip are left out when fewer than this share of the frames shows them. */
 const MIN_VISIBLE_SHARE = 0.6;
 
@@ -38,42 +33,30 @@ type Path = (timeMs: number) => Point;
  * Fits one joint against a clock that runs fast during the stroke. On that
  * clock the joint moves about evenly, so one smoothness suits the whole throw.
  */
-function fitJoint(
-  track: ArmTrack,
-  stroke: Stroke,
-  jointName: JointName,
-  { timeScaleMs, strokeSpan, noiseRatio } = SMOOTHING[jointName],
-): Path {
+function fitJoint(track: ArmTrack, stroke: Stroke, jointName: JointName): Path {
+  const { timeScaleMs, strokeSpan, noiseRatio } = SMOOTHING[jointName];
   const warpTime = (timeMs: number): number =>
     timeMs / timeScaleMs + strokeSpan * getPhase(stroke, timeMs);
-  const points = track.samples.flatMap(sample => {
+  const measurements = track.samples.flatMap(sample => {
     const point = sample[jointName];
-    return point ? [{ s: warpTime(sample.t), x: point.x, y: point.y }] : [];
+    return point
+      ? { input: warpTime(sample.t), x: point.x, y: point.y, noiseRatio }
+      : [];
   });
-  const curve = fitCurve(points, {
-    noiseRatio,
-    outlierScale: OUTLIER_SCALE_ARMS * track.armLength,
-  });
+  const curve = fitCurve(measurements, OUTLIER_SCALE_ARMS * track.armLength);
   return timeMs => curve(warpTime(timeMs));
 }
 
-/** The wrist's path, bent within the stroke so that it passes through the release point. */
-function fitWrist(track: ArmTrack, stroke: Stroke): Path {
-  const path = fitJoint(track, stroke, 'wrist');
-  const release = fitJoint(
-    track,
-    stroke,
-    'wrist',
-    RELEASE_SMOOTHING,
-  )(stroke.centerMs);
+/** Bends `path` within the stroke so that it passes through `releasePoint`. */
+function bendPath(path: Path, stroke: Stroke, releasePoint: Point): Path {
   const pathRelease = path(stroke.centerMs);
   return timeMs => {
     const { x, y } = path(timeMs);
     const phase = getPhase(stroke, timeMs);
     const weight = 4 * phase * (1 - phase);
     return {
-      x: x + weight * (release.x - pathRelease.x),
-      y: y + weight * (release.y - pathRelease.y),
+      x: x + weight * (releasePoint.x - pathRelease.x),
+      y: y + weight * (releasePoint.y - pathRelease.y),
     };
   };
 }
@@ -89,13 +72,33 @@ function fitOptionalJoint(
     : null;
 }
 
+/** False when the nose is hidden, or scatters around its curve so much that its drift would measure the noise. */
+export function isNoseReliable({ track, stroke }: TrackedStroke): boolean {
+  const path = fitOptionalJoint(track, stroke, 'nose');
+  if (!path) {
+    return false;
+  }
+  const errors = track.samples.flatMap(({ t, nose }) =>
+    nose ? computeDistance(nose, path(t)) : [],
+  );
+  return computeMean(errors) <= MAX_NOSE_SCATTER_ARMS * track.armLength;
+}
+
 /** Returns the throwing side's joints as a smooth function of time. */
 export function fitJoints(
-  track: ArmTrack,
-  stroke: Stroke,
+  { track, stroke }: TrackedStroke,
+  release: { wrist: Point; elbow: Point },
 ): (timeMs: number) => MotionSample {
-  const wrist = fitWrist(track, stroke);
-  const elbow = fitJoint(track, stroke, 'elbow');
+  const wrist = bendPath(
+    fitJoint(track, stroke, 'wrist'),
+    stroke,
+    release.wrist,
+  );
+  const elbow = bendPath(
+    fitJoint(track, stroke, 'elbow'),
+    stroke,
+    release.elbow,
+  );
   const shoulder = fitJoint(track, stroke, 'shoulder');
   const nose = fitOptionalJoint(track, stroke, 'nose');
   const hip = fitOptionalJoint(track, stroke, 'hip');

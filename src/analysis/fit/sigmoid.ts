@@ -16,11 +16,22 @@ export interface Sigmoid {
   amplitude: number;
 }
 
-export interface SigmoidLimits {
+/** What the step is expected to be before the observations. Each deviation is a standard deviation. */
+export interface SigmoidPrior {
+  widthMs: number;
+  logWidthDeviation: number;
+  amplitude: number;
+  amplitudeDeviation: number;
+  /** That of an observation with weight 1. */
+  observationDeviation: number;
+}
+
+export interface SigmoidOptions {
   centerMs: [min: number, max: number];
   widthMs: [min: number, max: number];
   /** The residual at which an observation has half the weight. */
   outlierScale: number;
+  prior?: SigmoidPrior;
 }
 
 type Shape = Pick<Sigmoid, 'centerMs' | 'widthMs'>;
@@ -34,12 +45,30 @@ export function getPhase({ centerMs, widthMs }: Shape, timeMs: number): number {
   return 1 / (1 + Math.exp((centerMs - timeMs) / widthMs));
 }
 
+/** In the unit of a squared residual. */
+function computePriorLoss(
+  prior: SigmoidPrior,
+  widthMs: number,
+  amplitude: number,
+): number {
+  const widthScore =
+    Math.log(widthMs / prior.widthMs) / prior.logWidthDeviation;
+  const amplitudeScore =
+    (amplitude - prior.amplitude) / prior.amplitudeDeviation;
+  return (
+    prior.observationDeviation ** 2 * (widthScore ** 2 + amplitudeScore ** 2)
+  );
+}
+
 /** Solves for the base and amplitude of one shape, by least squares with Cauchy reweighting. */
 function fitLevels(
   observations: Observation[],
   shape: Shape,
-  outlierScale: number,
+  { outlierScale, prior }: SigmoidOptions,
 ): Fit {
+  const priorWeight = prior
+    ? (prior.observationDeviation / prior.amplitudeDeviation) ** 2
+    : 0;
   const phases = observations.map(({ t }) => getPhase(shape, t));
   const relativeErrors = observations.map(() => 0);
   let base = 0;
@@ -48,8 +77,8 @@ function fitLevels(
     let sum = 0;
     let sumX = 0;
     let sumY = 0;
-    let sumXX = 0;
-    let sumXY = 0;
+    let sumXX = priorWeight;
+    let sumXY = priorWeight * (prior?.amplitude ?? 0);
     for (let i = 0; i < phases.length; i++) {
       const weight = observations[i].weight / (1 + relativeErrors[i]);
       sum += weight;
@@ -67,7 +96,9 @@ function fitLevels(
       relativeErrors[i] = error * error;
     }
   }
-  let loss = 0;
+  let loss = prior
+    ? computePriorLoss(prior, shape.widthMs, amplitude) / outlierScale ** 2
+    : 0;
   for (let i = 0; i < phases.length; i++) {
     loss += observations[i].weight * Math.log(1 + relativeErrors[i]);
   }
@@ -83,19 +114,19 @@ function fitLevels(
 /** Fits a step to at least two observations, by a grid search and then a pattern search. */
 export function fitSigmoid(
   observations: Observation[],
-  limits: SigmoidLimits,
+  options: SigmoidOptions,
 ): Sigmoid {
   const fitShape = (centerMs: number, widthMs: number): Fit =>
     fitLevels(
       observations,
       {
-        centerMs: clamp(centerMs, ...limits.centerMs),
-        widthMs: clamp(widthMs, ...limits.widthMs),
+        centerMs: clamp(centerMs, ...options.centerMs),
+        widthMs: clamp(widthMs, ...options.widthMs),
       },
-      limits.outlierScale,
+      options,
     );
-  const [minCenterMs, maxCenterMs] = limits.centerMs;
-  const [minWidthMs, maxWidthMs] = limits.widthMs;
+  const [minCenterMs, maxCenterMs] = options.centerMs;
+  const [minWidthMs, maxWidthMs] = options.widthMs;
   let centerStepMs = Math.max(1, (maxCenterMs - minCenterMs) / GRID_STEP_COUNT);
   let widthFactor = (maxWidthMs / minWidthMs) ** 0.25;
   let best = findMinimum(

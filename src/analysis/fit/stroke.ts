@@ -1,15 +1,24 @@
-import { computeDistance, computeMedianPoint } from '../geometry';
 import { hasArm } from '../pose/arm';
 import { isStrokeShape, type Candidate } from '../scan/CandidateDetector';
-import { computeMedian } from '../statistics';
 import {
   ARM_TO_HEIGHT_RATIO,
   MIN_STROKE_TRAVEL_ARMS,
   OUTLIER_SCALE_ARMS,
 } from '../thresholds';
-import type { Point, ThrowDirection } from '../types';
-import { fitSigmoid, type Observation, type Sigmoid } from './sigmoid';
+import {
+  fitSigmoid,
+  type Observation,
+  type Sigmoid,
+  type SigmoidPrior,
+} from './sigmoid';
+import { MIN_OBSERVATION_COUNT, selectNearest } from './selectNearest';
 import type { ArmTrack } from './trackArm';
+import {
+  COCKED_DURATION_MS,
+  computeBaselineSpeed,
+  computePositions,
+  computeTravel,
+} from './wristObservations';
 
 /** The step is fitted to this period around the release, whose edges fade over `WINDOW_FADE_MS`. */
 const WINDOW_BEFORE_MS = 210;
@@ -17,13 +26,9 @@ const WINDOW_AFTER_MS = 160;
 const WINDOW_FADE_MS = 80;
 
 const WIDTH_LIMITS_MS: [number, number] = [12, 120];
-const MIN_OBSERVATION_COUNT = 4;
 
 /** The peak speed is fitted this close to the release, since a slow follow-through would flatten it. */
 const SPEED_RADIUS_MS = 140;
-
-/** The arm is taken to be cocked for this long before the stroke. */
-const COCKED_DURATION_MS = 300;
 
 /** The arm must be seen extended twice within this time after the release. */
 const FOLLOW_THROUGH_MS = 550;
@@ -35,10 +40,17 @@ const CENTER_MARGIN_MS = 90;
 export interface Stroke extends Sigmoid {
   /** The wrist's position toward the board in arm lengths, at each time that shows it. */
   positions: Observation[];
+  /** The wrist's travel along its arc in arm lengths, at the same times. */
+  travel: Observation[];
   /** The peak forward speed above the baseline, in arm lengths a second. */
   peakSpeed: number;
   /** The time between the wrist positions on either side of the release. */
   releaseGapMs: number;
+}
+
+export interface TrackedStroke {
+  track: ArmTrack;
+  stroke: Stroke;
 }
 
 export function convertToMetersPerSecond(
@@ -58,44 +70,6 @@ export function getStrokeStartMs({ centerMs, widthMs }: Sigmoid): number {
   return centerMs - 3 * widthMs;
 }
 
-/**
- * Measures the wrist along a circle around the elbow's position before the
- * stroke. Unlike the horizontal position, this keeps growing with the wrist's
- * speed as the arm straightens.
- */
-function computeTravel(
-  { samples, armLength }: ArmTrack,
-  pivot: Point,
-  radius: number,
-  direction: ThrowDirection,
-): Observation[] {
-  return samples.flatMap(({ t, wrist }) => {
-    if (!wrist) {
-      return [];
-    }
-    const angle = Math.atan2(
-      direction * (wrist.x - pivot.x),
-      pivot.y - wrist.y,
-    );
-    return [{ t, value: (angle * radius) / armLength, weight: 1 }];
-  });
-}
-
-/** The samples within `radiusMs` of `centerMs`, or the nearest few when frames are sparse. */
-function selectNearest<Sample extends { t: number }>(
-  samples: Sample[],
-  centerMs: number,
-  radiusMs: number,
-): Sample[] {
-  const getOffset = ({ t }: Sample): number => Math.abs(t - centerMs);
-  return [...samples]
-    .sort((a, b) => getOffset(a) - getOffset(b))
-    .filter(
-      (sample, rank) =>
-        rank < MIN_OBSERVATION_COUNT || getOffset(sample) <= radiusMs,
-    );
-}
-
 /** The weights fade out, so that the fit does not depend on where the frames fall. */
 function applyWindow(travel: Observation[], centerMs: number): Observation[] {
   return travel
@@ -107,32 +81,11 @@ function applyWindow(travel: Observation[], centerMs: number): Observation[] {
       );
       return {
         ...observation,
-        weight: Math.min(1, marginMs / WINDOW_FADE_MS + 0.5),
+        weight:
+          observation.weight * Math.min(1, marginMs / WINDOW_FADE_MS + 0.5),
       };
     })
     .filter(({ weight }) => weight > 0);
-}
-
-function computePositions(
-  { samples, armLength }: ArmTrack,
-  direction: ThrowDirection,
-): Observation[] {
-  return samples.flatMap(({ t, wrist }) =>
-    wrist ? [{ t, value: (direction * wrist.x) / armLength, weight: 1 }] : [],
-  );
-}
-
-/** The median forward speed of `positions`, such as that of a walk, in arm lengths a second. */
-function computeBaselineSpeed(positions: Observation[]): number {
-  const speeds = positions
-    .slice(1)
-    .map(
-      ({ t, value }, index) =>
-        (value - positions[index].value) / (t - positions[index].t),
-    );
-  return speeds.length < MIN_OBSERVATION_COUNT
-    ? 0
-    : Math.max(0, 1000 * computeMedian(speeds));
 }
 
 /** In arm lengths a second. */
@@ -152,6 +105,7 @@ function fitStep(
   observations: Observation[],
   centerMs: number,
   radiusMs: number,
+  prior?: SigmoidPrior,
 ): Sigmoid {
   // Without a sample before the stroke, its tail alone would fit a release at any earlier time.
   const firstMs = Math.min(...observations.map(({ t }) => t));
@@ -163,26 +117,38 @@ function fitStep(
     centerMs: [earliestMs, Math.max(earliestMs, centerMs + radiusMs)],
     widthMs: WIDTH_LIMITS_MS,
     outlierScale: OUTLIER_SCALE_ARMS,
+    prior,
   });
 }
 
-/** Locates the stroke on the forward positions, which a falling arm does not change, and then fits the arc. */
-function fitRelease(
+/** Locates the stroke on the forward positions, which a falling arm does not change. */
+function fitForwardStep(
   positions: Observation[],
-  travel: Observation[],
   { bentMs, extendedMs }: Candidate,
 ): Sigmoid {
   const centerMs = (bentMs + extendedMs) / 2;
   const radiusMs = (extendedMs - bentMs) / 2 + CENTER_MARGIN_MS;
-  const roughStep = fitStep(
+  return fitStep(
     selectNearest(positions, centerMs, radiusMs + CENTER_MARGIN_MS),
     centerMs,
     radiusMs,
   );
-  const observations = applyWindow(travel, roughStep.centerMs);
+}
+
+/** Returns `estimate` itself when too few frames lie near it. */
+function fitArcStep(
+  travel: Observation[],
+  estimate: Sigmoid,
+  prior?: SigmoidPrior,
+): Sigmoid {
+  const observations = applyWindow(travel, estimate.centerMs);
   return observations.length < MIN_OBSERVATION_COUNT
-    ? roughStep
-    : fitStep(observations, roughStep.centerMs, CENTER_MARGIN_MS / 2);
+    ? estimate
+    : fitStep(observations, estimate.centerMs, CENTER_MARGIN_MS / 2, prior);
+}
+
+export function refitStroke(stroke: Stroke, prior: SigmoidPrior): Stroke {
+  return { ...stroke, ...fitArcStep(stroke.travel, stroke, prior) };
 }
 
 /** Returns null unless the track shows a raised, bent arm that swings forward and straightens. */
@@ -190,23 +156,15 @@ export function fitStroke(
   track: ArmTrack,
   candidate: Candidate,
 ): Stroke | null {
-  const { direction, bentMs } = candidate;
+  const { direction } = candidate;
   const arms = track.samples.filter(hasArm);
   if (arms.length < MIN_OBSERVATION_COUNT) {
     return null;
   }
-  const bentArms = selectNearest(
-    arms,
-    bentMs - COCKED_DURATION_MS / 2,
-    COCKED_DURATION_MS / 2,
-  );
-  const pivot = computeMedianPoint(bentArms.map(({ elbow }) => elbow));
-  const radius = computeMedian(
-    bentArms.map(({ wrist }) => computeDistance(wrist, pivot)),
-  );
-  const travel = computeTravel(track, pivot, radius, direction);
   const positions = computePositions(track, direction);
-  const sigmoid = fitRelease(positions, travel, candidate);
+  const forwardStep = fitForwardStep(positions, candidate);
+  const travel = computeTravel(track, forwardStep.centerMs, direction);
+  const sigmoid = fitArcStep(travel, forwardStep);
   if (sigmoid.amplitude < MIN_STROKE_TRAVEL_ARMS) {
     return null;
   }
@@ -234,6 +192,7 @@ export function fitStroke(
     base,
     amplitude,
     positions,
+    travel,
     peakSpeed:
       computePeakSpeed(positions, centerMs) -
       computeBaselineSpeed(positions.filter(({ t }) => t <= startMs)),

@@ -31,6 +31,13 @@ export interface ArmTrack {
   armLength: number;
 }
 
+function createTrack(samples: SideSample[]): ArmTrack {
+  return {
+    samples,
+    armLength: computeMedian(samples.filter(hasArm).map(computeArmLength)),
+  };
+}
+
 function computeLimbLength(
   sample: SideSample,
   from: JointName,
@@ -111,8 +118,12 @@ export function trackArm(frames: PoseFrame[], candidate: Candidate): ArmTrack {
     'elbow',
     'wrist',
   );
-  return {
-    samples,
-    armLength: computeMedian(samples.filter(hasArm).map(computeArmLength)),
-  };
+  return createTrack(samples);
+}
+
+/** Returns a track with the samples of both, so a frame that both cover has two. */
+export function mergeTracks(first: ArmTrack, second: ArmTrack): ArmTrack {
+  return createTrack(
+    [...first.samples, ...second.samples].sort((a, b) => a.t - b.t),
+  );
 }

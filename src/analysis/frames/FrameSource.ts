@@ -10,6 +10,12 @@ export interface BatchRequest {
   resolution: number;
 }
 
+/** The decoded crop of the frame at `t`. */
+export interface FrameImage {
+  t: number;
+  image: Image;
+}
+
 /** Extracted frames. Each is decoded and analysed only on request. A time selects the nearest frame. */
 export interface FrameBatch {
   /** `region` is a square inside the batch's crop, and defaults to the crop. Results are cached. */
@@ -24,6 +30,8 @@ export interface FrameSource {
   readonly metadata: VideoMetadata;
   /** Returns at once, and extracts the frames in the background. */
   openBatch(request: BatchRequest): FrameBatch;
+  /** Runs the model on the mirror image of `frameImage`, which shows `crop`, and mirrors the pose back. */
+  estimateMirroredPose(frameImage: FrameImage, crop: Rect): Promise<PoseFrame>;
 }
 
 export function getPictureRect({ metadata }: FrameSource): Rect {

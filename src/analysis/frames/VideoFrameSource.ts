@@ -5,11 +5,17 @@ import {
   type VideoMetadata,
 } from '../../services/VideoService';
 import { estimatePose } from '../pose/estimatePose';
+import { mirrorPose } from '../pose/mirrorPose';
 import { findMinimum } from '../statistics';
 import { TaskQueue } from '../TaskQueue';
 import type { PoseFrame } from '../types';
-import type { BatchRequest, FrameBatch, FrameSource } from './FrameSource';
-import { cropImage, decodeJpeg, type Image } from './image';
+import type {
+  BatchRequest,
+  FrameBatch,
+  FrameImage,
+  FrameSource,
+} from './FrameSource';
+import { cropImage, decodeJpeg, mirrorImage, type Image } from './image';
 
 export type AnalysisServices = Pick<Services, 'video' | 'inference' | 'files'>;
 
@@ -118,6 +124,14 @@ export class VideoFrameSource implements FrameSource {
       );
     });
     return this.createBatch(request.crop, extraction, controller);
+  }
+
+  async estimateMirroredPose(
+    { t, image }: FrameImage,
+    crop: Rect,
+  ): Promise<PoseFrame> {
+    const pose = await this.runInference(t, mirrorImage(image), crop);
+    return mirrorPose(pose, crop.x + crop.width / 2);
   }
 
   /** Makes every pending and future read reject. */

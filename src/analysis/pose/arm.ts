@@ -25,7 +25,7 @@ export interface Arm {
 export type JointName = keyof Arm | 'hip' | 'nose';
 
 /** One side of the body in one frame. A joint that was not detected is undefined. */
-export interface SideSample extends Partial<Record<JointName, Point>> {
+export interface SideSample extends Partial<Record<JointName, Keypoint>> {
   t: number;
   /** The side as the model labelled it. */
   hand: Hand;

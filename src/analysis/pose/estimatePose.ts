@@ -11,12 +11,20 @@ import {
 import { KEYPOINT_NAMES, type Keypoint } from '../types';
 import type { Image } from '../frames/image';
 
+/** On rendered video, a keypoint with confidence 0.5 has about three times the variance of a certain one. */
+const VARIANCE_PER_MISSING_CONFIDENCE = 4;
+
 /** Maps the model's raw score to the probability that the keypoint is correct. */
 export function calibrateScore(
   score: number,
   { midpoint, slope }: ConfidenceCalibration,
 ): number {
   return 1 / (1 + (midpoint / score) ** slope);
+}
+
+/** The keypoint's expected error, relative to that of one with full confidence. */
+export function getRelativeError({ conf }: Keypoint): number {
+  return Math.sqrt(1 + VARIANCE_PER_MISSING_CONFIDENCE * (1 - conf));
 }
 
 /**

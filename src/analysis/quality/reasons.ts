@@ -1,4 +1,5 @@
 import type { Rect, VideoMetadata } from '../../services/VideoService';
+import { measureWristNoise } from '../fit/sharedPath';
 import { getStrokeStartMs } from '../fit/stroke';
 import { computeMeanLuma } from '../frames/image';
 import { computeMedianPoint } from '../geometry';
@@ -8,6 +9,7 @@ import { findBody } from '../pose/body';
 import { computeMean } from '../statistics';
 import {
   LOW_LIGHT_LUMA,
+  MAX_GOOD_NOISE_ARMS,
   MAX_OCCLUDED_SHARE,
   MAX_RELEASE_GAP_MS,
   MIN_ARM_VISIBLE_SHARE,
@@ -93,6 +95,9 @@ export function getRoundReasons(
   const reasons = throws.flatMap(sampledThrow =>
     getThrowReasons(sampledThrow, video),
   );
+  if (measureWristNoise(throws) > MAX_GOOD_NOISE_ARMS) {
+    reasons.push('occludedArm');
+  }
   const [first, ...others] = throws;
   if (
     computeMean(throws.map(({ overview }) => computeMeanLuma(overview))) <

@@ -29,8 +29,8 @@ function isInside({ x, y }, region) {
 }
 
 /** Moves each keypoint by up to `amplitudePx` on each axis. */
-export function addNoise(frame, amplitudePx) {
-  const random = createRandom(frame.t);
+export function addNoise(frame, amplitudePx, seed = frame.t) {
+  const random = createRandom(seed);
   const getOffset = () => random.getNumber(-amplitudePx, amplitudePx);
   const keypoints = frame.keypoints.map(point => ({
     ...point,
@@ -55,7 +55,7 @@ export function getTrueReleases(scene) {
 
 /**
  * Runs the analysis on a scene's true joints, without pixels or the model.
- * `editFrame(frame, region)` injects faults, and the other options are the analysis's own.
+ * `editFrame(frame, region, isMirrored)` injects faults, and the other options are the analysis's own.
  */
 export async function analyzeScene(
   scene,
@@ -69,8 +69,23 @@ export async function analyzeScene(
   const background = createBackground();
   const inferences = new Set();
   let batchCount = 0;
+  const estimatePose = (sceneMs, region, isMirrored) => {
+    const { keypoints } = editFrame(
+      truth.getPoseFrame(sceneMs),
+      region,
+      isMirrored,
+    );
+    return {
+      t: sceneMs - firstMs,
+      keypoints: keypoints.filter(point => isInside(point, region)),
+    };
+  };
   const source = {
     metadata: { width, height, fps, durationMs: timesMs.at(-1) - firstMs },
+    async estimateMirroredPose({ t }, crop) {
+      inferences.add(['mirrored', t].join());
+      return estimatePose(t + firstMs, crop, true);
+    },
     openBatch: request => {
       const batchIndex = batchCount++;
       const extractedTimesMs = request.timesMs.map(targetMs =>
@@ -84,11 +99,7 @@ export async function analyzeScene(
             Math.abs(timeMs - firstMs - targetMs),
           );
           inferences.add([batchIndex, sceneMs, region.x, region.y].join());
-          const { keypoints } = editFrame(truth.getPoseFrame(sceneMs), region);
-          return {
-            t: sceneMs - firstMs,
-            keypoints: keypoints.filter(point => isInside(point, region)),
-          };
+          return estimatePose(sceneMs, region, false);
         },
       };
     },

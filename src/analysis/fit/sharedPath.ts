@@ -1,0 +1,131 @@
+import { getRelativeError } from '../pose/estimatePose';
+import { computeMean, computeMedian } from '../statistics';
+import { OUTLIER_SCALE_ARMS } from '../thresholds';
+import type { Point } from '../types';
+import {
+  computeMaternCovariance,
+  fitGaussianProcess,
+  type ProcessFit,
+} from './gaussianProcess';
+import { selectNearest } from './selectNearest';
+import { getPhase } from './sigmoid';
+import type { TrackedStroke } from './stroke';
+
+type ArmJointName = 'wrist' | 'elbow';
+
+/** The fit covers a period of this radius, centred slightly after each release. */
+const WINDOW_RADIUS_MS = 260;
+const WINDOW_OFFSET_MS = 40;
+
+/** The path that the darts share is smooth over this time, and the stroke is worth this many such periods. */
+const SHARED_TIME_SCALE_MS = 300;
+const SHARED_STROKE_SPAN = 1.2;
+
+/** One dart's deviation from the shared path is smaller and smoother than that path. */
+const DEVIATION_VARIANCE = 0.25;
+const DEVIATION_TIME_SCALES_MS: Record<ArmJointName, number> = {
+  wrist: 1000,
+  elbow: 400,
+};
+const DEVIATION_STROKE_SPAN = 0.33;
+
+/** The extent of the shared path, in arm lengths. */
+const PATH_EXTENT_ARMS = 0.3;
+
+/** The noise that is assumed while it is being measured, and the least that it can be, in arm lengths. */
+const TYPICAL_NOISE_ARMS = 0.02;
+const MIN_NOISE_ARMS = 0.008;
+
+/** A position further from the path is an outlier, and adds only this much noise. */
+const MAX_RESIDUAL_ARMS = 0.1;
+
+interface PathInput {
+  dartIndex: number;
+  sharedTime: number;
+  deviationTime: number;
+}
+
+function createInput(
+  strokes: TrackedStroke[],
+  dartIndex: number,
+  jointName: ArmJointName,
+  timeMs: number,
+): PathInput {
+  const { stroke } = strokes[dartIndex];
+  const offsetMs = timeMs - stroke.centerMs;
+  const phase = getPhase(stroke, timeMs);
+  return {
+    dartIndex,
+    sharedTime: offsetMs / SHARED_TIME_SCALE_MS + SHARED_STROKE_SPAN * phase,
+    deviationTime:
+      offsetMs / DEVIATION_TIME_SCALES_MS[jointName] +
+      DEVIATION_STROKE_SPAN * phase,
+  };
+}
+
+function computeCovariance(a: PathInput, b: PathInput): number {
+  const shared = computeMaternCovariance(a.sharedTime - b.sharedTime);
+  return a.dartIndex === b.dartIndex
+    ? shared +
+        DEVIATION_VARIANCE *
+          computeMaternCovariance(a.deviationTime - b.deviationTime)
+    : shared;
+}
+
+export function computeMedianArmLength(strokes: TrackedStroke[]): number {
+  return computeMedian(strokes.map(({ track }) => track.armLength));
+}
+
+/**
+ * Fits one joint through all the strokes at once, as a shared path plus a
+ * deviation for each dart. The frames of one dart fall between those of the
+ * others, so the path is known far better than any one stroke shows it.
+ */
+function fitSharedPath(
+  strokes: TrackedStroke[],
+  jointName: ArmJointName,
+  noiseArms: number,
+): ProcessFit<PathInput> {
+  const measurements = strokes.flatMap(({ track, stroke }, dartIndex) => {
+    const keypoints = track.samples.flatMap(({ t, [jointName]: joint }) =>
+      joint ? { ...joint, t } : [],
+    );
+    return selectNearest(
+      keypoints,
+      stroke.centerMs + WINDOW_OFFSET_MS,
+      WINDOW_RADIUS_MS,
+    ).map(keypoint => ({
+      x: keypoint.x,
+      y: keypoint.y,
+      input: createInput(strokes, dartIndex, jointName, keypoint.t),
+      noiseRatio: (getRelativeError(keypoint) * noiseArms) / PATH_EXTENT_ARMS,
+    }));
+  });
+  return fitGaussianProcess(
+    measurements,
+    computeCovariance,
+    OUTLIER_SCALE_ARMS * computeMedianArmLength(strokes),
+  );
+}
+
+/** The root mean square distance of the wrist positions from their fitted paths, in arm lengths. */
+export function measureWristNoise(strokes: TrackedStroke[]): number {
+  const armLength = computeMedianArmLength(strokes);
+  const { residuals } = fitSharedPath(strokes, 'wrist', TYPICAL_NOISE_ARMS);
+  const squares = residuals.map(
+    residual => Math.min(residual / armLength, MAX_RESIDUAL_ARMS) ** 2,
+  );
+  return Math.max(MIN_NOISE_ARMS, Math.sqrt(computeMean(squares)));
+}
+
+/** Returns the joint's position at each stroke's release. */
+export function fitReleasePoints(
+  strokes: TrackedStroke[],
+  jointName: ArmJointName,
+  noiseArms: number,
+): Point[] {
+  const { predictPoint } = fitSharedPath(strokes, jointName, noiseArms);
+  return strokes.map(({ stroke }, dartIndex) =>
+    predictPoint(createInput(strokes, dartIndex, jointName, stroke.centerMs)),
+  );
+}
