@@ -3,7 +3,7 @@ import { analyzeVideo } from '../../analysis/analyzeVideo';
 import { createLiveTracker } from '../../analysis/live/createLiveTracker';
 import { navigationRef } from '../../navigation/navigationRef';
 import { loadState } from '../../storage/loadState';
-import { setAppState } from '../support/setAppState';
+import { createTestServices } from '../support/createTestServices';
 import {
   getCurrentRouteName,
   getStackRouteNames,
@@ -12,6 +12,8 @@ import {
   pressButtonWithoutWaiting,
   renderApp,
 } from '../support/renderApp';
+import { pressControl } from '../support/replayScreens';
+import { setAppState } from '../support/setAppState';
 import { suspendNextCall } from '../support/suspendNextCall';
 
 // The analysis and the live tracker have their own tests, with the real models.
@@ -90,6 +92,21 @@ describe('Setup guide', () => {
     expect((await loadState(storage)).profile.cameraFacing).toBe('front');
   });
 
+  it('disables Start until the other camera is running', async () => {
+    const services = createTestServices();
+    const { camera } = services;
+    camera.CameraView = props => {
+      camera.viewProps = props;
+      return null;
+    };
+    await openSetup({ services });
+    act(() => camera.viewProps.onReady(60));
+
+    await pressButton('Use the front camera');
+
+    expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled();
+  });
+
   it('keeps the display awake', async () => {
     const { system } = await openSetup();
 
@@ -160,11 +177,7 @@ describe('Setup guide', () => {
   it('sends a free player to the paywall for several rounds', async () => {
     await openSetup();
 
-    await act(async () =>
-      fireEvent.press(
-        screen.getByRole('radio', { name: 'Several rounds, locked' }),
-      ),
-    );
+    await pressControl('radio', 'Several rounds, locked');
 
     expect(getCurrentRouteName()).toBe('Paywall');
   });
@@ -259,7 +272,7 @@ describe('Recording', () => {
     const { camera } = await openSetup();
     const resumeStart = suspendNextCall(camera, 'startRecording');
     await pressButtonWithoutWaiting('Start');
-    fireEvent.press(screen.getByRole('radio', { name: /^Several rounds/ }));
+    await pressControl('radio', 'Several rounds, locked');
     await resumeStart();
 
     await act(() => camera.stopRecording());

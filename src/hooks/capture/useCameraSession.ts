@@ -34,6 +34,8 @@ export function useCameraSession(): CameraSession {
 
   // Leaving the app interrupts the camera; that error is over on return.
   useEffect(() => () => setErrorCode(null), [isForeground, facing]);
+  // The other camera is not running until it calls `onReady`.
+  useEffect(() => () => setFps(null), [facing]);
 
   return {
     facing,
