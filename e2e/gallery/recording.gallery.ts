@@ -11,6 +11,7 @@ import {
 } from '../support/fixtures';
 import {
   recordWholeVideo,
+  RESULT_TIMEOUT_MS,
   selectCameraFile,
   startRecording,
   stopAtVideoEnd,
@@ -103,6 +104,18 @@ test('a dim room', async ({ page }) => {
   await captureState(page, 'quality-dim-room');
 });
 
+test('an empty room', async ({ page }) => {
+  await openApp(page, { seed: 'noRounds', camera: 'emptyRoom' });
+  await pressButton(page, 'Record a round');
+  await page.getByLabel('Wrist not in frame').waitFor();
+  await captureState(page, 'setup-no-player');
+  await pressButton(page, 'Start');
+  await page.getByRole('timer', { name: /0:0[2-9]/ }).waitFor();
+  await pressButton(page, 'Stop');
+  await waitForQuality(page);
+  await captureState(page, 'quality-out-of-frame');
+});
+
 test('manual trim', async ({ page }) => {
   await openApp(page, { seed: 'noRounds', autoTrimsUsed: 5 });
   await recordWholeVideo(page);
@@ -133,6 +146,8 @@ test('an unreadable video', async ({ page }) => {
 });
 
 test('several rounds', async ({ page }) => {
+  // It renders, records and analyses two visits.
+  test.slow();
   const { actions } = SAMPLE_SCENE;
   const videoPath = await renderVideo(
     createScene({
@@ -146,6 +161,8 @@ test('several rounds', async ({ page }) => {
   await page.getByRole('radio', { name: 'Several rounds' }).click();
   await pressButton(page, 'Start');
   await stopAtVideoEnd(page);
+  await getVisibleText(page, 'Round 1').waitFor({ timeout: RESULT_TIMEOUT_MS });
+  await captureState(page, 'processing-several-rounds');
   await waitForQuality(page);
   await captureState(page, 'quality-several-rounds');
   await pressButton(page, 'Save 2 rounds');

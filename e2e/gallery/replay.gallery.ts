@@ -103,6 +103,17 @@ test('compare with one round', async ({ page }) => {
   await captureState(page, 'compare-one-round');
 });
 
+test('a round whose motions are lost', async ({ page }) => {
+  await openApp(page, { seed: 'fortyDays', plan: 'yearly' });
+  await openScreen(page, 'Compare', { roundId: 'round-2' });
+  await expect(getVisibleText(page, /can’t be replayed/)).toBeVisible();
+  await captureState(page, 'compare-unavailable');
+
+  await openScreen(page, 'Export', { roundId: 'round-2' });
+  await expect(getVisibleText(page, /can’t be exported/)).toBeVisible();
+  await captureState(page, 'export-unavailable');
+});
+
 test('export for a free player', async ({ page }) => {
   await openApp(page, { seed: 'oneWeek', freeSpace: 'full' });
   await openScreen(page, 'Export', ROUND);

@@ -74,6 +74,16 @@ test('Round detail with an unmeasured metric', async ({ page }) => {
   await captureRound(page, 'round-8', 'round-usable-unmeasured');
 });
 
+test('Round detail in inches', async ({ page }) => {
+  await openApp(page, { seed: 'twoRounds' });
+  await pressButton(page, 'Settings');
+  await page.getByRole('radio', { name: 'inches' }).click();
+  await openScreen(page, 'RoundDetail', { roundId: 'round-2' });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.getByLabel(/^Dart 3, /).scrollIntoViewIfNeeded();
+  await captureState(page, 'round-inches');
+});
+
 test('Round detail while the hand paths load', async ({ page }) => {
   await openApp(page, { seed: 'oneRound' });
   await page.evaluate(() => {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, getButton, pressButton } from './fixtures';
 
-const RESULT_TIMEOUT_MS = 150_000;
+export const RESULT_TIMEOUT_MS = 150_000;
 
 function getQualityHeading(page: Page) {
   return page.getByRole('heading', { name: /^(Good|Usable|Failed)$/ });
