@@ -8,10 +8,12 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 export interface ScreenProps extends ScreenHeaderProps {
   /**
-   * `scroll` pads and scrolls the content. `singleColumn` does too, and keeps
-   * the footer under it in landscape. `fill` gives it the bare area, for a list.
+   * `scroll` pads and scrolls the content, and `fill` gives it the bare area,
+   * for a list. The other two differ from `scroll` only in landscape:
+   * `centered` centres the aside vertically, and `singleColumn` keeps the
+   * footer under the content.
    */
-  layout?: 'scroll' | 'singleColumn' | 'fill';
+  layout?: 'scroll' | 'centered' | 'singleColumn' | 'fill';
   /** Content that follows `children`, and in landscape stands beside them, above the footer. */
   aside?: ReactNode;
   /** Actions that stay at the bottom: under the content, or beside it in landscape. */
@@ -56,7 +58,11 @@ export function Screen({
                 footer={footer}
                 style={[styles.side, Boolean(aside) && styles.wideSide]}
               >
-                {aside}
+                {layout === 'centered' ? (
+                  <View style={styles.centeredAside}>{aside}</View>
+                ) : (
+                  aside
+                )}
               </ScreenColumn>
             )}
           </View>
@@ -79,4 +85,5 @@ const styles = StyleSheet.create({
   // The columns share one margin.
   side: { flex: 0.55, marginLeft: -spacing.lg },
   wideSide: { flex: 1 },
+  centeredAside: { flexGrow: 1, justifyContent: 'center', gap: spacing.md },
 });

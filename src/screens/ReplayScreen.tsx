@@ -24,6 +24,7 @@ function RoundReplay({ round }: { round: Round }): ReactElement {
     return (
       <Screen
         title="Replay"
+        layout="centered"
         aside={round.darts.map((dart, dartIndex) => (
           <DartMetrics
             key={dart.index}

@@ -162,7 +162,7 @@ describe('Processing', () => {
   it('says what it is doing before the first progress report', async () => {
     await recordVideo();
 
-    expect(screen.getByText('Finding you in the video')).toBeOnTheScreen();
+    expect(screen.getByText('Opening the video')).toBeOnTheScreen();
   });
 
   it('shows the progress that the analysis reports', async () => {

@@ -35,6 +35,7 @@ export function CameraStep({ onboarding }: StepProps): ReactElement {
   return (
     <StepScreen
       onboarding={onboarding}
+      layout="centered"
       aside={
         <ListCard>
           <ListRow icon={ShieldCheck} title="Videos stay on this phone" />
@@ -64,5 +65,11 @@ export function CameraStep({ onboarding }: StepProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1 },
-  diagram: { flexGrow: 1, minHeight: 140 },
+  diagram: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: 280,
+    minHeight: 140,
+  },
 });

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { ButtonRow } from '../ButtonRow';
@@ -13,9 +12,8 @@ const QUESTION = 'Which hand do you throw with?';
 function HandQuestion({
   onboarding: { preferences, changePreferences },
 }: StepProps): ReactElement {
-  const isLandscape = useIsPhoneLandscape();
   return (
-    <View style={[styles.question, isLandscape && styles.centered]}>
+    <View style={styles.question}>
       <AppText variant="heading">{QUESTION}</AppText>
       <View role="radiogroup" aria-label={QUESTION}>
         <ButtonRow minCellWidth={84}>
@@ -39,9 +37,10 @@ export function WelcomeStep({ onboarding }: StepProps): ReactElement {
   return (
     <StepScreen
       onboarding={onboarding}
+      layout="centered"
       aside={<HandQuestion onboarding={onboarding} />}
     >
-      <View style={[styles.hero, styles.centered]}>
+      <View style={styles.hero}>
         <HandPathsArt height={112} />
         <AppText role="heading" variant="display" align="center">
           Throwprint
@@ -56,8 +55,12 @@ export function WelcomeStep({ onboarding }: StepProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  centered: { flexGrow: 1, justifyContent: 'center' },
-  hero: { gap: spacing.sm, paddingBottom: spacing.lg },
+  hero: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
   tagline: { maxWidth: 340, alignSelf: 'center' },
   question: { gap: spacing.md },
 });

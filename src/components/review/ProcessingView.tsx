@@ -25,13 +25,12 @@ export function ProcessingView({
   return (
     <Screen
       variant="plain"
+      layout="centered"
       aside={
         <>
           <ProgressCard
             label="Analysis"
-            title={
-              percent === 0 ? 'Finding you in the video' : 'Following your arm'
-            }
+            title={percent === 0 ? 'Opening the video' : 'Finding your throws'}
             percent={percent}
           />
           {showsRounds && rounds.length > 0 && (

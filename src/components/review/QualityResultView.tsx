@@ -97,7 +97,12 @@ export function QualityResultView({
   );
 
   return (
-    <Screen title="Your recording" aside={details} footer={footer}>
+    <Screen
+      title="Your recording"
+      layout="centered"
+      aside={details}
+      footer={footer}
+    >
       <QualityVerdict result={result} />
     </Screen>
   );

@@ -45,12 +45,17 @@ export function QualityVerdict({
   return (
     <View style={styles.verdict}>
       {onlyRound ? (
-        <IndexRing
-          consistencyIndex={onlyRound.consistencyIndex}
-          level={onlyRound.level}
-          size={result.quality === 'good' && !isLandscape ? 180 : 132}
-          isAnimated
-        />
+        <View style={styles.gauge}>
+          <AppText aria-hidden variant="overline" color="textMuted">
+            Consistency
+          </AppText>
+          <IndexRing
+            consistencyIndex={onlyRound.consistencyIndex}
+            level={onlyRound.level}
+            size={result.quality === 'good' && !isLandscape ? 180 : 132}
+            isAnimated
+          />
+        </View>
       ) : (
         <SegmentRing
           size={108}
@@ -89,6 +94,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingVertical: spacing.xs,
   },
+  gauge: { alignItems: 'center', gap: spacing.sm },
   text: { alignItems: 'center', gap: spacing.xs, maxWidth: 320 },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });
