@@ -1,18 +1,25 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useElementSize } from '../../hooks/useElementSize';
-import { drawPathOverlay } from '../../replay/drawing/drawComparison';
+import { StyleSheet } from 'react-native';
+import {
+  drawPathOverlay,
+  drawSideBySide,
+} from '../../replay/drawing/drawComparison';
 import { createFootage } from '../../replay/footage';
 import { getSample } from '../../storage/sample';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ProPrompt } from '../ProPrompt';
-import { PictureView } from '../replay/PictureView';
+import { PictureCanvas } from '../replay/PictureCanvas';
 import { Screen } from '../Screen';
 
 /** The sample's first and third darts stand for two rounds. */
-const PREVIEW_DART_INDEXES = [0, 2];
+const DART_INDEXES = [0, 2];
+const FRAMES = DART_INDEXES.map(dartIndex => ({
+  dartIndex,
+  offsetMs: 0,
+  image: null,
+}));
 
 /** Shows what Compare draws, with a way to the paywall. */
 export function LockedComparison({
@@ -20,39 +27,39 @@ export function LockedComparison({
 }: {
   onUnlock(): void;
 }): ReactElement {
-  const [size, onLayout] = useElementSize();
-  const footage = useMemo(() => {
+  const footages = useMemo(() => {
     const { round, motions, recording } = getSample();
-    return createFootage({ ...round, motions }, recording, null);
+    const footage = createFootage({ ...round, motions }, recording, null);
+    return [footage, footage];
   }, []);
 
   return (
     <Screen
       title="Compare"
+      layout="centered"
       aside={<ProPrompt feature="compare" />}
       footer={<Button label="Unlock with PRO" onPress={onUnlock} />}
     >
+      <PictureCanvas
+        label="Two skeletons side by side at the release"
+        style={styles.picture}
+        draw={(canvas, size) =>
+          drawSideBySide(canvas, { footages, frames: FRAMES, size })
+        }
+      />
       <Card style={styles.card}>
-        <View
-          accessible
-          role="img"
-          aria-label="Two arms and their hand paths, overlaid in two colours"
-          onLayout={onLayout}
-          style={styles.preview}
-        >
-          {size.width > 0 && (
-            <PictureView
-              draw={canvas =>
-                drawPathOverlay(canvas, {
-                  footages: [footage, footage],
-                  dartIndexes: PREVIEW_DART_INDEXES,
-                  offsetMs: 0,
-                  size,
-                })
-              }
-            />
-          )}
-        </View>
+        <PictureCanvas
+          label="Two arms and their hand paths, overlaid in two colours"
+          style={styles.picture}
+          draw={(canvas, size) =>
+            drawPathOverlay(canvas, {
+              footages,
+              dartIndexes: DART_INDEXES,
+              offsetMs: 0,
+              size,
+            })
+          }
+        />
         <AppText variant="caption" color="textMuted" align="center">
           An example, from the sample round
         </AppText>
@@ -62,6 +69,6 @@ export function LockedComparison({
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1 },
-  preview: { flexGrow: 1, minHeight: 200 },
+  card: { flexGrow: 1, gap: 0, paddingTop: 0 },
+  picture: { flexGrow: 1, minHeight: 124 },
 });

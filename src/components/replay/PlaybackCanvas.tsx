@@ -1,11 +1,11 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePlaybackValue } from '../../hooks/replay/usePlayback';
-import { useElementSize, type Size } from '../../hooks/useElementSize';
+import type { Size } from '../../hooks/useElementSize';
 import type { Frame } from '../../replay/drawing/drawReplay';
 import type { Playback } from '../../replay/playback/Playback';
-import { PictureView } from './PictureView';
+import { PictureCanvas } from './PictureCanvas';
 
 interface PlaybackCanvasProps {
   playback: Playback;
@@ -20,19 +20,12 @@ export function PlaybackCanvas({
   label,
   draw,
 }: PlaybackCanvasProps): ReactElement {
-  const [size, onLayout] = useElementSize();
   const frames = usePlaybackValue(playback, state => state.frames);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={label}
-      onLayout={onLayout}
+    <PictureCanvas
+      label={label}
       style={StyleSheet.absoluteFill}
-    >
-      {size.width > 0 && (
-        <PictureView draw={canvas => draw(canvas, frames, size)} />
-      )}
-    </View>
+      draw={(canvas, size) => draw(canvas, frames, size)}
+    />
   );
 }
