@@ -14,7 +14,7 @@ const HOLD_DURATION_MS = 600;
 
 /** The throwing side's most recently detected joints. */
 export class JointMemory {
-  private readonly sightings = new Map<
+  private readonly detections = new Map<
     BodyPart,
     { timeMs: number; point: Point }
   >();
@@ -51,7 +51,7 @@ export class JointMemory {
         point.y >= 0 &&
         point.y <= height
       ) {
-        this.sightings.set(part, {
+        this.detections.set(part, {
           timeMs: frame.t,
           point: { x: point.x / width, y: point.y / height },
         });
@@ -61,7 +61,7 @@ export class JointMemory {
 
   getJoints(nowMs: number): LiveStatus['joints'] {
     const joints: LiveStatus['joints'] = {};
-    this.sightings.forEach(({ timeMs, point }, part) => {
+    this.detections.forEach(({ timeMs, point }, part) => {
       if (Math.abs(nowMs - timeMs) <= HOLD_DURATION_MS) {
         joints[part] = point;
       }

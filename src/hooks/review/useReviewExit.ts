@@ -22,12 +22,12 @@ export interface ReviewExit {
 
 /**
  * The ways out of the Review screen. Each either saves or removes the pending
- * recording. While `isWorthKeeping`, going back asks first. During a save, it
- * does nothing.
+ * recording. While `shouldConfirmDiscard`, going back asks first. During a
+ * save, it does nothing.
  */
 export function useReviewExit(
   recordingId: string,
-  isWorthKeeping: boolean,
+  shouldConfirmDiscard: boolean,
 ): ReviewExit {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<RootScreenProps<'Review'>['navigation']>();
@@ -42,7 +42,7 @@ export function useReviewExit(
     }
     if (phase.current === 'leaving') {
       navigation.dispatch(data.action);
-    } else if (isWorthKeeping) {
+    } else if (shouldConfirmDiscard) {
       setIsConfirmingDiscard(true);
     } else {
       dispatch(discardRecording(recordingId));
