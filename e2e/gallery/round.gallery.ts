@@ -79,6 +79,7 @@ test('Round detail in inches', async ({ page }) => {
   await pressButton(page, 'Settings');
   await page.getByRole('radio', { name: 'inches' }).click();
   await openScreen(page, 'RoundDetail', { roundId: 'round-2' });
+  // The table restacks on the narrowest phone.
   await page.setViewportSize({ width: 320, height: 568 });
   await page.getByLabel(/^Dart 3, /).scrollIntoViewIfNeeded();
   await captureState(page, 'round-inches');

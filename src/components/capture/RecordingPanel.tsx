@@ -91,6 +91,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xl,
     paddingBottom: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.surfaceRaised,
     borderRadius: radii.card,
     backgroundColor: colors.scrim,
   },

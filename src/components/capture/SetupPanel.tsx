@@ -1,19 +1,15 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { CameraSession } from '../../hooks/capture/useCameraSession';
 import type { Capture } from '../../hooks/capture/useCapture';
 import { useLiveStatus } from '../../hooks/capture/useLiveStatus';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectPreferences } from '../../store/profileSlice';
 import { spacing } from '../../theme';
 import { Lightbulb, RotateCw } from '../../theme/icons';
-import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { Card } from '../Card';
 import { SegmentedControl } from '../SegmentedControl';
 import { AutoTrimCount } from './AutoTrimCount';
-import { PlacementDiagram } from './PlacementDiagram';
+import { PlacementCard } from './PlacementCard';
 
 interface SetupPanelProps {
   session: CameraSession;
@@ -25,7 +21,6 @@ export function SetupPanel({
   session,
   capture,
 }: SetupPanelProps): ReactElement {
-  const hand = useAppSelector(state => selectPreferences(state).hand);
   const isLowLight = useLiveStatus(
     capture.tracking.statusStore,
     status => status.isLowLight,
@@ -46,16 +41,7 @@ export function SetupPanel({
             message="Turn on a light beside the phone."
           />
         )}
-        <Card style={styles.placement}>
-          <PlacementDiagram hand={hand} style={styles.diagram} />
-          <View style={styles.placementText}>
-            <AppText variant="bodyStrong">Side-on, hip height</AppText>
-            <AppText variant="detail" color="textMuted">
-              2–3 m to your {hand === 'R' ? 'right' : 'left'}. Same target and
-              stance for all three.
-            </AppText>
-          </View>
-        </Card>
+        <PlacementCard />
         <SegmentedControl
           label="Rounds to record"
           segments={[
@@ -92,13 +78,4 @@ export function SetupPanel({
 const styles = StyleSheet.create({
   scroll: { flexShrink: 1 },
   content: { flexGrow: 1, gap: spacing.sm },
-  placement: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-  },
-  diagram: { width: '40%', minHeight: 84, alignSelf: 'stretch' },
-  placementText: { flex: 1, gap: 2 },
 });

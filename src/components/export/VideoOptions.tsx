@@ -17,7 +17,7 @@ export function VideoOptions({
     <>
       <SpeedSelector playback={playback} />
       <AppText variant="detail" color="textMuted" align="center">
-        Each dart in turn at this speed, then all three together.
+        Each dart in turn, then all three together.
       </AppText>
       {hasWatermark && <ProPrompt feature="cleanVideoExport" />}
     </>

@@ -23,11 +23,11 @@ function getColumns({ elbowLift }: DartTraits): [TraitName, string][] {
   return [
     ['duration', 'Time'],
     ['elbowAngle', 'Angle'],
+    ['headDrift', 'Head'],
     [
       'elbowLift',
       elbowLift !== null && elbowLift > 0 ? 'Elbow rise' : 'Elbow drop',
     ],
-    ['headDrift', 'Head'],
   ];
 }
 

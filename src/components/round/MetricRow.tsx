@@ -126,7 +126,11 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   text: { flex: 1 },
-  wideScore: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  wideScore: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   score: { alignItems: 'flex-end', gap: 2 },
   bar: { height: BAR_HEIGHT, borderRadius: radii.pill },
   track: { width: BAR_WIDTH, backgroundColor: colors.border },

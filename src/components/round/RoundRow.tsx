@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { QUALITY_LABELS } from '../../coaching/qualityText';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Round } from '../../storage/schemas';
 import { colors, spacing } from '../../theme';
 import { ChevronRight } from '../../theme/icons';
@@ -16,6 +17,7 @@ interface RoundRowProps {
 }
 
 export function RoundRow({ round, onPress }: RoundRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const details = [
     formatRoundTime(round),
     round.quality === 'usable' ? QUALITY_LABELS.usable : `Level ${round.level}`,
@@ -42,7 +44,7 @@ export function RoundRow({ round, onPress }: RoundRowProps): ReactElement {
           {round.name}
         </AppText>
         <AppText variant="detail" color="textMuted">
-          {details.join(' · ')}
+          {details.join(isLargeText ? '\n' : ' · ')}
         </AppText>
       </View>
       <ChevronRight size={18} color={colors.textMuted} />
