@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     borderRadius: radii.control - 2,
   },
-  lockedThumb: { paddingHorizontal: spacing.xs },
+  lockedThumb: { paddingHorizontal: 2 },
   selected: { backgroundColor: colors.border },
   label: { flexShrink: 1 },
 });
