@@ -30,7 +30,7 @@ const ROW_EVALUATORS: Record<string, RowEvaluator> = {
 };
 const ROW_NAMES = Object.keys(ROW_EVALUATORS);
 const CLIP_ROW_NAMES = ['footage', 'variants'];
-const USAGE = `Usage: npm run evaluate -- [directory with manifest.json] [--full] [--verbose] [--jobs <count>] [--only ${ROW_NAMES.join('|')}]...`;
+const USAGE = `Usage: npm run evaluate -- [directory with manifest.json] [--full] [--seed <text>] [--verbose] [--jobs <count>] [--only ${ROW_NAMES.join('|')}]...`;
 
 interface Options {
   rowNames: string[];
@@ -43,6 +43,7 @@ function parseOptions(): Options {
     allowPositionals: true,
     options: {
       full: { type: 'boolean', default: false },
+      seed: { type: 'string', default: '' },
       verbose: { type: 'boolean', default: false },
       jobs: { type: 'string', default: `${availableParallelism()}` },
       only: { type: 'string', multiple: true },
@@ -72,6 +73,7 @@ function parseOptions(): Options {
     isVerbose: values.verbose,
     context: {
       isFullSet: values.full,
+      seed: values.seed,
       clips,
       runJob: createJobRunner(processCount),
     },

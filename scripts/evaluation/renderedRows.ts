@@ -83,7 +83,7 @@ export async function evaluateSeededRounds(
     ? FULL_SEEDED_SCENE_COUNT
     : SEEDED_SCENE_COUNT;
   const comparisons = await Promise.all(
-    createSeededScenes(sceneCount).map((scene, index) =>
+    createSeededScenes(sceneCount, context.seed).map((scene, index) =>
       compareScene(context, `seed ${index}`, scene),
     ),
   );
@@ -126,7 +126,9 @@ function checkUnexcusedRounds(
 export async function evaluatePoorConditions(
   context: EvaluationContext,
 ): Promise<RowReport> {
-  const scenes = [...createSeededScenes(SEEDED_SCENE_COUNT).entries()];
+  const scenes = [
+    ...createSeededScenes(SEEDED_SCENE_COUNT, context.seed).entries(),
+  ];
   const stride = SEEDED_SCENE_COUNT / SCENE_COUNT_PER_CONDITION;
   const conditions = Object.entries(POOR_CONDITIONS);
   const groups = await Promise.all(
@@ -183,7 +185,7 @@ export async function evaluateFaults(
           compareScene(
             context,
             `${fault} ${index}`,
-            createFaultScene(fault, index),
+            createFaultScene(fault, index, context.seed),
           ),
         ),
       ),

@@ -43,25 +43,29 @@ export function createIdenticalScene(fps: number): Scene {
 }
 
 /** Returns scenes in order from steady to wild. */
-export function createSeededScenes(sceneCount: number): Scene[] {
+export function createSeededScenes(sceneCount: number, seed = ''): Scene[] {
   return Array.from({ length: sceneCount }, (_, index) => {
-    const random = createRandom(`inconsistency ${index}`);
+    const random = createRandom(`${seed}inconsistency ${index}`);
     const level = interpolate(
       STEADY_INCONSISTENCY,
       WILD_INCONSISTENCY,
       index / (sceneCount - 1),
     );
     return createRandomScene(
-      `seeded ${index}`,
+      `${seed}seeded ${index}`,
       createInconsistency(() => level * random.getNumber(0.7, 1.3)),
     );
   });
 }
 
 /** Returns a steady player with one fault. */
-export function createFaultScene(fault: MetricName, index: number): Scene {
+export function createFaultScene(
+  fault: MetricName,
+  index: number,
+  seed = '',
+): Scene {
   return createRandomScene(
-    `${fault} ${index}`,
+    `${seed}${fault} ${index}`,
     createInconsistency(name =>
       name === fault ? FAULT_INCONSISTENCY : STEADY_INCONSISTENCY,
     ),

@@ -12,6 +12,8 @@ export interface JobResult extends AnalysisResult {
 
 export interface EvaluationContext {
   isFullSet: boolean;
+  /** Selects the random players and rooms. */
+  seed: string;
   clips: Clip[];
   runJob(job: AnalysisJob): Promise<JobResult>;
 }
