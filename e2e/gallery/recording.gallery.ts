@@ -3,6 +3,7 @@ import { renderVideo } from '../../dev/synthetic/renderVideo';
 import { createScene } from '../../dev/synthetic/scene';
 import { captureState } from '../support/captureState';
 import {
+  expect,
   getButton,
   getVisibleText,
   openApp,
@@ -43,6 +44,14 @@ test('camera errors', async ({ page }) => {
     await pressButton(page, 'Record a round');
     await captureState(page, `setup-camera-${camera}`);
   }
+});
+
+test('a camera that is starting', async ({ page }) => {
+  await openApp(page, { seed: 'noRounds' });
+  await page.route('**/prepareCameraScene', () => {});
+  await pressButton(page, 'Record a round');
+  await getVisibleText(page, 'Starting the camera').waitFor();
+  await captureState(page, 'setup-starting');
 });
 
 test('storage warnings', async ({ page }) => {
@@ -107,7 +116,7 @@ test('a dim room', async ({ page }) => {
 test('an empty room', async ({ page }) => {
   await openApp(page, { seed: 'noRounds', camera: 'emptyRoom' });
   await pressButton(page, 'Record a round');
-  await page.getByLabel('Wrist not in frame').waitFor();
+  await expect(getButton(page, 'Start')).toBeEnabled({ timeout: 60_000 });
   await captureState(page, 'setup-no-player');
   await pressButton(page, 'Start');
   await page.getByRole('timer', { name: /0:0[2-9]/ }).waitFor();

@@ -4,7 +4,6 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { usePlaybackValue } from '../../hooks/replay/usePlayback';
 import { useZoom } from '../../hooks/replay/useZoom';
 import { useElementSize } from '../../hooks/useElementSize';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getPose } from '../../replay/clip';
 import { drawReplay, type Layer } from '../../replay/drawing/drawReplay';
 import { frameFootage } from '../../replay/framing';
@@ -34,7 +33,6 @@ export function ReplayStage({
   const selection = usePlaybackValue(playback, state => state.selection);
   const [stageSize, onLayout] = useElementSize();
   const { zoom, gesture, toggleZoom } = useZoom(stageSize);
-  const isLargeText = useIsLargeText();
   const showsAllDarts = selection === 'all';
   const isZoomed = zoom.scale > 1;
   const ZoomIcon = isZoomed ? ZoomOut : ZoomIn;
@@ -45,10 +43,7 @@ export function ReplayStage({
   };
 
   return (
-    <View
-      onLayout={onLayout}
-      style={[styles.stage, isLargeText && styles.scrolledStage]}
-    >
+    <View onLayout={onLayout} style={styles.stage}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <PlaybackCanvas
@@ -94,13 +89,12 @@ export function ReplayStage({
 const styles = StyleSheet.create({
   stage: {
     flexGrow: 1,
-    minHeight: 188,
+    // In less, the status chip covers the elbow angles.
+    minHeight: 256,
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  // Large text scrolls in any case, so the picture need not shrink for it.
-  scrolledStage: { minHeight: 256 },
   zoomButton: {
     position: 'absolute',
     bottom: 0,

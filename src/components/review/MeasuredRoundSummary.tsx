@@ -26,8 +26,8 @@ export function MeasuredRoundSummary({
       <View style={styles.text}>
         <AppText variant="bodyStrong">Round {roundNumber}</AppText>
         <AppText variant="detail" color="textMuted">
-          {formatClock(round.startMs)} to {formatClock(round.endMs)} · Level{' '}
-          {round.level}
+          {formatClock(round.startMs)} to {formatClock(round.endMs)} ·
+          Level&nbsp;{round.level}
         </AppText>
       </View>
     </View>

@@ -52,7 +52,7 @@ export function QualityVerdict({
           <IndexRing
             consistencyIndex={onlyRound.consistencyIndex}
             level={onlyRound.level}
-            size={result.quality === 'good' && !isLandscape ? 180 : 132}
+            size={result.quality === 'good' && !isLandscape ? 164 : 132}
             isAnimated
           />
         </View>
