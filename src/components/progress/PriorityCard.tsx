@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { MetricName } from '../../analysis/types';
 import { AREA_LABELS, METRIC_AREAS } from '../../coaching/areas';
 import { METRIC_LABELS } from '../../coaching/metricFormat';
 import { MIN_PRIORITY_ROUND_COUNT } from '../../coaching/priorityArea';
 import { getDailyDrill } from '../../coaching/todaysDrill';
 import { useToday } from '../../hooks/useToday';
-import { colors, spacing } from '../../theme';
-import { ChevronRight } from '../../theme/icons';
+import { colors } from '../../theme';
 import { AppText } from '../AppText';
-import { Card, cardStyles } from '../Card';
+import { Card } from '../Card';
 import { AREA_ICONS } from '../drills/areaIcons';
-import { Touchable } from '../Touchable';
+import { LinkCard } from '../LinkCard';
 
 /** Names the area that still needs work, and opens a drill for it. */
 export function PriorityCard({
@@ -38,24 +36,15 @@ export function PriorityCard({
   const title = `${AREA_LABELS[area]} needs the most work`;
   const detail = `${METRIC_LABELS[metricName]} has cost you the most points lately. Try “${drill.title}”.`;
   return (
-    <Touchable
+    <LinkCard
       label={`${title}. ${detail}`}
       onPress={() => navigation.navigate('Drill', { drillId: drill.id })}
-      style={[cardStyles.card, styles.card]}
+      picture={<Icon size={24} color={colors.warning} />}
     >
-      <Icon size={24} color={colors.warning} />
-      <View style={styles.text}>
-        <AppText variant="heading">{title}</AppText>
-        <AppText variant="detail" color="textMuted">
-          {detail}
-        </AppText>
-      </View>
-      <ChevronRight size={18} color={colors.textMuted} />
-    </Touchable>
+      <AppText variant="heading">{title}</AppText>
+      <AppText variant="detail" color="textMuted">
+        {detail}
+      </AppText>
+    </LinkCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
-});

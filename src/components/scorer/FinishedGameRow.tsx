@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import {
   formatOutcome,
@@ -8,11 +8,9 @@ import {
   formatSetup,
 } from '../../scorer/gameText';
 import type { StoredGame } from '../../storage/gameRecords';
-import { colors, spacing } from '../../theme';
-import { ChevronRight } from '../../theme/icons';
+import { spacing } from '../../theme';
 import { AppText } from '../AppText';
-import { cardStyles } from '../Card';
-import { Touchable } from '../Touchable';
+import { LinkCard } from '../LinkCard';
 import { GameTypeIcon } from './GameTypeIcon';
 
 export function FinishedGameRow({
@@ -25,32 +23,22 @@ export function FinishedGameRow({
   const outcome = formatOutcome(storedGame);
   const detail = `${formatSetup(storedGame)} · ${formatPlayedAt(storedGame.updatedAt, Date.now())}`;
   return (
-    <Touchable
+    <LinkCard
       label={`${outcome}, ${detail}`}
       onPress={() =>
         navigation.navigate('GameSummary', { gameId: storedGame.id })
       }
-      style={[cardStyles.card, styles.row]}
+      picture={!isLargeText && <GameTypeIcon type={storedGame.type} />}
+      style={styles.row}
     >
-      {!isLargeText && <GameTypeIcon type={storedGame.type} />}
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{outcome}</AppText>
-        <AppText variant="detail" color="textMuted">
-          {detail}
-        </AppText>
-      </View>
-      <ChevronRight size={18} color={colors.textMuted} />
-    </Touchable>
+      <AppText variant="bodyStrong">{outcome}</AppText>
+      <AppText variant="detail" color="textMuted">
+        {detail}
+      </AppText>
+    </LinkCard>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginBottom: spacing.sm,
-    padding: spacing.md,
-  },
-  text: { flex: 1 },
+  row: { marginBottom: spacing.sm, padding: spacing.md },
 });
