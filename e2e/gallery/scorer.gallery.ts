@@ -123,6 +123,17 @@ test('summaries', async ({ page }) => {
   }
 });
 
+test('a score that is not saved', async ({ page }) => {
+  await openAppWithGames(page, [MATCH]);
+  await openGame(page, MATCH.id);
+  await page.evaluate(() => {
+    window.preview.services.storage.setMany = () =>
+      Promise.reject(new Error('Disk full'));
+  });
+  await enterDarts(page, '20');
+  await captureState(page, 'x01-not-saved');
+});
+
 test('unavailable games', async ({ page }) => {
   await openAppWithGames(page, [{ ...MATCH, entries: 'T21' }]);
   await openGame(page, MATCH.id);

@@ -16,9 +16,13 @@ export function isClosedByAll(standings: Standing[], seg: number): boolean {
   );
 }
 
+export function countClosedSegments(standing: Standing): number {
+  return CRICKET_SEGMENTS.filter(seg => isClosedByAll([standing], seg)).length;
+}
+
 function hasWon(standing: Standing, opponents: Standing[]): boolean {
   return (
-    CRICKET_SEGMENTS.every(seg => isClosedByAll([standing], seg)) &&
+    countClosedSegments(standing) === CRICKET_SEGMENTS.length &&
     opponents.every(opponent => standing.score >= opponent.score)
   );
 }

@@ -1,6 +1,7 @@
 import moment from 'moment';
 import { formatCount } from '../coaching/metricFormat';
 import { getClockTarget } from './aroundTheClock';
+import { countClosedSegments, CRICKET_SEGMENTS } from './cricket';
 import { BULL_SEGMENT, formatDart } from './darts';
 import { getVisitPoints } from './gameStatistics';
 import { getRequiredLegCount } from './replayEntries';
@@ -30,6 +31,14 @@ export function formatSegment(seg: number): string {
 /** Returns a player's score, or their target in Around the Clock. */
 export function formatScore(type: GameType, score: number): string {
   return type === 'atc' ? formatSegment(getClockTarget(score)) : String(score);
+}
+
+/** Returns the figure on the scoreboard. Solo Cricket has no points, so it counts the closed numbers. */
+export function formatStanding(game: Game, playerIndex: number): string {
+  const standing = game.standings[playerIndex];
+  return game.type === 'cricket' && game.players.length === 1
+    ? `${countClosedSegments(standing)}/${CRICKET_SEGMENTS.length}`
+    : formatScore(game.type, standing.score);
 }
 
 /** With three or four players a match can outlast `legCount`, so it is named by the legs to win. */
@@ -114,7 +123,7 @@ export function describeVisit(type: GameType, visit: Visit): string {
 
 /** For a screen reader. */
 export function describePlayer(game: Game, playerIndex: number): string {
-  const score = formatScore(game.type, game.standings[playerIndex].score);
+  const score = formatStanding(game, playerIndex);
   return [
     `${game.players[playerIndex]}: ${score}`,
     game.legCount > 1 &&

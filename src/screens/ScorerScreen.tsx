@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { ActiveGameCard } from '../components/scorer/ActiveGameCard';
 import { EmptyScorer } from '../components/scorer/EmptyScorer';
 import { FinishedGameRow } from '../components/scorer/FinishedGameRow';
 import { Screen } from '../components/Screen';
+import { useIsPhoneLandscape } from '../hooks/useIsPhoneLandscape';
 import { useAppSelector } from '../hooks/useStore';
 import type { StoredGame } from '../storage/gameRecords';
 import { selectGames } from '../store/gamesSlice';
@@ -63,18 +64,26 @@ export function ScorerScreen(): ReactElement {
   const games = useAppSelector(selectGames);
   const items = useMemo(() => createListItems(games), [games]);
   const isEmpty = games.length === 0;
+  // In landscape the list needs the whole width and height.
+  const isButtonInHeader = useIsPhoneLandscape() && !isEmpty;
+  const newGameButton = (
+    <Button
+      label="New game"
+      icon={Plus}
+      onPress={() => navigation.navigate('NewGame')}
+    />
+  );
   return (
     <Screen
       variant="tab"
       title="Scorer"
       layout={isEmpty ? 'singleColumn' : 'fill'}
-      footer={
-        <Button
-          label="New game"
-          icon={Plus}
-          onPress={() => navigation.navigate('NewGame')}
-        />
+      actions={
+        isButtonInHeader && (
+          <View style={styles.headerButton}>{newGameButton}</View>
+        )
       }
+      footer={!isButtonInHeader && newGameButton}
     >
       {isEmpty ? (
         <EmptyScorer />
@@ -94,6 +103,11 @@ export function ScorerScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  headerButton: {
+    minWidth: 180,
+    marginTop: spacing.sm,
+    marginRight: spacing.sm + 2,
+  },
   list: { paddingHorizontal: spacing.lg },
   sectionTitle: { paddingVertical: spacing.sm },
 });

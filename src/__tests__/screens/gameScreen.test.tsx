@@ -245,6 +245,12 @@ describe('the game screen', () => {
     expect(screen.getByLabelText('Dartboard. The target is 3.')).toBeTruthy();
   });
 
+  it('counts the closed numbers of a solo Cricket game', async () => {
+    await renderGame(throwDarts(createTestGame('cricket'), 'T20 T19 D18'));
+
+    expect(screen.getByLabelText('Alex: 2/7, to throw')).toBeTruthy();
+  });
+
   it('keeps the display awake', async () => {
     const { system } = await renderGame(createTestGame('501'));
 

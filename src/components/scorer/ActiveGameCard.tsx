@@ -5,8 +5,8 @@ import { useGame } from '../../hooks/scorer/useGame';
 import {
   describePlayer,
   formatPlayedAt,
-  formatScore,
   formatSetup,
+  formatStanding,
 } from '../../scorer/gameText';
 import type { StoredGame } from '../../storage/gameRecords';
 import { spacing } from '../../theme';
@@ -53,7 +53,7 @@ export function ActiveGameCard({
             >
               <PlayerName name={name} color={color} />
               <AppText variant="title" color={color}>
-                {formatScore(game.type, game.standings[index].score)}
+                {formatStanding(game, index)}
               </AppText>
               <LegPips game={game} playerIndex={index} />
             </View>

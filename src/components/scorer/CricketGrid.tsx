@@ -12,7 +12,11 @@ import {
   isClosedByAll,
 } from '../../scorer/cricket';
 import { getRoundNumber } from '../../scorer/game';
-import { describePlayer, formatSegment } from '../../scorer/gameText';
+import {
+  describePlayer,
+  formatSegment,
+  formatStanding,
+} from '../../scorer/gameText';
 import type { Game } from '../../scorer/types';
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -85,7 +89,10 @@ function PlayerColumn({
           variant={game.players.length > 2 ? 'caption' : 'label'}
           color={color}
         />
-        <FittedScore score={String(standing.score)} isActive={isActive} />
+        <FittedScore
+          score={formatStanding(game, playerIndex)}
+          isActive={isActive}
+        />
         <LegPips game={game} playerIndex={playerIndex} />
       </View>
       {CRICKET_SEGMENTS.map(seg => {
@@ -101,7 +108,9 @@ function PlayerColumn({
               styles.centered,
               styles.marksCell,
               { height: sizes.rowHeight },
-              isClosedByAll(game.standings, seg) && styles.closedByAll,
+              game.players.length > 1 &&
+                isClosedByAll(game.standings, seg) &&
+                styles.closedByAll,
             ]}
           >
             <CricketMarks

@@ -9,7 +9,7 @@ import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 
 const DESCRIPTIONS: Record<GameType, string> = {
-  501: 'The match game, double out',
+  501: 'Match length, double out',
   301: 'A shorter leg, double out',
   cricket: 'Close 15 to 20 and the bull',
   atc: '1 to 20 in order, then the bull',

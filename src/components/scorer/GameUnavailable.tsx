@@ -15,10 +15,11 @@ const MESSAGES = {
   },
   damaged: {
     icon: CircleAlert,
+    iconColor: 'error',
     title: 'This game can’t be opened',
     message: 'Its saved scores are damaged. Your other games are safe.',
   },
-};
+} as const;
 
 interface GameUnavailableProps {
   gameId: string;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { describePlayer, formatScore } from '../../scorer/gameText';
+import { describePlayer, formatStanding } from '../../scorer/gameText';
 import { formatRunningStatistic } from '../../scorer/summaryRows';
 import type { Game } from '../../scorer/types';
 import { colors, radii, spacing } from '../../theme';
@@ -41,7 +41,7 @@ export function PlayerCard({
   const legs = <LegPips game={game} playerIndex={playerIndex} />;
   const score = (
     <FittedScore
-      score={formatScore(game.type, game.standings[playerIndex].score)}
+      score={formatStanding(game, playerIndex)}
       isActive={isActive}
     />
   );

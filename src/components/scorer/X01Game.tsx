@@ -64,7 +64,7 @@ export function X01Game({
   return (
     <GameLayout
       viewport={viewport}
-      controlsGrowth={game.players.length > 2 || isLargeText ? 0.1 : 0.7}
+      controlsGrowth={game.players.length > 2 || isLargeText ? 0.2 : 0.7}
       display={
         <>
           <Scoreboard game={game} viewport={viewport} />
