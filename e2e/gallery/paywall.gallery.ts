@@ -37,6 +37,15 @@ test('paywall offer', async ({ page }) => {
   }
 });
 
+test('paywall without a trial', async ({ page }) => {
+  await openApp(page, { seed: 'noRounds' });
+  await page.evaluate(() => {
+    window.preview.services.purchases.isTrialEligible = false;
+  });
+  await openScreen(page, 'Paywall');
+  await captureState(page, 'paywall-no-trial');
+});
+
 test('paywall without prices', async ({ page }) => {
   await page.clock.install();
   await openApp(page, { seed: 'noRounds', store: 'unresponsive' });

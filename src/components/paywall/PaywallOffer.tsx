@@ -35,12 +35,19 @@ export function PaywallOffer({
   const isLandscape = useIsPhoneLandscape();
   const isShort = height > 0 && height < MIN_FULL_LAYOUT_HEIGHT;
   const arePricesFirst = isLargeText || (isShort && !isLandscape);
+  // With large text the outcome of a restore scrolls with the actions, so its link stays beside them.
+  const linksPosition = isShort && !isLargeText ? 'benefits' : 'actions';
   const { billing } = paywall;
   const description = feature
     ? PRO_FEATURES[feature].description
     : 'See exactly what changed in your throw.';
   const links = <PaywallLinks billing={billing} />;
-  const benefits = <BenefitList leadFeature={feature} />;
+  const benefits = (
+    <>
+      <BenefitList leadFeature={feature} />
+      {linksPosition === 'benefits' && links}
+    </>
+  );
 
   return (
     <View style={styles.screen} onLayout={onLayout}>
@@ -52,7 +59,7 @@ export function PaywallOffer({
               <BillingOutcomeBanner outcome={billing.outcome} />
             )}
             <PaywallActions paywall={paywall} />
-            {!arePricesFirst && !isLandscape && links}
+            {linksPosition === 'actions' && links}
           </>
         }
         details={
@@ -62,7 +69,6 @@ export function PaywallOffer({
                 <AppText color="textMuted">{description}</AppText>
               )}
               {benefits}
-              {links}
             </>
           )
         }
@@ -73,7 +79,6 @@ export function PaywallOffer({
           description={isLargeText ? null : description}
         />
         {!arePricesFirst && benefits}
-        {!arePricesFirst && isLandscape && links}
       </PaywallFrame>
     </View>
   );
