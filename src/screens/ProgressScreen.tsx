@@ -67,7 +67,7 @@ export function ProgressScreen(): ReactElement {
       footer={!hasRoundsInRange && <RecordButton />}
     >
       {!isPickerInHeader && rangePicker}
-      <Card>
+      <Card style={isPickerInHeader && styles.chartCard}>
         {hasRoundsInRange ? (
           <>
             <AppText role="heading" variant="overline" color="textMuted">
@@ -92,5 +92,6 @@ export function ProgressScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  chartCard: { flexGrow: 1 },
   headerPicker: { width: '50%', paddingRight: spacing.sm + 2 },
 });

@@ -8,12 +8,18 @@ import { ReminderSection } from '../components/settings/ReminderSection';
 
 export function SettingsScreen(): ReactElement {
   return (
-    <Screen title="Settings">
+    <Screen
+      title="Settings"
+      aside={
+        <>
+          <ReminderSection />
+          <DataSection />
+          <AboutSection />
+        </>
+      }
+    >
       <PlanCard />
       <PracticeSection />
-      <ReminderSection />
-      <DataSection />
-      <AboutSection />
     </Screen>
   );
 }

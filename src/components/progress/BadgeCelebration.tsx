@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   },
   largeTextHeader: { paddingRight: MIN_TOUCH_SIZE + spacing.sm },
   pill: {
+    maxWidth: 360,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

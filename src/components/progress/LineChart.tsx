@@ -9,6 +9,7 @@ import {
 import Svg, { Circle, G, Line, Polyline, Text } from 'react-native-svg';
 import type { SeriesReport } from '../../coaching/overview';
 import { useElementSize } from '../../hooks/useElementSize';
+import { useIsPhoneLandscape } from '../../hooks/useIsPhoneLandscape';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectPreferences } from '../../store/profileSlice';
 import { colors, typography } from '../../theme';
@@ -21,6 +22,7 @@ const AXIS_TEXT = {
 };
 
 const MAX_FONT_SCALE = 2;
+const PLOT_HEIGHTS = { portrait: 144, landscape: 116 };
 
 const SPARSE_DOTS = { radius: 5, opacity: 1 };
 const DENSE_DOTS = { radius: 3, opacity: 0.45 };
@@ -40,6 +42,8 @@ export function LineChart({
   const navigation = useNavigation();
   const { units } = useAppSelector(selectPreferences);
   const [{ width }, onLayout] = useElementSize();
+  const plotHeight =
+    PLOT_HEIGHTS[useIsPhoneLandscape() ? 'landscape' : 'portrait'];
   // SVG text ignores the system text size.
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const fontSize = typography.caption.fontSize * fontScale;
@@ -47,7 +51,7 @@ export function LineChart({
     chart,
     series,
     units,
-    { width, fontScale },
+    { width, plotHeight, fontScale },
   );
   const dotStyle = dots.length > line.length ? DENSE_DOTS : SPARSE_DOTS;
 

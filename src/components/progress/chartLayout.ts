@@ -12,8 +12,6 @@ import type { Units } from '../../storage/schemas';
 import { MIN_TOUCH_SIZE } from '../../theme';
 import { createScale, getExtent } from './chartGeometry';
 
-const PLOT_HEIGHT = 144;
-
 // These hold the axis labels, so they grow with the text.
 const PLOT_INSETS = { left: 32, right: 6, top: 10, bottom: 30 };
 const MIN_WIDTH_FOR_THREE_DATES = 190;
@@ -30,6 +28,13 @@ interface DateLabel {
   text: string;
   x: number;
   anchor: 'start' | 'middle' | 'end';
+}
+
+interface ChartDimensions {
+  width: number;
+  /** Without the date labels. */
+  plotHeight: number;
+  fontScale: number;
 }
 
 /** A chart's parts in pixels from its top left corner. */
@@ -84,7 +89,7 @@ export function layOutChart(
   { dots, line }: ChartData,
   series: Series,
   units: Units,
-  { width, fontScale }: { width: number; fontScale: number },
+  { width, plotHeight, fontScale }: ChartDimensions,
 ): ChartLayout {
   const plotTop = PLOT_INSETS.top * fontScale;
   const plotLeft = PLOT_INSETS.left * fontScale;
@@ -102,7 +107,7 @@ export function layOutChart(
     horizontalRange,
   );
   const scaleY = createScale(getExtent(tickValues), [
-    plotTop + PLOT_HEIGHT,
+    plotTop + plotHeight,
     plotTop,
   ]);
   const project = ({ x, y }: Point): Point => ({
@@ -110,7 +115,7 @@ export function layOutChart(
     y: scaleY(convert(y)),
   });
   return {
-    height: plotTop + PLOT_HEIGHT + PLOT_INSETS.bottom * fontScale,
+    height: plotTop + plotHeight + PLOT_INSETS.bottom * fontScale,
     plotLeft,
     dots: dots.map(dot => ({ ...dot, ...project(dot) })),
     line: line.map(project),

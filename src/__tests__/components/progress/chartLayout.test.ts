@@ -16,6 +16,7 @@ function layOutIndexes(indexes: number[], fontScale = 1) {
   const chart = buildChartData(INDEX_SERIES, createDays(overrides, 1));
   return layOutChart(chart, INDEX_SERIES, 'metric', {
     width: WIDTH,
+    plotHeight: 144,
     fontScale,
   });
 }
@@ -96,7 +97,7 @@ describe('layOutChart', () => {
       buildChartData(series, days),
       series,
       'imperial',
-      { width: WIDTH, fontScale: 1 },
+      { width: WIDTH, plotHeight: 144, fontScale: 1 },
     );
 
     expect(ticks.map(({ text }) => text)).toEqual(['0', '1', '2', '3']);
