@@ -29,7 +29,7 @@ import { KEY_GAP } from './PadKey';
 import { PlayerName } from './PlayerName';
 
 const ROW_GAP = 2;
-const HEADER_HEIGHTS = { regular: 108, compact: 72, wide: 72 };
+const HEADER_HEIGHTS = { regular: 108, compact: 68, wide: 72 };
 const LABEL_ROW_HEIGHT = 28;
 const LABEL_COLUMN_WIDTH = 48;
 const MAX_MARKS_SIZE = 36;
