@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { DeletedRoundScreen } from '../components/DeletedRoundScreen';
 import { ExportForm } from '../components/export/ExportForm';
+import { GoBackButton } from '../components/GoBackButton';
 import { RoundSpinner } from '../components/replay/RoundSpinner';
 import { Screen } from '../components/Screen';
 import { StateMessage } from '../components/StateMessage';
@@ -20,7 +21,11 @@ function RoundExport({ round }: { round: Round }): ReactElement {
     return <ExportForm round={round} playback={playback} />;
   }
   return (
-    <Screen title="Export">
+    <Screen
+      title="Export"
+      layout="singleColumn"
+      footer={isUnavailable && <GoBackButton />}
+    >
       {isUnavailable ? (
         <StateMessage
           icon={FileWarning}

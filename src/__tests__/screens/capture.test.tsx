@@ -161,6 +161,16 @@ describe('Setup guide', () => {
     expect(screen.queryByText('Record anyway')).toBeNull();
   });
 
+  it('leads from a full phone to Settings', async () => {
+    const { files } = await openSetup();
+    jest.spyOn(files, 'getFreeBytes').mockResolvedValue(20e6);
+    await pressButton('Start');
+
+    await pressButton('Go to Settings');
+
+    expect(getCurrentRouteName()).toBe('Settings');
+  });
+
   it('leaves no pending recording when the camera does not start', async () => {
     const { camera, storage } = await openSetup();
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});

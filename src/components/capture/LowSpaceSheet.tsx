@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { getDiskSpaceLevel } from '../../capture/diskSpace';
 import { formatBytes } from '../../storage/formatBytes';
@@ -15,12 +16,17 @@ export function LowSpaceSheet({
   freeBytes,
   onClose,
 }: LowSpaceSheetProps): ReactElement {
+  const navigation = useNavigation();
   // The text must not change while the sheet slides away.
   const [shownBytes, setShownBytes] = useState(0);
   if (freeBytes !== null && freeBytes !== shownBytes) {
     setShownBytes(freeBytes);
   }
   const canRecord = getDiskSpaceLevel(shownBytes) !== 'full';
+  const openSettings = (): void => {
+    onClose(false);
+    navigation.navigate('Settings');
+  };
   return (
     <Sheet
       isVisible={freeBytes !== null}
@@ -34,11 +40,13 @@ export function LowSpaceSheet({
         {canRecord && ' Recording will stop before it fills up.'} You can remove
         old videos in Settings and keep their numbers.
       </AppText>
-      {canRecord && (
+      {canRecord ? (
         <Button label="Record anyway" onPress={() => onClose(true)} />
+      ) : (
+        <Button label="Go to Settings" onPress={openSettings} />
       )}
       <Button
-        label={canRecord ? 'Cancel' : 'Close'}
+        label="Cancel"
         variant="secondary"
         onPress={() => onClose(false)}
       />
