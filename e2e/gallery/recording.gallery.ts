@@ -125,6 +125,23 @@ test('an empty room', async ({ page }) => {
   await captureState(page, 'quality-out-of-frame');
 });
 
+test('a hidden arm and a knocked phone', async ({ page }) => {
+  const videoPath = await renderVideo(
+    createScene(
+      {
+        occluder: { leftM: 0.2, rightM: 0.34 },
+        camera: { shift: { startMs: 4000, xPx: 24, yPx: 10 } },
+      },
+      SAMPLE_SCENE,
+    ),
+  );
+  await openApp(page, { seed: 'noRounds' });
+  await selectCameraFile(page, videoPath);
+  await recordWholeVideo(page);
+  await waitForQuality(page);
+  await captureState(page, 'quality-arm-and-camera');
+});
+
 test('manual trim', async ({ page }) => {
   await openApp(page, { seed: 'noRounds', autoTrimsUsed: 5 });
   await recordWholeVideo(page);
