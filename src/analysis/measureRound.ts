@@ -1,6 +1,6 @@
 import { computeConsistencyIndex, computeLevel } from './consistency';
 import { alignStrokes } from './fit/alignStrokes';
-import { hasBackswing } from './fit/backswing';
+import { hasBackswing, hasHiddenBackswing } from './fit/backswing';
 import { fitJoints } from './fit/joints';
 import {
   computeMedianArmLength,
@@ -92,7 +92,8 @@ export function measureRound(
   const throws = alignStrokes(sampledThrows, noiseArms);
   const wrists = fitReleasePoints(throws, 'wrist', noiseArms);
   const elbows = fitReleasePoints(throws, 'elbow', noiseArms);
-  const isFromBackswing = hasBackswing(throws);
+  // Timed from the stroke alone, a dart with a hidden backswing would look rushed beside the others.
+  const isFromBackswing = hasBackswing(throws) && !hasHiddenBackswing(throws);
   const measurements = throws.map((sampledThrow, index) => {
     const { backswing, stroke } = sampledThrow;
     const startMs =

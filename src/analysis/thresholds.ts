@@ -1,7 +1,8 @@
 /**
- * Every threshold of the analysis, with its unit. A name that ends in `_ARMS`
- * is a multiple of the player's arm length (upper arm plus forearm), so it
- * holds at any distance and resolution.
+ * The thresholds of the analysis, with their units. The parameters of one fit
+ * or one sampling stage stand in its own file. A name that ends in `_ARMS` is a
+ * multiple of the player's arm length (upper arm plus forearm), so it holds at
+ * any distance and resolution.
  */
 import type { ModelName } from '../services/InferenceService';
 import type { MetricName } from './types';
@@ -159,6 +160,9 @@ export const MIN_BACKSWING_DEPTH_ARMS = 0.1;
 export const MIN_BACKSWING_SPEED_ARMS = 0.2;
 /** ...or ends longer than this before the stroke, which makes it part of the aim. */
 export const MAX_BACKSWING_PAUSE_MS = 500;
+
+/** A backswing that was not found is hidden, not absent, unless the wrist was first seen this long before the stroke. */
+export const MIN_OBSERVED_BACKSWING_MS = 500;
 
 /** A longer retraction, such as one from a straight arm, counts as the backswing only over this last part. */
 export const MAX_BACKSWING_DEPTH_ARMS = 0.4;

@@ -121,6 +121,35 @@ describe('measurement', () => {
     expect(darts[0].rhythmMs).toBeGreaterThan(1200);
   });
 
+  it('does not take a dart whose backswing is hidden for a rushed one', async () => {
+    const releaseMs = getTrueReleases(IDENTICAL_SCENE)[1];
+
+    const { metrics } = await measureScene(IDENTICAL_SCENE, {
+      editFrame: frame =>
+        frame.t > releaseMs - 2500 && frame.t < releaseMs - 220
+          ? removeKeypoints(frame, /rightWrist/)
+          : frame,
+    });
+
+    expect(metrics.rhythm.spread).toBeLessThan(0.04);
+  });
+
+  it('does not take a dart whose backswing precedes the video for a rushed one', async () => {
+    const scene = createScene(
+      { style: { backswingDeg: 45, backswingMs: 1400 } },
+      IDENTICAL_SCENE,
+    );
+    const frameTimesMs = createSequence(
+      getTrueReleases(scene)[0] - 374,
+      getGroundTruth(scene).durationMs,
+      1000 / 30,
+    );
+
+    const { metrics } = await measureScene(scene, { frameTimesMs });
+
+    expect(metrics.rhythm.spread).toBeLessThan(0.04);
+  });
+
   it('leaves head drift unmeasured, not zero, when the nose is hidden', async () => {
     const { metrics } = await measureScene(UNEVEN_SCENE, {
       editFrame: frame => removeKeypoints(frame, /nose/),

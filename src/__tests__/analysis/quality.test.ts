@@ -146,6 +146,17 @@ describe('occludedArm', () => {
     ]);
   });
 
+  it('makes a round usable when one backswing is hidden', async () => {
+    const result = await analyzeScene(SCENE, {
+      editFrame: hideKeypoints(/rightWrist/, -2500, -220),
+    });
+
+    expect(result).toMatchObject({
+      quality: 'usable',
+      qualityReasons: ['occludedArm'],
+    });
+  });
+
   it('fails a round when a release is hidden', async () => {
     const result = await analyzeScene(SCENE, {
       editFrame: hideKeypoints(/rightWrist/, -110, 110),

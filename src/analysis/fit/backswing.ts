@@ -4,6 +4,7 @@ import {
   MAX_BACKSWING_PAUSE_MS,
   MIN_BACKSWING_DEPTH_ARMS,
   MIN_BACKSWING_SPEED_ARMS,
+  MIN_OBSERVED_BACKSWING_MS,
   OUTLIER_SCALE_ARMS,
 } from '../thresholds';
 import { fitCurve } from './curve';
@@ -34,6 +35,11 @@ export interface Backswing {
   depth: number;
   /** True when the wrist was already retracting in the earliest sample. */
   isTruncated: boolean;
+}
+
+interface FittedThrow {
+  stroke: Stroke;
+  backswing: Backswing | null;
 }
 
 /**
@@ -117,9 +123,7 @@ export function fitBackswing(stroke: Stroke): Backswing | null {
  * Decides for all the darts together whether the player has a backswing, so
  * that one near the threshold cannot make the rhythm look uneven.
  */
-export function hasBackswing(
-  throws: { stroke: Stroke; backswing: Backswing | null }[],
-): boolean {
+export function hasBackswing(throws: FittedThrow[]): boolean {
   const count = throws.filter(
     ({ backswing, stroke }) =>
       backswing &&
@@ -129,4 +133,13 @@ export function hasBackswing(
       getStrokeStartMs(stroke) - backswing.endMs <= MAX_BACKSWING_PAUSE_MS,
   ).length;
   return count > throws.length / 2;
+}
+
+/** True when the player has a backswing, but one dart's wrist appears too late to show it. */
+export function hasHiddenBackswing(throws: FittedThrow[]): boolean {
+  const isHidden = ({ backswing, stroke }: FittedThrow): boolean =>
+    backswing === null &&
+    getStrokeStartMs(stroke) - stroke.positions[0].t <
+      MIN_OBSERVED_BACKSWING_MS;
+  return hasBackswing(throws) && throws.some(isHidden);
 }

@@ -1,4 +1,5 @@
 import type { Rect, VideoMetadata } from '../../services/VideoService';
+import { hasHiddenBackswing } from '../fit/backswing';
 import { measureWristNoise } from '../fit/sharedPath';
 import { getStrokeStartMs } from '../fit/stroke';
 import { computeMeanLuma } from '../frames/image';
@@ -95,7 +96,10 @@ export function getRoundReasons(
   const reasons = throws.flatMap(sampledThrow =>
     getThrowReasons(sampledThrow, video),
   );
-  if (measureWristNoise(throws) > MAX_GOOD_NOISE_ARMS) {
+  if (
+    measureWristNoise(throws) > MAX_GOOD_NOISE_ARMS ||
+    hasHiddenBackswing(throws)
+  ) {
     reasons.push('occludedArm');
   }
   const [first, ...others] = throws;
