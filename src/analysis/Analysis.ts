@@ -17,6 +17,11 @@ import type { AnalysisOptions, AnalysisResult, TimeRange } from './types';
 /** The scan runs this far past a candidate before it is sampled, so that its extraction has finished. */
 const SAMPLING_DELAY_MS = 2800;
 
+/** The shares of the progress bar: the scan around the hints, each hinted throw, and the end of a full scan. */
+const HINT_SCAN_PROGRESS = 0.25;
+const HINTED_THROW_PROGRESS = 0.22;
+const FULL_SCAN_PROGRESS = 0.97;
+
 export type FrameAnalysisOptions = Omit<
   AnalysisOptions,
   'videoPath' | 'signal'
@@ -27,7 +32,8 @@ export class Analysis {
   private readonly settings: CollectorSettings;
   /** Throws that the hints led to, which a full scan does not sample again. */
   private readonly hintedThrows: SampledThrow[] = [];
-  private cropOwner: Candidate | null = null;
+  /** The candidate whose stance defines the current crop. */
+  private cropCandidate: Candidate | null = null;
   private progress = 0;
 
   constructor(
@@ -73,7 +79,9 @@ export class Analysis {
       onSurvey: survey => collector.addSurvey(survey),
       onFrame: frame => {
         collector.addFrame(frame);
-        this.reportProgress(0.25 * this.getRangeFraction(frame.t));
+        this.reportProgress(
+          HINT_SCAN_PROGRESS * this.getRangeFraction(frame.t),
+        );
       },
       onCandidate: candidate => samplers.push(this.createSampler(candidate)),
     });
@@ -82,7 +90,9 @@ export class Analysis {
       if (sampledThrow) {
         this.hintedThrows.push(sampledThrow);
         await this.addThrow(collector, sampledThrow);
-        this.reportProgress(0.25 + 0.22 * this.hintedThrows.length);
+        this.reportProgress(
+          HINT_SCAN_PROGRESS + HINTED_THROW_PROGRESS * this.hintedThrows.length,
+        );
       }
     }
     return collector.rounds.length > 0 ? collector : null;
@@ -108,7 +118,8 @@ export class Analysis {
     const firstProgress = this.progress;
     const reportScanTime = (timeMs: number): void =>
       this.reportProgress(
-        firstProgress + (0.97 - firstProgress) * this.getRangeFraction(timeMs),
+        firstProgress +
+          (FULL_SCAN_PROGRESS - firstProgress) * this.getRangeFraction(timeMs),
       );
 
     await scanVideo(this.source, this.getScanRange(), {
@@ -161,12 +172,15 @@ export class Analysis {
   /** The model's errors depend on the crop, so throws from one stance share it and the errors cancel. */
   private getCrop(candidate: Candidate): Rect {
     if (
-      this.cropOwner?.direction !== candidate.direction ||
-      !isSameStance(this.cropOwner.stance, candidate.stance)
+      this.cropCandidate?.direction !== candidate.direction ||
+      !isSameStance(this.cropCandidate.stance, candidate.stance)
     ) {
-      this.cropOwner = candidate;
+      this.cropCandidate = candidate;
     }
-    return getThrowCrop(this.cropOwner.stance, this.cropOwner.direction);
+    return getThrowCrop(
+      this.cropCandidate.stance,
+      this.cropCandidate.direction,
+    );
   }
 
   private async addThrow(

@@ -14,12 +14,14 @@ export interface ProcessFit<Input> {
   residuals: number[];
 }
 
-/** The first pass is stiff, so that it does not bend toward an outlier. */
+/** One for each iteration. The first assumes more noise, so that the fit does not follow an outlier. */
 const NOISE_MULTIPLIERS = [4, 2, 1];
+
+const SQRT_5 = 2.236;
 
 /** The Matérn 5/2 kernel. Its curves are smooth over distances of about 1. */
 export function computeMaternCovariance(distance: number): number {
-  const r = 2.236 * (distance < 0 ? -distance : distance);
+  const r = SQRT_5 * (distance < 0 ? -distance : distance);
   return (1 + r + (r * r) / 3) * Math.exp(-r);
 }
 
@@ -61,6 +63,7 @@ export function fitGaussianProcess<Input>(
 ): ProcessFit<Input> {
   const origin = computeMedianPoint(measurements);
   const inputs = measurements.map(({ input }) => input);
+  // `solveSystem` reads only the upper triangle.
   const covariances = inputs.map((a, i) =>
     inputs.map((b, j) => (j < i ? 0 : computeCovariance(a, b))),
   );
@@ -79,6 +82,7 @@ export function fitGaussianProcess<Input>(
         return row;
       }),
     );
+    // A measurement's residual equals its noise variance times its coefficient.
     residuals = coefficients.map(
       (coefficient, i) =>
         variances[i] * computeDistance(coefficient, { x: 0, y: 0 }),

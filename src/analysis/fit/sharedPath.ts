@@ -39,6 +39,7 @@ const MIN_NOISE_ARMS = 0.008;
 /** A position further from the path is an outlier, and adds only this much noise. */
 const MAX_RESIDUAL_ARMS = 0.1;
 
+/** One time in one dart. Both times count from its release in time scales, and run faster during the stroke. */
 interface PathInput {
   dartIndex: number;
   sharedTime: number;
@@ -87,9 +88,10 @@ function fitSharedPath(
   noiseArms: number,
 ): ProcessFit<PathInput> {
   const measurements = strokes.flatMap(({ track, stroke }, dartIndex) => {
-    const keypoints = track.samples.flatMap(({ t, [jointName]: joint }) =>
-      joint ? { ...joint, t } : [],
-    );
+    const keypoints = track.samples.flatMap(sample => {
+      const joint = sample[jointName];
+      return joint ? { ...joint, t: sample.t } : [];
+    });
     return selectNearest(
       keypoints,
       stroke.centerMs + WINDOW_OFFSET_MS,

@@ -62,7 +62,7 @@ function removeLimbOutliers(
   );
 }
 
-/** When the throwing arm is hidden, the other arm takes its place. It is told by its label and its height. */
+/** When the throwing arm is hidden, the model reports the idle arm, which has the other label and hangs low. */
 function removeIdleArm(
   sample: SideSample,
   hand: Hand,

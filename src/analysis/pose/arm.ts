@@ -16,6 +16,9 @@ import type {
   ThrowDirection,
 } from '../types';
 
+/** A whole arm outweighs an incomplete one by this many label-swap margins. */
+const WHOLE_ARM_WEIGHT = 3;
+
 export interface Arm {
   shoulder: Point;
   elbow: Point;
@@ -155,5 +158,7 @@ export function selectThrowingSide(
   const margin = LABEL_SWAP_MARGIN_ARMS * armLength;
   // A whole arm wins over a lone joint, which is usually a duplicate of one of its own.
   const completeness = Number(hasArm(other)) - Number(hasArm(expected));
-  return advantage + 3 * margin * completeness > margin ? other : expected;
+  return advantage + WHOLE_ARM_WEIGHT * margin * completeness > margin
+    ? other
+    : expected;
 }

@@ -1,5 +1,4 @@
 import type { FrameSource } from '../frames/FrameSource';
-
 import type { Stance } from '../pose/body';
 import {
   HINT_TOLERANCE_MS,
@@ -21,8 +20,8 @@ export interface HintListener {
 }
 
 /**
- * One window for each hint. After a gap that could hold a
- * walk to the board, the window begins at the previous one's end.
+ * One window for each hint. After a gap that could hold a walk to the board,
+ * the window begins at the previous one's end.
  */
 function getHintWindows(hintTimesMs: number[], range: TimeRange): TimeRange[] {
   return hintTimesMs.map((hintMs, index) => {
