@@ -32,22 +32,25 @@ export function DartValueGrid({
   return (
     <View style={styles.row}>
       <DartBadge dartNumber={dartNumber} />
-      <View style={styles.grid}>
-        {values.map(({ label, quantity, isHighlighted }) => (
-          <View key={label} style={{ minWidth }}>
-            <QuantityText
-              variant="numeral"
-              color={isHighlighted ? 'warning' : 'text'}
-              quantity={quantity}
-            />
-            <AppText
-              variant="caption"
-              color={isHighlighted ? 'warning' : 'textMuted'}
-            >
-              {label}
-            </AppText>
-          </View>
-        ))}
+      {/* Yoga wraps lines by a percentage `minWidth` of the grandparent, so the grid has a parent of its own width. */}
+      <View style={styles.gridArea}>
+        <View style={styles.grid}>
+          {values.map(({ label, quantity, isHighlighted }) => (
+            <View key={label} style={{ minWidth }}>
+              <QuantityText
+                variant="numeral"
+                color={isHighlighted ? 'warning' : 'text'}
+                quantity={quantity}
+              />
+              <AppText
+                variant="caption"
+                color={isHighlighted ? 'warning' : 'textMuted'}
+              >
+                {label}
+              </AppText>
+            </View>
+          ))}
+        </View>
       </View>
     </View>
   );
@@ -55,8 +58,8 @@ export function DartValueGrid({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  gridArea: { flex: 1 },
   grid: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
