@@ -31,16 +31,18 @@ export function DrillDiagram({ drillId }: { drillId: DrillId }): ReactElement {
   return (
     <Card accessible role="img" aria-label={description} style={styles.card}>
       <View style={styles.frame}>
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
-          fill="none"
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        >
-          {drawing}
-        </Svg>
+        <View style={styles.picture}>
+          <Svg
+            width="100%"
+            height="100%"
+            viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+            fill="none"
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          >
+            {drawing}
+          </Svg>
+        </View>
       </View>
     </Card>
   );
@@ -48,5 +50,7 @@ export function DrillDiagram({ drillId }: { drillId: DrillId }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', padding: spacing.sm },
-  frame: { width: '100%', maxWidth: 380, aspectRatio: WIDTH / HEIGHT },
+  frame: { width: '100%', maxWidth: 380 },
+  // A view of its own, because Yoga applies `aspectRatio` before `maxWidth`.
+  picture: { aspectRatio: WIDTH / HEIGHT },
 });

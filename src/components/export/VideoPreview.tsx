@@ -23,30 +23,31 @@ export function VideoPreview({
   const isLandscape = useIsPhoneLandscape();
   return (
     <View style={[styles.preview, isLandscape && styles.smallPreview]}>
-      <PlaybackCanvas
-        playback={playback}
-        label={`Preview of the video, ${hasWatermark ? 'with' : 'without'} a watermark`}
-        draw={(canvas, [frame], size) =>
-          drawExportFrame(
-            canvas,
-            { footage, frame, speed, hasWatermark, showsAllDarts: false },
-            size.width,
-          )
-        }
-      />
+      <View style={styles.square}>
+        <PlaybackCanvas
+          playback={playback}
+          label={`Preview of the video, ${hasWatermark ? 'with' : 'without'} a watermark`}
+          draw={(canvas, [frame], size) =>
+            drawExportFrame(
+              canvas,
+              { footage, frame, speed, hasWatermark, showsAllDarts: false },
+              size.width,
+            )
+          }
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  preview: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 400,
+  preview: { alignSelf: 'center', width: '100%', maxWidth: 400 },
+  smallPreview: { maxWidth: 260 },
+  // A view of its own, because Yoga applies `aspectRatio` before `maxWidth`.
+  square: {
     aspectRatio: 1,
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
-  smallPreview: { maxWidth: 260 },
 });
