@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useAppDispatch } from '../hooks/useStore';
@@ -9,6 +9,7 @@ import { colors, spacing } from '../theme';
 import { CircleArrowUp, DatabaseZap } from '../theme/icons';
 import { Button } from './Button';
 import { HandPathsArt } from './HandPathsArt';
+import { Spinner } from './Spinner';
 import { StateMessage } from './StateMessage';
 
 /** A shorter launch shows only the background, so that nothing flashes. */
@@ -47,10 +48,7 @@ export function LaunchGate({ children }: { children: ReactNode }): ReactNode {
             style={styles.loading}
           >
             <HandPathsArt height={88} />
-            <ActivityIndicator
-              aria-label="Opening your rounds"
-              color={colors.textMuted}
-            />
+            <Spinner label="Opening your rounds" color="textMuted" />
           </Animated.View>
         )}
         {status === 'newerSchema' && (

@@ -1,19 +1,14 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+import { Spinner } from '../Spinner';
 
 export function RoundSpinner(): ReactElement {
   return (
-    <View style={styles.container}>
-      <ActivityIndicator
-        aria-label="Loading the round"
-        size="large"
-        color={colors.accentLight}
-      />
-    </View>
+    <Spinner label="Loading the round" size="large" style={styles.spinner} />
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl },
+  spinner: { flexGrow: 1, justifyContent: 'center', padding: spacing.xxl },
 });

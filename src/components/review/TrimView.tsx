@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import type { TimeRange } from '../../analysis/types';
 import { formatClock } from '../../capture/formatClock';
 import { moveRangeEdge, type RangeEdge } from '../../capture/trimRange';
@@ -9,6 +9,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ProPrompt } from '../ProPrompt';
 import { Screen } from '../Screen';
+import { Spinner } from '../Spinner';
 import { AnalysisFailureView } from './AnalysisFailureView';
 import { Filmstrip } from './Filmstrip';
 
@@ -103,10 +104,7 @@ export function TrimView({
             style={StyleSheet.absoluteFill}
           />
         ) : (
-          <ActivityIndicator
-            aria-label="Loading the video"
-            color={colors.accentLight}
-          />
+          <Spinner label="Loading the video" />
         )}
       </View>
       {metadata && (

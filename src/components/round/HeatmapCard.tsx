@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useElementSize } from '../../hooks/useElementSize';
 import { useRoundMedia } from '../../hooks/useRoundMedia';
 import type { Round, Units } from '../../storage/schemas';
@@ -8,6 +8,7 @@ import { RouteOff } from '../../theme/icons';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { DartBadge } from '../DartBadge';
+import { Spinner } from '../Spinner';
 import { HeatmapFigure } from './HeatmapFigure';
 
 interface HeatmapCardProps {
@@ -34,11 +35,7 @@ export function HeatmapCard({ round, units }: HeatmapCardProps): ReactElement {
         )}
       </View>
       {media.status === 'loading' && (
-        <ActivityIndicator
-          aria-label="Loading the hand paths"
-          color={colors.accentLight}
-          style={styles.loading}
-        />
+        <Spinner label="Loading the hand paths" style={styles.loading} />
       )}
       {motions && (
         <HeatmapFigure
@@ -65,6 +62,6 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
   darts: { flexDirection: 'row', gap: spacing.xs },
-  loading: { height: 220 },
+  loading: { height: 220, justifyContent: 'center' },
   unavailable: { alignItems: 'center', gap: spacing.md, padding: spacing.lg },
 });

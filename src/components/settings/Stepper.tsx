@@ -26,7 +26,8 @@ export function Stepper({
         disabled={value <= range.min}
         onPress={() => onChange(value - 1)}
       />
-      <AppText variant="numeral" aria-live="polite">
+      {/* On a phone, Text ignores `aria-live`. */}
+      <AppText variant="numeral" accessibilityLiveRegion="polite">
         {value}
       </AppText>
       <IconButton
