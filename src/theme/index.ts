@@ -28,6 +28,9 @@ export type ColorName = keyof typeof colors;
 /** Darts 1, 2 and 3. Always shown together with the dart's number. */
 export const DART_COLORS = ['#6AA8FF', '#FFB84D', '#F283C4'] as const;
 
+/** Rounds A and B in Compare. They differ from the dart colours, and are always shown with their letter. */
+export const ROUND_COLORS = ['#4FE0D0', '#FF9466'] as const;
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 
 export const radii = { control: 8, card: 12, pill: 999 };

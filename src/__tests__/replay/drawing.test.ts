@@ -10,8 +10,7 @@ import {
 import { createFootage } from '../../replay/footage';
 import { alignFootages, frameFootage } from '../../replay/framing';
 import { transformPoint } from '../../replay/transform';
-import { DART_COLORS } from '../../theme';
-import { ROUND_COLORS } from '../../theme/roundColors';
+import { DART_COLORS, ROUND_COLORS } from '../../theme';
 import {
   createSampleFootage,
   parseColor,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ROUND_LETTERS } from '../../replay/comparison';
-import { ROUND_COLORS } from '../../theme/roundColors';
+import { ROUND_COLORS } from '../../theme';
 import { ColorBadge } from '../ColorBadge';
 
 /** The letter A or B on its round's colour. */

@@ -1,7 +1,6 @@
 import { ClipOp, type SkCanvas } from '@shopify/react-native-skia';
 import type { Size } from '../../hooks/useElementSize';
-import { colors, radii, spacing } from '../../theme';
-import { ROUND_COLORS } from '../../theme/roundColors';
+import { colors, radii, ROUND_COLORS, spacing } from '../../theme';
 import type { Footage } from '../footage';
 import { alignFootages } from '../framing';
 import {
