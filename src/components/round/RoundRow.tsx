@@ -3,12 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { QUALITY_LABELS } from '../../coaching/qualityText';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Round } from '../../storage/schemas';
-import { colors, spacing } from '../../theme';
-import { ChevronRight } from '../../theme/icons';
+import { spacing } from '../../theme';
 import { AppText } from '../AppText';
-import { cardStyles } from '../Card';
 import { IndexRing } from '../IndexRing';
-import { Touchable } from '../Touchable';
+import { LinkCard } from '../LinkCard';
 import { formatRoundTime } from './formatRoundTime';
 
 interface RoundRowProps {
@@ -23,41 +21,34 @@ export function RoundRow({ round, onPress }: RoundRowProps): ReactElement {
     round.quality === 'usable' ? QUALITY_LABELS.usable : `Level ${round.level}`,
   ];
   return (
-    <Touchable
+    <LinkCard
       label={[
         round.name,
         `consistency ${round.consistencyIndex}`,
         ...details,
       ].join(', ')}
       onPress={onPress}
-      style={[cardStyles.card, styles.row]}
+      picture={
+        <View aria-hidden>
+          <IndexRing
+            consistencyIndex={round.consistencyIndex}
+            level={round.level}
+            size={48}
+          />
+        </View>
+      }
+      style={styles.row}
     >
-      <View aria-hidden>
-        <IndexRing
-          consistencyIndex={round.consistencyIndex}
-          level={round.level}
-          size={48}
-        />
-      </View>
-      <View style={styles.text}>
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {round.name}
-        </AppText>
-        <AppText variant="detail" color="textMuted">
-          {details.join(isLargeText ? '\n' : ' · ')}
-        </AppText>
-      </View>
-      <ChevronRight size={18} color={colors.textMuted} />
-    </Touchable>
+      <AppText variant="bodyStrong" numberOfLines={2}>
+        {round.name}
+      </AppText>
+      <AppText variant="detail" color="textMuted">
+        {details.join(isLargeText ? '\n' : ' · ')}
+      </AppText>
+    </LinkCard>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-  },
-  text: { flex: 1, gap: 2 },
+  row: { padding: spacing.md },
 });
