@@ -15,8 +15,7 @@ export function LicensesScreen(): ReactElement {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <AppText color="textMuted" style={styles.introduction}>
-            Throwprint is built with these open-source models, fonts and
-            libraries.
+            Throwprint is built with these models, fonts and libraries.
           </AppText>
         }
         renderItem={({ item }) => <LicenseRow notice={item} />}
