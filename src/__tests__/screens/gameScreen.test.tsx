@@ -23,8 +23,6 @@ import { setFontScale } from '../support/setFontScale';
 
 jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
 
-beforeEach(() => setFontScale(1));
-
 describe('the dart pad', () => {
   it('applies a multiplier to one dart only', async () => {
     await renderGame(createTestGame('501'));
