@@ -12,7 +12,7 @@ import {
   pressButtonWithoutWaiting,
   renderApp,
 } from '../support/renderApp';
-import { pressControl } from '../support/replayScreens';
+import { pressControl } from '../support/pressControl';
 import { setAppState } from '../support/setAppState';
 import { suspendNextCall } from '../support/suspendNextCall';
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { expirePlan } from '../support/expirePlan';
 import { createRounds } from '../support/factories';
 import {
   getCurrentRouteName,
@@ -6,7 +7,6 @@ import {
   pressButton,
   renderApp,
 } from '../support/renderApp';
-import { expirePlan } from '../support/replayScreens';
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,

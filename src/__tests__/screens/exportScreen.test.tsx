@@ -7,14 +7,15 @@ import { encodeRecord } from '../../storage/records';
 import { MOTIONS_RECORD } from '../../storage/recordTypes';
 import { getSample } from '../../storage/sample';
 import type { TestServices } from '../support/createTestServices';
+import { expirePlan } from '../support/expirePlan';
 import { createRounds } from '../support/factories';
+import { pressControl } from '../support/pressControl';
 import {
   getCurrentRouteName,
   openScreen,
   pressButton,
   renderApp,
 } from '../support/renderApp';
-import { expirePlan, pressControl } from '../support/replayScreens';
 
 /** Keeps 60 ms on each side of the release, so that an export draws few frames. */
 function createShortMotions() {

@@ -1,17 +1,18 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import * as transportBar from '../../components/replay/TransportBar';
 import { navigationRef } from '../../navigation/navigationRef';
 import { getVideoPath } from '../../storage/recordingFiles';
 import { SAMPLE_ID } from '../../storage/sample';
+import { expirePlan } from '../support/expirePlan';
 import { createRounds } from '../support/factories';
+import { pressControl } from '../support/pressControl';
 import {
   getCurrentRouteName,
   openScreen,
   pressButton,
   renderApp,
 } from '../support/renderApp';
-import { expirePlan, pressControl } from '../support/replayScreens';
 import { setAppState } from '../support/setAppState';
 
 jest.mock('react-native-reanimated', () => ({
@@ -27,6 +28,13 @@ async function openReplay(plan: 'yearly' | null, params = ROUND) {
   const services = await renderApp({ plan, rounds: createRounds(1) });
   await openScreen('Replay', params);
   return services;
+}
+
+/** The event reaches the nearest view around the controls that measures itself. */
+function layOutPlayer(width: number, height: number) {
+  fireEvent(screen.getByRole('button', { name: 'Play' }), 'layout', {
+    nativeEvent: { layout: { width, height } },
+  });
 }
 
 beforeEach(() => {
@@ -69,6 +77,18 @@ describe('Replay', () => {
     await setAppState('active');
 
     expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+  });
+
+  it('keeps the zoom when the phone rotates', async () => {
+    await openReplay(null);
+    layOutPlayer(390, 700);
+    await pressButton('Zoom in');
+
+    layOutPlayer(844, 320);
+
+    expect(
+      screen.getByRole('button', { name: 'Reset zoom' }),
+    ).toBeOnTheScreen();
   });
 
   it('shows All three to a free player', async () => {

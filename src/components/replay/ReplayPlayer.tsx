@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLayers } from '../../hooks/replay/useLayers';
 import { usePlaybackValue } from '../../hooks/replay/usePlayback';
@@ -7,6 +7,7 @@ import { useElementSize } from '../../hooks/useElementSize';
 import { useProFeature } from '../../hooks/useProFeature';
 import { useScrollOverflow } from '../../hooks/useScrollOverflow';
 import type { Playback } from '../../replay/playback/Playback';
+import { NO_ZOOM } from '../../replay/zoom';
 import { SAMPLE_ID } from '../../storage/sample';
 import type { Round, Units } from '../../storage/schemas';
 import { colors, DART_COLORS, spacing } from '../../theme';
@@ -41,6 +42,8 @@ export function ReplayPlayer({
   const selection = usePlaybackValue(playback, state => state.selection);
   const problem = usePlaybackValue(playback, state => state.problems[0]);
   const [isOverflowing, measuringProps] = useScrollOverflow();
+  // The stage remounts when the phone rotates, so it cannot hold the zoom.
+  const [zoom, setZoom] = useState(NO_ZOOM);
   const isWide = size.width > size.height * WIDE_ASPECT_RATIO;
 
   const stage = (
@@ -48,6 +51,8 @@ export function ReplayPlayer({
       playback={playback}
       layers={layerControls.layers}
       units={units}
+      zoom={zoom}
+      setZoom={setZoom}
     />
   );
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { Dispatch, ReactElement, SetStateAction } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { usePlaybackValue } from '../../hooks/replay/usePlayback';
@@ -9,6 +9,7 @@ import { drawReplay, type Layer } from '../../replay/drawing/drawReplay';
 import { frameFootage } from '../../replay/framing';
 import type { Playback } from '../../replay/playback/Playback';
 import { transformPoint } from '../../replay/transform';
+import type { Zoom } from '../../replay/zoom';
 import type { Units } from '../../storage/schemas';
 import { colors, radii, spacing } from '../../theme';
 import { ZoomIn, ZoomOut } from '../../theme/icons';
@@ -21,6 +22,8 @@ interface ReplayStageProps {
   playback: Playback;
   layers: Layer[];
   units: Units;
+  zoom: Zoom;
+  setZoom: Dispatch<SetStateAction<Zoom>>;
 }
 
 /** The zoomable picture with its overlay. */
@@ -28,11 +31,13 @@ export function ReplayStage({
   playback,
   layers,
   units,
+  zoom,
+  setZoom,
 }: ReplayStageProps): ReactElement {
   const [footage] = playback.footages;
   const selection = usePlaybackValue(playback, state => state.selection);
   const [stageSize, onLayout] = useElementSize();
-  const { zoom, gesture, toggleZoom } = useZoom(stageSize);
+  const { gesture, toggleZoom } = useZoom(stageSize, zoom, setZoom);
   const showsAllDarts = selection === 'all';
   const isZoomed = zoom.scale > 1;
   const ZoomIcon = isZoomed ? ZoomOut : ZoomIn;

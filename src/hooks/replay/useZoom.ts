@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import type { Dispatch, SetStateAction } from 'react';
 import {
   usePanGesture,
   usePinchGesture,
@@ -11,16 +11,18 @@ import type { Size } from '../useElementSize';
 
 const BUTTON_ZOOM_FACTOR = 2;
 
-export interface ZoomControls {
-  zoom: Zoom;
+interface ZoomControls {
   /** Pinch to zoom, drag to pan and double-tap to reset. */
   gesture: ReturnType<typeof useSimultaneousGestures>;
   /** Zooms in on `focalPoint`, or resets the zoom. It serves players who cannot pinch. */
   toggleZoom(focalPoint: Point): void;
 }
 
-export function useZoom(size: Size): ZoomControls {
-  const [zoom, setZoom] = useState(NO_ZOOM);
+export function useZoom(
+  size: Size,
+  zoom: Zoom,
+  setZoom: Dispatch<SetStateAction<Zoom>>,
+): ZoomControls {
   const normalizePoint = (x: number, y: number): Point => ({
     x: x / size.width,
     y: y / size.height,
@@ -49,7 +51,6 @@ export function useZoom(size: Size): ZoomControls {
   });
 
   return {
-    zoom,
     gesture: useSimultaneousGestures(pinch, pan, doubleTap),
     toggleZoom: ({ x, y }) =>
       setZoom(

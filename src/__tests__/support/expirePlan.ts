@@ -1,0 +1,6 @@
+import { act } from '@testing-library/react-native';
+import type { TestServices } from './createTestServices';
+
+export async function expirePlan({ purchases }: TestServices) {
+  await act(async () => purchases.expirePlan());
+}
