@@ -181,6 +181,9 @@ export const MAX_GOOD_NOISE_ARMS = 0.03;
 /** A throw is occluded when the wrist or the elbow is missing for more than this share of its time. */
 export const MAX_OCCLUDED_SHARE = 0.2;
 
+/** The arm is not clear when the wrist is missing for longer than this around a backswing's start. */
+export const MAX_START_GAP_MS = 150;
+
 /** Without a throw, the player is out of frame when visible for less than this share of the time. */
 export const MIN_PRESENCE_SHARE = 0.4;
 

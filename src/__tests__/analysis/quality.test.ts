@@ -157,6 +157,17 @@ describe('occludedArm', () => {
     });
   });
 
+  it('makes a round usable when the first half of one backswing is hidden', async () => {
+    const result = await analyzeScene(SCENE, {
+      editFrame: hideKeypoints(/rightWrist/, -2500, -340),
+    });
+
+    expect(result).toMatchObject({
+      quality: 'usable',
+      qualityReasons: ['occludedArm'],
+    });
+  });
+
   it('fails a round when a release is hidden', async () => {
     const result = await analyzeScene(SCENE, {
       editFrame: hideKeypoints(/rightWrist/, -110, 110),

@@ -1,5 +1,5 @@
 import type { Rect, VideoMetadata } from '../../services/VideoService';
-import { hasHiddenBackswing } from '../fit/backswing';
+import { hasBackswing, hasHiddenBackswing } from '../fit/backswing';
 import { measureWristNoise } from '../fit/sharedPath';
 import { getStrokeStartMs } from '../fit/stroke';
 import { computeMeanLuma } from '../frames/image';
@@ -13,6 +13,7 @@ import {
   MAX_GOOD_NOISE_ARMS,
   MAX_OCCLUDED_SHARE,
   MAX_RELEASE_GAP_MS,
+  MAX_START_GAP_MS,
   MIN_ARM_VISIBLE_SHARE,
   MIN_FOLLOW_THROUGH_MS,
   MIN_PRESENCE_SHARE,
@@ -26,6 +27,9 @@ const HEADROOM_ARMS = 0.4;
 
 /** The wrist ends the stroke this far in front of the shoulder, in arm lengths. */
 const REACH_ARMS = 0.85;
+
+/** The wrist's positions within this time of a backswing's start determine it. */
+const START_RADIUS_MS = 250;
 
 export function isMeasurable({ stroke }: SampledThrow): boolean {
   return stroke.releaseGapMs <= MAX_RELEASE_GAP_MS;
@@ -43,6 +47,21 @@ export function isOccluded(sampledThrow: SampledThrow): boolean {
   return (
     hiddenMs > MAX_OCCLUDED_SHARE * (endMs - startMs) ||
     !isMeasurable(sampledThrow)
+  );
+}
+
+/** A backswing that begins while the wrist is hidden reads too short. */
+function isStartHidden({ track, backswing }: SampledThrow): boolean {
+  if (!backswing) {
+    return false;
+  }
+  const range = {
+    startMs: backswing.startMs - START_RADIUS_MS,
+    endMs: backswing.startMs + START_RADIUS_MS,
+  };
+  return (
+    measureDuration(track.samples, range, ({ wrist }) => !wrist) >
+    MAX_START_GAP_MS
   );
 }
 
@@ -98,7 +117,8 @@ export function getRoundReasons(
   );
   if (
     measureWristNoise(throws) > MAX_GOOD_NOISE_ARMS ||
-    hasHiddenBackswing(throws)
+    hasHiddenBackswing(throws) ||
+    (hasBackswing(throws) && throws.some(isStartHidden))
   ) {
     reasons.push('occludedArm');
   }
