@@ -184,8 +184,11 @@ export class ThrowSampler {
     if (this.getSpeedMps(sampledThrow.stroke) > MIN_THROW_SPEED_MPS) {
       return true;
     }
-    const { stroke } = await addMirroredPass(this.source, sampledThrow);
-    return this.getSpeedMps(stroke) > MIN_THROW_SPEED_MPS;
+    const refinedThrow = await addMirroredPass(this.source, sampledThrow);
+    return (
+      refinedThrow !== null &&
+      this.getSpeedMps(refinedThrow.stroke) > MIN_THROW_SPEED_MPS
+    );
   }
 
   private getSpeedMps({ peakSpeed }: Stroke): number {

@@ -35,11 +35,12 @@ function selectImages({
  * Runs the model again on the throw's frames, mirrored, and fits the throw to
  * both sets of poses. The model errs differently on a mirror image, so this
  * averages out noise and recovers joints that the first pass missed.
+ * Resolves to null when the poses together show no stroke.
  */
 export async function addMirroredPass(
   source: FrameSource,
   sampledThrow: SampledThrow,
-): Promise<SampledThrow> {
+): Promise<SampledThrow | null> {
   const { candidate, crop } = sampledThrow;
   const frames: PoseFrame[] = [];
   for (const image of selectImages(sampledThrow)) {
@@ -47,9 +48,14 @@ export async function addMirroredPass(
   }
   const track = mergeTracks(sampledThrow.track, trackArm(frames, candidate));
   const stroke = fitStroke(track, candidate);
-  return stroke
-    ? { ...sampledThrow, track, stroke, backswing: fitBackswing(stroke) }
-    : sampledThrow;
+  return (
+    stroke && {
+      ...sampledThrow,
+      track,
+      stroke,
+      backswing: fitBackswing(stroke),
+    }
+  );
 }
 
 /**
@@ -64,9 +70,13 @@ export async function reduceNoise(
   const isPrecise =
     hasBackswing(throws) &&
     measureWristNoise(throws) <= MAX_SINGLE_PASS_NOISE_ARMS;
-  return isPrecise
-    ? throws
-    : Promise.all(
-        throws.map(sampledThrow => addMirroredPass(source, sampledThrow)),
-      );
+  if (isPrecise) {
+    return throws;
+  }
+  const refinedThrows = await Promise.all(
+    throws.map(sampledThrow => addMirroredPass(source, sampledThrow)),
+  );
+  return refinedThrows.every(refinedThrow => refinedThrow !== null)
+    ? refinedThrows
+    : throws;
 }
