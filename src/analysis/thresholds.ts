@@ -176,7 +176,7 @@ export const MAX_SINGLE_PASS_NOISE_ARMS = 0.015;
 // Quality
 
 /** With more scatter than this, the arm is not clear enough for a Good round. */
-export const MAX_GOOD_NOISE_ARMS = 0.03;
+export const MAX_GOOD_NOISE_ARMS = 0.025;
 
 /** A throw is occluded when the wrist or the elbow is missing for more than this share of its time. */
 export const MAX_OCCLUDED_SHARE = 0.2;

@@ -81,6 +81,22 @@ describe('the mirrored pass', () => {
     expect(await countMirroredFrames(UNEVEN_SCENE)).toBe(0);
   });
 
+  it('is skipped when a single wrist position is wrong', async () => {
+    const releaseMs = getTrueReleases(UNEVEN_SCENE)[1];
+    const moveWrist = point =>
+      point.name === 'rightWrist'
+        ? { ...point, y: point.y + 0.08 / metersPerPixel }
+        : point;
+
+    const frameCount = await countMirroredFrames(UNEVEN_SCENE, frame =>
+      Math.abs(frame.t - releaseMs) < 1000 / 60
+        ? { ...frame, keypoints: frame.keypoints.map(moveWrist) }
+        : frame,
+    );
+
+    expect(frameCount).toBe(0);
+  });
+
   it('runs for noisy poses', async () => {
     expect(
       await countMirroredFrames(UNEVEN_SCENE, addModelNoise),

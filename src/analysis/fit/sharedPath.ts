@@ -36,8 +36,8 @@ const PATH_EXTENT_ARMS = 0.3;
 const TYPICAL_NOISE_ARMS = 0.02;
 const MIN_NOISE_ARMS = 0.008;
 
-/** A position further from the path is an outlier, and adds only this much noise. */
-const MAX_RESIDUAL_ARMS = 0.1;
+/** The fit discounts a position that is further from the path, so it adds only this much noise. */
+const MAX_RESIDUAL_ARMS = 0.05;
 
 /** One time in one dart. Both times count from its release in time scales, and run faster during the stroke. */
 interface PathInput {
