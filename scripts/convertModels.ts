@@ -6,18 +6,19 @@
  */
 import fs from 'node:fs';
 import path from 'node:path';
-import { addPreprocessing } from './model/addPreprocessing';
+import { addMirroring, addPreprocessing } from './model/addPreprocessing';
 import { convertOperators } from './model/convertOperators';
 import { DataType, OnnxGraph } from './model/OnnxGraph';
 import { readTfjsModel } from './model/readTfjsModel';
 
 const INPUT_SIZES = { thunder: 256, lightning: 192 };
 
-const INPUT = {
+const PIXELS_INPUT = {
   name: 'pixels',
   dataType: DataType.UINT8,
   dims: [1, 'height', 'width', 'channels'],
 };
+const MIRROR_INPUT = { name: 'mirror', dataType: DataType.UINT8, dims: [1] };
 const OUTPUT = {
   name: 'keypoints',
   dataType: DataType.FLOAT,
@@ -26,9 +27,10 @@ const OUTPUT = {
 
 function convertModel(jsonPath: string, inputSize: number): Uint8Array {
   const graph = new OnnxGraph();
-  const image = addPreprocessing(graph, INPUT.name, inputSize);
+  const pixels = addMirroring(graph, PIXELS_INPUT.name, MIRROR_INPUT.name);
+  const image = addPreprocessing(graph, pixels, inputSize);
   const tensors = convertOperators(graph, readTfjsModel(jsonPath), image);
-  return graph.encode(INPUT, OUTPUT, tensors.Identity);
+  return graph.encode([PIXELS_INPUT, MIRROR_INPUT], OUTPUT, tensors.Identity);
 }
 
 const [sourceDirectory] = process.argv.slice(2);

@@ -18,11 +18,12 @@ export class NodeInferenceService implements InferenceService {
 
   async runModel(
     modelName: ModelName,
-    { data, dims }: InputTensor,
+    { data, dims, isMirrored }: InputTensor,
   ): Promise<Float32Array> {
     const session = await this.getSession(modelName);
     const outputs = await session.run({
-      [session.inputNames[0]]: new Tensor('uint8', data, dims),
+      pixels: new Tensor('uint8', data, dims),
+      mirror: new Tensor('uint8', [isMirrored ? 1 : 0]),
     });
     return outputs[session.outputNames[0]].data as Float32Array;
   }

@@ -84,7 +84,7 @@ export class OnnxGraph {
 
   /** Serialises the graph, with the tensor `result` as its only output. */
   encode(
-    input: TensorSignature,
+    inputs: TensorSignature[],
     output: TensorSignature,
     result: string,
   ): Uint8Array {
@@ -103,7 +103,7 @@ export class OnnxGraph {
         initializer: this.initializers.filter(({ name }) =>
           usedNames.has(name),
         ),
-        input: [createValueInfo(input)],
+        input: inputs.map(createValueInfo),
         output: [createValueInfo(output)],
       },
     }).finish();

@@ -16,6 +16,25 @@ const RGBA_TO_RGB = [
 ];
 const RGBA_BIAS = [0, 0, 0];
 
+/** Slice clamps its bounds, so this stands for either end of an axis. */
+const MAX_INDEX = 1_000_000;
+
+/** Flips `pixels` of shape [1, height, width, channels] from left to right when the tensor `mirror` is [1], and not when it is [0]. */
+export function addMirroring(
+  graph: OnnxGraph,
+  pixels: string,
+  mirror: string,
+): string {
+  const index = graph.addCast(mirror, DataType.INT64);
+  const selectValue = (forward: number, backward: number): string =>
+    graph.addNode('Gather', [graph.addIntegers([forward, backward]), index]);
+  const start = selectValue(0, MAX_INDEX);
+  const end = selectValue(MAX_INDEX, -MAX_INDEX);
+  const step = selectValue(1, -1);
+  const widthAxis = graph.addIntegers([2]);
+  return graph.addNode('Slice', [pixels, start, end, widthAxis, step]);
+}
+
 /**
  * Converts the uint8 tensor `pixels` of shape [1, height, width, channels] to
  * RGB floats of shape [1, inputSize, inputSize, 3]. Three channels are JPEG's

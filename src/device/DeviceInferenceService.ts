@@ -35,11 +35,14 @@ export class DeviceInferenceService implements InferenceService {
 
   async runModel(
     modelName: ModelName,
-    { data, dims }: InputTensor,
+    { data, dims, isMirrored }: InputTensor,
   ): Promise<Float32Array> {
     const session = await this.sessionLoaders[modelName]();
     const outputs = await session
-      .run({ [session.inputNames[0]]: new Tensor('uint8', data, dims) })
+      .run({
+        pixels: new Tensor('uint8', data, dims),
+        mirror: new Tensor('uint8', [isMirrored ? 1 : 0]),
+      })
       .catch(rethrowAsError);
     const output = outputs[session.outputNames[0]];
     if (!(output.data instanceof Float32Array)) {

@@ -23,7 +23,8 @@ async function runRequest({
     return new Float32Array();
   }
   const outputs = await session.run({
-    [session.inputNames[0]]: new Tensor('uint8', input.data, input.dims),
+    pixels: new Tensor('uint8', input.data, input.dims),
+    mirror: new Tensor('uint8', [input.isMirrored ? 1 : 0]),
   });
   return outputs[session.outputNames[0]].data;
 }

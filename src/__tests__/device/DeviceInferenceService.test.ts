@@ -25,6 +25,25 @@ describe('DeviceInferenceService', () => {
     expect(output).toHaveLength(17 * 3);
   });
 
+  it('analyses the mirror image when the input is marked as mirrored', async () => {
+    const service = new DeviceInferenceService();
+    const dims = [1, 2, 2, 3];
+    const data = Uint8Array.from([9, 90, 200, 250, 40, 7, 60, 3, 120, 0, 0, 0]);
+    const flippedData = Uint8Array.from([
+      250, 40, 7, 9, 90, 200, 0, 0, 0, 60, 3, 120,
+    ]);
+
+    const output = await service.runModel('movenet_thunder', {
+      data,
+      dims,
+      isMirrored: true,
+    });
+
+    expect(output).toEqual(
+      await service.runModel('movenet_thunder', { data: flippedData, dims }),
+    );
+  });
+
   it('loads a model once for concurrent calls', async () => {
     jest.spyOn(InferenceSession, 'create').mockResolvedValue({});
     const service = new DeviceInferenceService();

@@ -15,7 +15,7 @@ import type {
   FrameImage,
   FrameSource,
 } from './FrameSource';
-import { cropImage, decodeJpeg, mirrorImage, type Image } from './image';
+import { cropImage, decodeJpeg, type Image } from './image';
 
 export type AnalysisServices = Pick<Services, 'video' | 'inference' | 'files'>;
 
@@ -130,7 +130,7 @@ export class VideoFrameSource implements FrameSource {
     { t, image }: FrameImage,
     crop: Rect,
   ): Promise<PoseFrame> {
-    const pose = await this.runInference(t, mirrorImage(image), crop);
+    const pose = await this.runInference(t, image, crop, true);
     return mirrorPose(pose, crop.x + crop.width / 2);
   }
 
@@ -230,6 +230,7 @@ export class VideoFrameSource implements FrameSource {
     t: number,
     image: Image,
     region: Rect,
+    isMirrored = false,
   ): Promise<PoseFrame> {
     return this.inferenceQueue.runTask(async () => {
       this.throwIfCancelled();
@@ -242,6 +243,7 @@ export class VideoFrameSource implements FrameSource {
           'movenet_thunder',
           image,
           region,
+          isMirrored,
         ),
       };
     });

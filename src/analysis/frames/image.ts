@@ -36,22 +36,6 @@ export function cropImage(image: Image, crop: Rect): Image {
   return { data, width: crop.width, height: crop.height, channelCount };
 }
 
-/** Flips a YCbCr image from left to right. */
-export function mirrorImage(image: Image): Image {
-  const source = image.data;
-  const data = new Uint8Array(source.length);
-  const rowLength = 3 * image.width;
-  for (let rowStart = 0; rowStart < data.length; rowStart += rowLength) {
-    let from = rowStart;
-    for (let to = rowStart + rowLength - 3; to >= rowStart; to -= 3) {
-      data[to] = source[from++];
-      data[to + 1] = source[from++];
-      data[to + 2] = source[from++];
-    }
-  }
-  return { ...image, data };
-}
-
 /** A prime stride samples every column and row about equally. */
 const LUMA_PIXEL_STRIDE = 31;
 

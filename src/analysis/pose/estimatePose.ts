@@ -29,17 +29,20 @@ export function getRelativeError({ conf }: Keypoint): number {
 
 /**
  * Runs the model on `image`, which shows the rectangle `crop` of the picture.
- * Returns the confident keypoints in the picture's coordinates.
+ * Returns the confident keypoints in the picture's coordinates. With
+ * `isMirrored`, they are the keypoints of the mirror image.
  */
 export async function estimatePose(
   inference: InferenceService,
   modelName: ModelName,
   image: Image,
   crop: Rect,
+  isMirrored = false,
 ): Promise<Keypoint[]> {
   const output = await inference.runModel(modelName, {
     data: image.data,
     dims: [1, image.height, image.width, image.channelCount],
+    isMirrored,
   });
   return KEYPOINT_NAMES.map((name, index) => ({
     name,
