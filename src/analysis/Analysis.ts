@@ -5,7 +5,7 @@ import { RoundCollector, type CollectorSettings } from './RoundCollector';
 import { CandidateDetector, type Candidate } from './scan/CandidateDetector';
 import { scanHints } from './scan/scanHints';
 import { scanVideo } from './scan/scanVideo';
-import { clamp } from './statistics';
+import { clamp, interpolate } from './statistics';
 import {
   DARTS_PER_ROUND,
   DEFAULT_BODY_HEIGHT_CM,
@@ -14,18 +14,36 @@ import {
 import { ThrowSampler, type SampledThrow } from './ThrowSampler';
 import type { AnalysisOptions, AnalysisResult, TimeRange } from './types';
 
-/** The scan runs this far past a candidate before it is sampled, so that its extraction has finished. */
-const SAMPLING_DELAY_MS = 2800;
+/**
+ * Candidates are sampled once there are enough for a round, or the scan is this
+ * far past the last one. Their frames are extracted in the meantime.
+ */
+const SAMPLING_DELAY_MS = 6000;
 
 /** The shares of the progress bar: the scan around the hints, each hinted throw, and the end of a full scan. */
 const HINT_SCAN_PROGRESS = 0.25;
 const HINTED_THROW_PROGRESS = 0.22;
 const FULL_SCAN_PROGRESS = 0.97;
 
+/** The share of a full scan's progress that waits for the candidates to be sampled. */
+const SAMPLING_PROGRESS_SHARE = 0.6;
+
+interface QueuedCandidate {
+  timeMs: number;
+  sampleThrow(): Promise<SampledThrow | null>;
+}
+
 export type FrameAnalysisOptions = Omit<
   AnalysisOptions,
   'videoPath' | 'signal'
 >;
+
+function isSamplingDue(queue: QueuedCandidate[], scannedMs: number): boolean {
+  return (
+    queue.length >= DARTS_PER_ROUND ||
+    queue.every(({ timeMs }) => scannedMs - timeMs >= SAMPLING_DELAY_MS)
+  );
+}
 
 /** One run of the pipeline: scan, sample each candidate, and group the throws into rounds. */
 export class Analysis {
@@ -101,47 +119,56 @@ export class Analysis {
   private async analyzeRange(): Promise<RoundCollector> {
     const collector = new RoundCollector(this.source, this.settings);
     const detector = new CandidateDetector();
-    const queue: {
-      dueMs: number;
-      sampleThrow(): Promise<SampledThrow | null>;
-    }[] = [];
+    const queue: QueuedCandidate[] = [];
+    const firstProgress = this.progress;
+    let scannedMs = 0;
     const isComplete = (): boolean =>
       collector.rounds.length >= (this.options.maxRoundCount ?? Infinity);
-    const sampleQueue = async (nowMs: number): Promise<void> => {
-      while (!isComplete() && queue.length > 0 && queue[0].dueMs <= nowMs) {
+    const updateProgress = (): void => {
+      const sampledMs = queue[0]?.timeMs ?? scannedMs;
+      const timeMs = interpolate(scannedMs, sampledMs, SAMPLING_PROGRESS_SHARE);
+      this.reportProgress(
+        interpolate(
+          firstProgress,
+          FULL_SCAN_PROGRESS,
+          this.getRangeFraction(timeMs),
+        ),
+      );
+    };
+    const sampleQueue = async (): Promise<void> => {
+      while (!isComplete() && queue.length > 0) {
         const sampledThrow = await queue.shift()?.sampleThrow();
         if (sampledThrow) {
           await this.addThrow(collector, sampledThrow);
         }
+        updateProgress();
       }
     };
-    const firstProgress = this.progress;
-    const reportScanTime = (timeMs: number): void =>
-      this.reportProgress(
-        firstProgress +
-          (FULL_SCAN_PROGRESS - firstProgress) * this.getRangeFraction(timeMs),
-      );
 
     await scanVideo(this.source, this.getScanRange(), {
       onSurvey: survey => {
         collector.addSurvey(survey);
-        reportScanTime(survey.frame.t);
+        scannedMs = survey.frame.t;
+        updateProgress();
       },
       onPose: async frame => {
         collector.addFrame(frame);
-        reportScanTime(frame.t);
         const candidate = detector.pushFrame(frame);
         if (candidate) {
           queue.push({
-            dueMs: frame.t + SAMPLING_DELAY_MS,
+            timeMs: frame.t,
             sampleThrow: this.prepareThrow(candidate),
           });
         }
-        await sampleQueue(frame.t);
+        scannedMs = frame.t;
+        updateProgress();
+        if (isSamplingDue(queue, scannedMs)) {
+          await sampleQueue();
+        }
         return isComplete();
       },
     });
-    await sampleQueue(Infinity);
+    await sampleQueue();
     return collector;
   }
 

@@ -31,6 +31,14 @@ export interface Survey {
   luma: number;
 }
 
+function openSurveyBatch(source: FrameSource, timesMs: number[]): FrameBatch {
+  return source.openBatch({
+    timesMs,
+    crop: getPictureRect(source),
+    resolution: SEARCH_RESOLUTION,
+  });
+}
+
 async function readSurvey(
   source: FrameSource,
   batch: FrameBatch,
@@ -55,6 +63,18 @@ async function readSurvey(
   };
 }
 
+export async function surveyPicture(
+  source: FrameSource,
+  timeMs: number,
+): Promise<Survey> {
+  const batch = openSurveyBatch(source, [timeMs]);
+  try {
+    return await readSurvey(source, batch, timeMs);
+  } finally {
+    batch.close();
+  }
+}
+
 /**
  * Searches whole pictures, from the start of `range`, for somebody who stands
  * still in two consecutive ones. Returns the stance and the earlier time.
@@ -75,11 +95,7 @@ export async function findPlayer(
       0,
       previous ? BATCH_SIZE : FIRST_BATCH_SIZE,
     );
-    const batch = source.openBatch({
-      timesMs,
-      crop: getPictureRect(source),
-      resolution: SEARCH_RESOLUTION,
-    });
+    const batch = openSurveyBatch(source, timesMs);
     try {
       for (const timeMs of timesMs) {
         const survey = await readSurvey(source, batch, timeMs);

@@ -7,8 +7,8 @@ import {
 } from '../thresholds';
 import type { PoseFrame, TimeRange } from '../types';
 import { CandidateDetector, type Candidate } from './CandidateDetector';
-import { findPlayer, type Survey } from './findPlayer';
-import { getScanTimes, openChunk, visitChunk } from './chunk';
+import { surveyPicture, type Survey } from './findPlayer';
+import { getScanTimes, openChunk, openUrgentChunk, visitChunk } from './chunk';
 
 /** A stroke needs a sample before it and one after it. */
 const WINDOW_RADIUS_MS = HINT_TOLERANCE_MS + 2 * SCAN_INTERVAL_MS;
@@ -46,7 +46,9 @@ async function scanWindows(
   const chunks = windows
     .map(getScanTimes)
     .filter(timesMs => timesMs.length > 0)
-    .map(timesMs => openChunk(source, timesMs, stance));
+    .map((timesMs, index) =>
+      (index === 0 ? openUrgentChunk : openChunk)(source, timesMs, stance),
+    );
   const detector = new CandidateDetector();
   let scannedMs = -Infinity;
   for (const chunk of chunks) {
@@ -72,9 +74,13 @@ export async function scanHints(
   hintTimesMs: number[],
   listener: HintListener,
 ): Promise<void> {
-  const windows = getHintWindows(hintTimesMs, range);
-  const player = await findPlayer(source, windows[0], listener.onSurvey);
-  if (player) {
-    await scanWindows(source, windows, player.stance, listener);
+  // Near a throw the player stands at the line, so one picture gives the stance.
+  for (const hintMs of hintTimesMs) {
+    const survey = await surveyPicture(source, hintMs);
+    listener.onSurvey(survey);
+    if (survey.body) {
+      const windows = getHintWindows(hintTimesMs, range);
+      return scanWindows(source, windows, survey.body, listener);
+    }
   }
 }

@@ -15,7 +15,7 @@ import {
   visitChunk,
   type ScanChunk,
 } from './chunk';
-import { findPlayer, type Survey } from './findPlayer';
+import { findPlayer, surveyPicture, type Survey } from './findPlayer';
 
 /** The frames of one extraction. The crop can change only between chunks. */
 const CHUNK_FRAME_COUNT = 24;
@@ -87,6 +87,11 @@ async function scanLikeliestPlayer(
     return outcome;
   }
   const endMs = chunk.timesMs[chunk.timesMs.length - 1];
+  const survey = await surveyPicture(source, endMs);
+  listener.onSurvey(survey);
+  if (!survey.body || isSameStance(survey.body, stance)) {
+    return outcome;
+  }
   const range = { startMs: Math.max(0, endMs - SEARCH_INTERVAL_MS), endMs };
   const player = await findPlayer(source, range, listener.onSurvey);
   return player && !isSameStance(player.stance, stance)
