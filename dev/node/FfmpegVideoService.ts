@@ -50,6 +50,19 @@ function findFramePts({ frames }: VideoIndex, timeMs: number): number {
   return frame.pts;
 }
 
+/** Passes each of `filePaths`, which share a directory, to `onFile` in order as it appears. */
+function watchFiles(
+  filePaths: string[],
+  onFile: (filePath: string) => void,
+): fs.FSWatcher {
+  let index = 0;
+  return fs.watch(path.dirname(filePaths[0]), () => {
+    while (index < filePaths.length && fs.existsSync(filePaths[index])) {
+      onFile(filePaths[index++]);
+    }
+  });
+}
+
 /** A `VideoService` that runs one ffmpeg process for each request. */
 export class FfmpegVideoService implements VideoService {
   private readonly indexes = new Map<string, Promise<VideoIndex>>();
@@ -75,6 +88,7 @@ export class FfmpegVideoService implements VideoService {
   async extractFrames(
     request: ExtractFramesRequest,
     signal?: AbortSignal,
+    onFrameReady?: (path: string) => void,
   ): Promise<string[]> {
     const { videoPath, timesMs, outputDirectory } = request;
     const index = await this.loadIndex(videoPath);
@@ -92,6 +106,10 @@ export class FfmpegVideoService implements VideoService {
       'scale=out_color_matrix=bt601:out_range=pc',
       'format=yuvj420p',
     ];
+    const framePaths = timesMs.map((_, frameIndex) =>
+      path.join(outputDirectory, `${frameIndex}.jpg`),
+    );
+    const watcher = onFrameReady && watchFiles(framePaths, onFrameReady);
     await runFfmpeg(
       'ffmpeg',
       [
@@ -103,14 +121,11 @@ export class FfmpegVideoService implements VideoService {
         ...['-vf', filters.join(','), '-vsync', 'passthrough'],
         ...['-enc_time_base', '1/60000', '-frames:v', String(timesMs.length)],
         ...['-qmin', '1', '-q:v', String(convertToQscale(request.jpegQuality))],
-        ...['-threads', '1', '-start_number', '0'],
+        ...['-threads', '1', '-start_number', '0', '-atomic_writing', '1'],
         path.join(outputDirectory.replaceAll('%', '%%'), '%d.jpg'),
       ],
       signal,
-    );
-    const framePaths = timesMs.map((_, frameIndex) =>
-      path.join(outputDirectory, `${frameIndex}.jpg`),
-    );
+    ).finally(() => watcher?.close());
     if (!fs.existsSync(framePaths[framePaths.length - 1])) {
       throw new VideoError('unreadable', `${videoPath} has undecodable frames`);
     }

@@ -42,28 +42,24 @@ export class DeviceVideoService implements VideoService {
   async extractFrames(
     request: ExtractFramesRequest,
     signal?: AbortSignal,
+    onFrameReady?: (path: string) => void,
   ): Promise<string[]> {
     const outputPaths = request.timesMs.map(
       (_, index) => `${request.outputDirectory}/${index}.jpg`,
     );
-    if (outputPaths.length === 0) {
-      return outputPaths;
-    }
-    const runAttempt = (): Promise<void> =>
-      this.runRequest(
-        requestId =>
-          this.nativeVideo.extractFrames(
-            requestId,
-            request.videoPath,
-            request.timesMs,
-            outputPaths,
-            request.crop,
-            request.outputWidth,
-            request.outputHeight,
-            request.jpegQuality,
-          ),
-        signal,
-      );
+    let readyCount = 0;
+    const runAttempt = async (isInterrupted: () => boolean): Promise<void> => {
+      // The caller may be reading the ready files, so a later attempt does not rewrite them.
+      const firstIndex = readyCount;
+      const timesMs = request.timesMs.slice(firstIndex);
+      const paths = outputPaths.slice(firstIndex);
+      await this.writeFrames({ ...request, timesMs }, paths, signal, index => {
+        if (firstIndex + index === readyCount && !isInterrupted()) {
+          readyCount++;
+          onFrameReady?.(paths[index]);
+        }
+      });
+    };
     await runInForeground(runAttempt, signal).catch(rethrowAsVideoError);
     return outputPaths;
   }
@@ -84,6 +80,38 @@ export class DeviceVideoService implements VideoService {
       });
     };
     await runInForeground(runAttempt, signal).catch(rethrowAsVideoError);
+  }
+
+  private async writeFrames(
+    request: ExtractFramesRequest,
+    outputPaths: string[],
+    signal: AbortSignal | undefined,
+    onFrameWritten: (index: number) => void,
+  ): Promise<void> {
+    if (outputPaths.length === 0) {
+      return;
+    }
+    await this.runRequest(async requestId => {
+      const subscription = this.nativeVideo.onFrameWritten(event => {
+        if (event.requestId === requestId) {
+          onFrameWritten(event.index);
+        }
+      });
+      try {
+        await this.nativeVideo.extractFrames(
+          requestId,
+          request.videoPath,
+          request.timesMs,
+          outputPaths,
+          request.crop,
+          request.outputWidth,
+          request.outputHeight,
+          request.jpegQuality,
+        );
+      } finally {
+        subscription.remove();
+      }
+    }, signal);
   }
 
   /** Settles only after the native code has stopped writing, so the caller can remove the files. */

@@ -24,10 +24,11 @@ function waitForForeground(signal?: AbortSignal): Promise<void> {
  * In the background both systems can take the hardware codecs away, and iOS
  * refuses GPU work, which Core Image does not report. So `operation` starts in
  * the foreground, and runs again, even after a success, if the app left it.
- * `operation` must reject when `signal` is aborted.
+ * `operation` must reject when `signal` is aborted. Its results so far are valid
+ * while `isInterrupted` returns false.
  */
 export async function runInForeground(
-  operation: () => Promise<void>,
+  operation: (isInterrupted: () => boolean) => Promise<void>,
   signal?: AbortSignal,
 ): Promise<void> {
   if (isInBackground()) {
@@ -37,7 +38,10 @@ export async function runInForeground(
   const subscription = AppState.addEventListener('change', () => {
     hasLeftForeground ||= isInBackground();
   });
-  const attempt = operation();
+  // iOS is inactive first, which leaves a margin for the delay of the event.
+  const attempt = operation(
+    () => hasLeftForeground || AppState.currentState === 'inactive',
+  );
   await Promise.allSettled([attempt]);
   subscription.remove();
   return hasLeftForeground ? runInForeground(operation, signal) : attempt;

@@ -62,10 +62,15 @@ export interface VideoService {
     startMs: number,
     endMs: number,
   ): Promise<number[]>;
-  /** Writes one upright, cropped and scaled baseline JPEG for each timestamp, and returns the paths in order. */
+  /**
+   * Writes one upright, cropped and scaled baseline JPEG for each timestamp, and
+   * returns the paths in order. `onFrameReady` receives the leading paths in
+   * order, each once its file is final. It may receive only some, or none.
+   */
   extractFrames(
     request: ExtractFramesRequest,
     signal?: AbortSignal,
+    onFrameReady?: (path: string) => void,
   ): Promise<string[]>;
   /** Writes an H.264 MP4. */
   encodeVideo(request: EncodeVideoRequest, signal?: AbortSignal): Promise<void>;

@@ -18,7 +18,14 @@ const encodeRequest = {
 };
 
 function createService() {
+  const listeners = new Set();
   const nativeVideo = {
+    onFrameWritten: listener => {
+      listeners.add(listener);
+      return { remove: () => listeners.delete(listener) };
+    },
+    emitFrame: (requestId, index) =>
+      listeners.forEach(listener => listener({ requestId, index })),
     extractFrames: jest.fn(),
     encodeVideo: jest.fn(),
     cancelRequest: jest.fn(),
@@ -145,5 +152,59 @@ describe('DeviceVideoService', () => {
     controller.abort();
 
     await expect(extraction).rejects.toMatchObject({ code: 'cancelled' });
+  });
+});
+
+describe('frames that are ready before the extraction ends', () => {
+  const longRequest = { ...request, timesMs: [0, 40, 80] };
+
+  /** The first attempt writes one frame in the foreground, and one after `appState` came and went. */
+  async function extractAcross(appState) {
+    const { nativeVideo, service, setAppState } = createService();
+    nativeVideo.extractFrames.mockImplementationOnce(async requestId => {
+      nativeVideo.emitFrame(requestId, 0);
+      setAppState(appState);
+      nativeVideo.emitFrame(requestId, 1);
+      setAppState('active');
+      nativeVideo.emitFrame(requestId, 2);
+    });
+    const onFrameReady = jest.fn();
+    await service.extractFrames(longRequest, undefined, onFrameReady);
+    return { nativeVideo, readyPaths: onFrameReady.mock.calls.flat() };
+  }
+
+  it('are reported only to their own request', () => {
+    const { nativeVideo, service } = createService();
+    nativeVideo.extractFrames.mockReturnValue(new Promise(() => {}));
+    const listeners = [jest.fn(), jest.fn()];
+    listeners.forEach(listener =>
+      service.extractFrames(longRequest, undefined, listener),
+    );
+
+    nativeVideo.emitFrame(nativeVideo.extractFrames.mock.calls[1][0], 0);
+
+    expect(listeners.map(({ mock }) => mock.calls)).toEqual([
+      [],
+      [['/frames/0.jpg']],
+    ]);
+  });
+
+  it.each(['inactive', 'background'])(
+    'are no longer reported after the state %s',
+    async appState => {
+      const { readyPaths } = await extractAcross(appState);
+
+      expect(readyPaths).toEqual(['/frames/0.jpg']);
+    },
+  );
+
+  it('are left out of a repeated request', async () => {
+    const { nativeVideo } = await extractAcross('background');
+
+    const [, , timesMs, outputPaths] = nativeVideo.extractFrames.mock.calls[1];
+    expect({ timesMs, outputPaths }).toEqual({
+      timesMs: [40, 80],
+      outputPaths: ['/frames/1.jpg', '/frames/2.jpg'],
+    });
   });
 });

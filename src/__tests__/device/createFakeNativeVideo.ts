@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
 import { FfmpegVideoService } from '../../../dev/node/FfmpegVideoService';
@@ -14,7 +15,13 @@ export function createFakeNativeVideo() {
   const createSignal = requestId =>
     controllers.set(requestId, new AbortController()).get(requestId).signal;
 
+  const events = new EventEmitter();
+
   return {
+    onFrameWritten(listener) {
+      events.on('frame', listener);
+      return { remove: () => events.off('frame', listener) };
+    },
     getMetadata: videoPath =>
       ffmpeg.getMetadata(videoPath).catch(rethrowAsNativeError),
     getFrameTimes: (...args) =>
@@ -42,9 +49,10 @@ export function createFakeNativeVideo() {
       const framePaths = await ffmpeg
         .extractFrames(request, createSignal(requestId))
         .catch(rethrowAsNativeError);
-      framePaths.forEach((framePath, index) =>
-        fs.renameSync(framePath, outputPaths[index]),
-      );
+      framePaths.forEach((framePath, index) => {
+        fs.renameSync(framePath, outputPaths[index]);
+        events.emit('frame', { requestId, index });
+      });
     },
     async encodeVideo(requestId, framePaths, fps, outputPath) {
       // AVAssetWriter refuses to replace a file.

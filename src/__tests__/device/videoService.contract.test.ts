@@ -138,6 +138,18 @@ describe.each([
     },
   );
 
+  it('reports frames in order, and only once they can be read', async () => {
+    const levels = [];
+
+    await video.extractFrames(
+      createRequest({ timesMs: [40, 240, 280, 560] }),
+      undefined,
+      framePath => levels.push(readLevel(framePath, 0.8, 0.5)),
+    );
+
+    expect(levels).toEqual([1, 6, 7, 14].slice(0, levels.length));
+  });
+
   it('extracts nothing for no timestamps', async () => {
     expect(await video.extractFrames(createRequest({ timesMs: [] }))).toEqual(
       [],

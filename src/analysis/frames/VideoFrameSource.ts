@@ -9,6 +9,11 @@ import { mirrorPose } from '../pose/mirrorPose';
 import { findMinimum } from '../statistics';
 import { TaskQueue } from '../TaskQueue';
 import type { PoseFrame } from '../types';
+import {
+  startExtraction,
+  type ExtractedFrame,
+  type Extraction,
+} from './extraction';
 import type {
   BatchRequest,
   FrameBatch,
@@ -19,41 +24,12 @@ import { cropImage, decodeJpeg, type Image } from './image';
 
 export type AnalysisServices = Pick<Services, 'video' | 'inference' | 'files'>;
 
-/** At 80, a dim arm against a dark background is lost. Decoding time depends little on the quality. */
-const JPEG_QUALITY = 92;
-
-/** Longer than the gap between two frames of any camera. */
-const FRAME_LOOKUP_MARGIN_MS = 150;
-
-interface ExtractedFrame {
-  timeMs: number;
-  path: string;
-}
-
 /** For work whose failure is reported to its own caller, or is no longer of interest. */
 function ignoreOutcome(promise: Promise<unknown>): Promise<void> {
   return promise.then(
     () => {},
     () => {},
   );
-}
-
-/** Returns the distinct frame times nearest to `targetTimesMs`. Both lists are ascending. */
-function selectNearestTimes(
-  frameTimesMs: number[],
-  targetTimesMs: number[],
-): number[] {
-  let index = 0;
-  const nearestTimesMs = targetTimesMs.map(targetMs => {
-    while (
-      frameTimesMs[index + 1] - targetMs <
-      targetMs - frameTimesMs[index]
-    ) {
-      index++;
-    }
-    return frameTimesMs[index];
-  });
-  return [...new Set(nearestTimesMs)];
 }
 
 /** Cuts `region` out of an image that shows `crop`. */
@@ -106,12 +82,12 @@ export class VideoFrameSource implements FrameSource {
     this.throwIfCancelled();
     const directory = `${this.directory}/${this.batchCount++}`;
     const controller = new AbortController();
-    const extraction = this.extractFrames(
-      request,
-      directory,
+    const extraction = startExtraction(
+      this.services,
+      { ...request, videoPath: this.videoPath, outputDirectory: directory },
       controller.signal,
     );
-    const extractionEnd = ignoreOutcome(extraction);
+    const extractionEnd = ignoreOutcome(extraction.then(({ end }) => end));
     this.openControllers.add(controller);
     controller.signal.addEventListener('abort', () => {
       this.openControllers.delete(controller);
@@ -152,22 +128,26 @@ export class VideoFrameSource implements FrameSource {
 
   private createBatch(
     crop: Rect,
-    extraction: Promise<ExtractedFrame[]>,
+    extraction: Promise<Extraction>,
     controller: AbortController,
   ): FrameBatch {
     const images = new Map<string, Promise<Image>>();
     const poses = new Map<string, Promise<PoseFrame>>();
     const findFrame = async (timeMs: number): Promise<ExtractedFrame> =>
-      findMinimum(await extraction, frame => Math.abs(frame.timeMs - timeMs));
-    const loadImage = ({ path }: ExtractedFrame): Promise<Image> =>
-      getOrCreate(images, path, () => this.decodeFile(path));
+      findMinimum((await extraction).frames, frame =>
+        Math.abs(frame.timeMs - timeMs),
+      );
+    const loadImage = (frame: ExtractedFrame): Promise<Image> =>
+      getOrCreate(images, `${frame.timeMs}`, async () =>
+        this.decodeFile(await frame.waitForFile()),
+      );
     return {
       readImage: async timeMs => loadImage(await findFrame(timeMs)),
       estimatePose: async (timeMs, region = crop) => {
         const frame = await findFrame(timeMs);
         return getOrCreate(
           poses,
-          `${frame.path} ${region.x} ${region.y}`,
+          `${frame.timeMs} ${region.x} ${region.y}`,
           async () => {
             const image = await loadImage(frame);
             const input =
@@ -178,47 +158,6 @@ export class VideoFrameSource implements FrameSource {
       },
       close: () => controller.abort(),
     };
-  }
-
-  private async extractFrames(
-    { timesMs: targetTimesMs, crop, resolution }: BatchRequest,
-    outputDirectory: string,
-    signal: AbortSignal,
-  ): Promise<ExtractedFrame[]> {
-    const { video, files } = this.services;
-    const timesMs = selectNearestTimes(
-      await this.findFrameTimes(targetTimesMs),
-      targetTimesMs,
-    );
-    const scale = Math.min(1, resolution / Math.min(crop.width, crop.height));
-    await files.makeDirectory(outputDirectory);
-    const paths = await video.extractFrames(
-      {
-        videoPath: this.videoPath,
-        timesMs,
-        crop,
-        outputWidth: Math.round(crop.width * scale),
-        outputHeight: Math.round(crop.height * scale),
-        jpegQuality: JPEG_QUALITY,
-        outputDirectory,
-      },
-      signal,
-    );
-    return paths.map((path, index) => ({ path, timeMs: timesMs[index] }));
-  }
-
-  /** Returns the frames around `targetTimesMs`, or every frame if the video has a gap there. */
-  private async findFrameTimes(targetTimesMs: number[]): Promise<number[]> {
-    const { video } = this.services;
-    const { durationMs } = this.metadata;
-    const frameTimesMs = await video.getFrameTimes(
-      this.videoPath,
-      Math.max(0, targetTimesMs[0] - FRAME_LOOKUP_MARGIN_MS),
-      targetTimesMs[targetTimesMs.length - 1] + FRAME_LOOKUP_MARGIN_MS,
-    );
-    return frameTimesMs.length > 0
-      ? frameTimesMs
-      : video.getFrameTimes(this.videoPath, 0, durationMs);
   }
 
   private async decodeFile(path: string): Promise<Image> {

@@ -8,9 +8,6 @@ import { canHideStroke } from './canHideStroke';
 
 const SCAN_RESOLUTION = 192;
 
-/** One second of the scan, which is the usual time between keyframes. */
-const HEAD_FRAME_COUNT = 6;
-
 /** The scan frames of one extraction, which share a crop around `stance`. */
 export interface ScanChunk {
   timesMs: number[];
@@ -34,28 +31,6 @@ export function openChunk(
     crop: getScanCrop(stance),
     resolution: SCAN_RESOLUTION,
   });
-  return { timesMs, stance, batch };
-}
-
-/** For a chunk that the model is already waiting for. Its first frames are extracted separately, so they arrive sooner. */
-export function openUrgentChunk(
-  source: FrameSource,
-  timesMs: number[],
-  stance: Stance,
-): ScanChunk {
-  if (timesMs.length <= HEAD_FRAME_COUNT) {
-    return openChunk(source, timesMs, stance);
-  }
-  const head = openChunk(source, timesMs.slice(0, HEAD_FRAME_COUNT), stance);
-  const tail = openChunk(source, timesMs.slice(HEAD_FRAME_COUNT), stance);
-  const selectBatch = (timeMs: number): FrameBatch =>
-    (timeMs < tail.timesMs[0] ? head : tail).batch;
-  const batch: FrameBatch = {
-    estimatePose: (timeMs, region) =>
-      selectBatch(timeMs).estimatePose(timeMs, region),
-    readImage: timeMs => selectBatch(timeMs).readImage(timeMs),
-    close: () => [head, tail].forEach(chunk => chunk.batch.close()),
-  };
   return { timesMs, stance, batch };
 }
 

@@ -8,7 +8,7 @@ import {
 import type { PoseFrame, TimeRange } from '../types';
 import { CandidateDetector, type Candidate } from './CandidateDetector';
 import { surveyPicture, type Survey } from './findPlayer';
-import { getScanTimes, openChunk, openUrgentChunk, visitChunk } from './chunk';
+import { getScanTimes, openChunk, visitChunk } from './chunk';
 
 /** A stroke needs a sample before it and one after it. */
 const WINDOW_RADIUS_MS = HINT_TOLERANCE_MS + 2 * SCAN_INTERVAL_MS;
@@ -46,9 +46,7 @@ async function scanWindows(
   const chunks = windows
     .map(getScanTimes)
     .filter(timesMs => timesMs.length > 0)
-    .map((timesMs, index) =>
-      (index === 0 ? openUrgentChunk : openChunk)(source, timesMs, stance),
-    );
+    .map(timesMs => openChunk(source, timesMs, stance));
   const detector = new CandidateDetector();
   let scannedMs = -Infinity;
   for (const chunk of chunks) {

@@ -8,13 +8,7 @@ import {
 } from '../pose/body';
 import { SEARCH_INTERVAL_MS } from '../thresholds';
 import type { PoseFrame, TimeRange } from '../types';
-import {
-  getScanTimes,
-  openChunk,
-  openUrgentChunk,
-  visitChunk,
-  type ScanChunk,
-} from './chunk';
+import { getScanTimes, openChunk, visitChunk, type ScanChunk } from './chunk';
 import { findPlayer, surveyPicture, type Survey } from './findPlayer';
 
 /** The frames of one extraction. The crop can change only between chunks. */
@@ -110,12 +104,12 @@ async function followPlayer(
   listener: ScanListener,
 ): Promise<number> {
   const remainingTimesMs = getScanTimes(range);
-  const openNextChunk = (stance: Stance, open = openChunk): ScanChunk | null =>
+  const openNextChunk = (stance: Stance): ScanChunk | null =>
     remainingTimesMs.length > 0
-      ? open(source, remainingTimesMs.splice(0, CHUNK_FRAME_COUNT), stance)
+      ? openChunk(source, remainingTimesMs.splice(0, CHUNK_FRAME_COUNT), stance)
       : null;
 
-  let chunk = openNextChunk(firstStance, openUrgentChunk);
+  let chunk = openNextChunk(firstStance);
   while (chunk) {
     // The player usually stays, so the next chunk is extracted during this one's inferences.
     let nextChunk = openNextChunk(chunk.stance);

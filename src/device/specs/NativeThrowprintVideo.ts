@@ -1,4 +1,8 @@
-import { TurboModuleRegistry, type TurboModule } from 'react-native';
+import {
+  TurboModuleRegistry,
+  type CodegenTypes,
+  type TurboModule,
+} from 'react-native';
 
 export type NativeVideoMetadata = {
   width: number;
@@ -12,6 +16,12 @@ export type NativeRect = {
   y: number;
   width: number;
   height: number;
+};
+
+export type NativeFrameEvent = {
+  requestId: string;
+  /** An index into the request's `outputPaths`. */
+  index: number;
 };
 
 /**
@@ -36,6 +46,8 @@ export interface Spec extends TurboModule {
     outputHeight: number,
     jpegQuality: number,
   ): Promise<void>;
+  /** Emitted by `extractFrames` after it has closed each file, in order. */
+  readonly onFrameWritten: CodegenTypes.EventEmitter<NativeFrameEvent>;
   /** `outputPath` must not exist. A failure can leave a partial file there. */
   encodeVideo(
     requestId: string,
