@@ -2,7 +2,7 @@ import { computeMedian } from '../statistics';
 import { refitStroke, type TrackedStroke } from './stroke';
 
 /** The relative standard deviations that are expected between one player's strokes. */
-const WIDTH_VARIATION = 0.12;
+const WIDTH_VARIATION = 0.2;
 const AMPLITUDE_VARIATION = 0.02;
 
 /** The share of the wrist's noise that lies along its path. */
