@@ -73,7 +73,7 @@ function computeReach(
   return direction * (wrist.x - shoulder.x);
 }
 
-function isExtended(
+export function isExtended(
   arm: Arm,
   direction: ThrowDirection,
   armLength: number,

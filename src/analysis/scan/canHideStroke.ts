@@ -1,18 +1,27 @@
 import { computeDistance } from '../geometry';
-import { getRepairedSide, hasArm, isForearmRaised } from '../pose/arm';
+import {
+  getRepairedSide,
+  hasArm,
+  isForearmRaised,
+  type Arm,
+} from '../pose/arm';
 import { findBody, isResting } from '../pose/body';
 import { MAX_STILL_WRIST_SHIFT_ARMS } from '../thresholds';
 import { HANDS, type PoseFrame } from '../types';
+import { isExtended } from './CandidateDetector';
 
-/** True when `earlier` shows a raised forearm, and `later` shows every raised wrist in the same position. */
-function isRaisedArmStill(earlier: PoseFrame, later: PoseFrame): boolean {
-  const armLength = findBody(earlier)?.armLength;
-  if (!armLength) {
-    return false;
-  }
-  const [earlierArms, laterArms] = [earlier, later].map(frame =>
-    HANDS.map(hand => getRepairedSide(frame, hand, armLength)).filter(hasArm),
+function findArms(frame: PoseFrame, armLength: number): Arm[] {
+  return HANDS.map(hand => getRepairedSide(frame, hand, armLength)).filter(
+    hasArm,
   );
+}
+
+/** True when one of `earlierArms` is raised, and `laterArms` have a wrist in the position of every raised one. */
+function isRaisedArmStill(
+  earlierArms: Arm[],
+  laterArms: Arm[],
+  armLength: number,
+): boolean {
   const raisedArms = earlierArms.filter(arm => isForearmRaised(arm, armLength));
   const maxShift = MAX_STILL_WRIST_SHIFT_ARMS * armLength;
   return (
@@ -29,5 +38,21 @@ function isRaisedArmStill(earlier: PoseFrame, later: PoseFrame): boolean {
  * return to the same position.
  */
 export function canHideStroke(earlier: PoseFrame, later: PoseFrame): boolean {
-  return !isResting(earlier) && !isRaisedArmStill(earlier, later);
+  const armLength = findBody(earlier)?.armLength;
+  if (!armLength) {
+    return true;
+  }
+  const laterArms = findArms(later, armLength);
+  // The model can miss an aiming arm altogether, so `earlier` proves nothing once an arm is extended.
+  if (
+    laterArms.some(
+      arm => isExtended(arm, 1, armLength) || isExtended(arm, -1, armLength),
+    )
+  ) {
+    return true;
+  }
+  return (
+    !isResting(earlier) &&
+    !isRaisedArmStill(findArms(earlier, armLength), laterArms, armLength)
+  );
 }
