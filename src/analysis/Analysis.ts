@@ -15,8 +15,8 @@ import { ThrowSampler, type SampledThrow } from './ThrowSampler';
 import type { AnalysisOptions, AnalysisResult, TimeRange } from './types';
 
 /**
- * Candidates are sampled once there are enough for a round, or the scan is this
- * far past the last one. Their frames are extracted in the meantime.
+ * Candidates are sampled once they could complete a round, the player moves away,
+ * or the scan is this far past the last one. Their frames are extracted meanwhile.
  */
 const SAMPLING_DELAY_MS = 6000;
 
@@ -37,13 +37,6 @@ export type FrameAnalysisOptions = Omit<
   AnalysisOptions,
   'videoPath' | 'signal'
 >;
-
-function isSamplingDue(queue: QueuedCandidate[], scannedMs: number): boolean {
-  return (
-    queue.length >= DARTS_PER_ROUND ||
-    queue.every(({ timeMs }) => scannedMs - timeMs >= SAMPLING_DELAY_MS)
-  );
-}
 
 /** One run of the pipeline: scan, sample each candidate, and group the throws into rounds. */
 export class Analysis {
@@ -94,7 +87,6 @@ export class Analysis {
     const collector = new RoundCollector(this.source, this.settings);
     const samplers: ThrowSampler[] = [];
     await scanHints(this.source, range, timesMs, {
-      onSurvey: survey => collector.addSurvey(survey),
       onFrame: frame => {
         collector.addFrame(frame);
         this.reportProgress(
@@ -125,8 +117,8 @@ export class Analysis {
     const isComplete = (): boolean =>
       collector.rounds.length >= (this.options.maxRoundCount ?? Infinity);
     const updateProgress = (): void => {
-      const sampledMs = queue[0]?.timeMs ?? scannedMs;
-      const timeMs = interpolate(scannedMs, sampledMs, SAMPLING_PROGRESS_SHARE);
+      const pendingMs = queue[0]?.timeMs ?? scannedMs;
+      const timeMs = interpolate(scannedMs, pendingMs, SAMPLING_PROGRESS_SHARE);
       this.reportProgress(
         interpolate(
           firstProgress,
@@ -135,6 +127,10 @@ export class Analysis {
         ),
       );
     };
+    const isSamplingDue = (): boolean =>
+      queue.length > 0 &&
+      (queue.length >= collector.getMissingThrowCount() ||
+        scannedMs - queue[queue.length - 1].timeMs >= SAMPLING_DELAY_MS);
     const sampleQueue = async (): Promise<void> => {
       while (!isComplete() && queue.length > 0) {
         const sampledThrow = await queue.shift()?.sampleThrow();
@@ -162,13 +158,16 @@ export class Analysis {
         }
         scannedMs = frame.t;
         updateProgress();
-        if (isSamplingDue(queue, scannedMs)) {
+        if (isSamplingDue()) {
           await sampleQueue();
         }
         return isComplete();
       },
+      onStanceEnd: async () => {
+        await sampleQueue();
+        return isComplete();
+      },
     });
-    await sampleQueue();
     return collector;
   }
 

@@ -63,6 +63,11 @@ export class RoundCollector {
     private readonly settings: CollectorSettings,
   ) {}
 
+  /** The number of further throws that would complete a round. */
+  getMissingThrowCount(): number {
+    return DARTS_PER_ROUND - this.visit.length;
+  }
+
   addSurvey({ frame, luma }: Survey): void {
     this.addFrame(frame);
     this.lumas.push(luma);

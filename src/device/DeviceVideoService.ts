@@ -54,6 +54,7 @@ export class DeviceVideoService implements VideoService {
       const timesMs = request.timesMs.slice(firstIndex);
       const paths = outputPaths.slice(firstIndex);
       await this.writeFrames({ ...request, timesMs }, paths, signal, index => {
+        // After one frame is withheld, no later index of this attempt matches.
         if (firstIndex + index === readyCount && !isInterrupted()) {
           readyCount++;
           onFrameReady?.(paths[index]);

@@ -24,7 +24,7 @@ function waitForForeground(signal?: AbortSignal): Promise<void> {
  * In the background both systems can take the hardware codecs away, and iOS
  * refuses GPU work, which Core Image does not report. So `operation` starts in
  * the foreground, and runs again, even after a success, if the app left it.
- * `operation` must reject when `signal` is aborted. Its results so far are valid
+ * `operation` must settle at once when `signal` is aborted. Its results so far are valid
  * while `isInterrupted` returns false.
  */
 export async function runInForeground(

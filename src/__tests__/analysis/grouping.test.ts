@@ -97,6 +97,25 @@ describe('rounds', () => {
     expect(progressAtRounds[0]).toBeLessThan(0.5);
   });
 
+  it('keeps progress in step through an empty room after an incomplete visit', async () => {
+    const scene = createScene({
+      actions: [...createVisit([{}, {}]), { type: 'wait', durationMs: 60_000 }],
+    });
+    const exitMs = getTrueReleases(scene)[1] + 1000;
+    const fractions = [];
+
+    await analyzeScene(scene, {
+      editFrame: frame =>
+        frame.t < exitMs ? frame : { ...frame, keypoints: [] },
+      onProgress: fraction => fractions.push(fraction),
+    });
+
+    const steps = fractions
+      .slice(1)
+      .map((next, index) => next - fractions[index]);
+    expect(Math.max(...steps)).toBeLessThan(0.1);
+  });
+
   it.each([30, 240])(
     'stays within the inference budget at %d fps',
     async fps => {

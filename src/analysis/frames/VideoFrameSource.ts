@@ -106,7 +106,7 @@ export class VideoFrameSource implements FrameSource {
     { t, image }: FrameImage,
     crop: Rect,
   ): Promise<PoseFrame> {
-    const pose = await this.runInference(t, image, crop, true);
+    const pose = await this.runInference(t, image, crop, { isMirrored: true });
     return mirrorPose(pose, crop.x + crop.width / 2);
   }
 
@@ -169,7 +169,7 @@ export class VideoFrameSource implements FrameSource {
     t: number,
     image: Image,
     region: Rect,
-    isMirrored = false,
+    { isMirrored = false } = {},
   ): Promise<PoseFrame> {
     return this.inferenceQueue.runTask(async () => {
       this.throwIfCancelled();

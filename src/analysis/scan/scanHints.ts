@@ -7,14 +7,13 @@ import {
 } from '../thresholds';
 import type { PoseFrame, TimeRange } from '../types';
 import { CandidateDetector, type Candidate } from './CandidateDetector';
-import { surveyPicture, type Survey } from './findPlayer';
+import { surveyPicture } from './findPlayer';
 import { getScanTimes, openChunk, visitChunk } from './chunk';
 
 /** A stroke needs a sample before it and one after it. */
 const WINDOW_RADIUS_MS = HINT_TOLERANCE_MS + 2 * SCAN_INTERVAL_MS;
 
 export interface HintListener {
-  onSurvey(survey: Survey): void;
   onFrame(frame: PoseFrame): void;
   onCandidate(candidate: Candidate): void;
 }
@@ -74,11 +73,10 @@ export async function scanHints(
 ): Promise<void> {
   // Near a throw the player stands at the line, so one picture gives the stance.
   for (const hintMs of hintTimesMs) {
-    const survey = await surveyPicture(source, hintMs);
-    listener.onSurvey(survey);
-    if (survey.body) {
+    const { body } = await surveyPicture(source, hintMs);
+    if (body) {
       const windows = getHintWindows(hintTimesMs, range);
-      return scanWindows(source, windows, survey.body, listener);
+      return scanWindows(source, windows, body, listener);
     }
   }
 }

@@ -24,6 +24,8 @@ export interface ScanListener {
   onSurvey(survey: Survey): void;
   /** Receives the scanned poses. Time goes back only when a chunk is scanned again for another person. */
   onPose: PoseVisitor;
+  /** Called when the player moves away or the scan ends. Resolves to true to stop the scan. */
+  onStanceEnd(): Promise<boolean>;
 }
 
 interface ChunkOutcome {
@@ -131,7 +133,7 @@ async function followPlayer(
   return Infinity;
 }
 
-/** Alternates between searching for the player and scanning their upper body, until `onPose` stops it. */
+/** Alternates between searching for the player and scanning their upper body, until `listener` stops it. */
 export async function scanVideo(
   source: FrameSource,
   range: TimeRange,
@@ -156,5 +158,8 @@ export async function scanVideo(
       player.stance,
       listener,
     );
+    if (await listener.onStanceEnd()) {
+      return;
+    }
   }
 }
