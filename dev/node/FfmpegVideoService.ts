@@ -12,15 +12,30 @@ import {
 import { probeVideo, type VideoIndex } from './probeVideo';
 import { runFfmpeg } from './runFfmpeg';
 
-/** Builds a binary search over ascending `ptsValues`, because ffmpeg limits an expression's depth. */
-function buildSelectExpression(ptsValues: number[]): string {
+/**
+ * Builds an expression for the index of `variable` in the ascending `ptsValues`,
+ * or -1. It is a binary search, because ffmpeg limits an expression's depth.
+ */
+function buildIndexExpression(
+  variable: string,
+  ptsValues: number[],
+  firstIndex = 0,
+): string {
   if (ptsValues.length === 1) {
-    return `eq(pts,${ptsValues[0]})`;
+    return `if(eq(${variable},${ptsValues[0]}),${firstIndex},-1)`;
   }
   const middleIndex = Math.floor(ptsValues.length / 2);
-  const lower = buildSelectExpression(ptsValues.slice(0, middleIndex));
-  const upper = buildSelectExpression(ptsValues.slice(middleIndex));
-  return `if(lt(pts,${ptsValues[middleIndex]}),${lower},${upper})`;
+  const lower = buildIndexExpression(
+    variable,
+    ptsValues.slice(0, middleIndex),
+    firstIndex,
+  );
+  const upper = buildIndexExpression(
+    variable,
+    ptsValues.slice(middleIndex),
+    firstIndex + middleIndex,
+  );
+  return `if(lt(${variable},${ptsValues[middleIndex]}),${lower},${upper})`;
 }
 
 function buildCropFilters(crop: Rect, picture: VideoMetadata): string[] {
@@ -99,7 +114,9 @@ export class FfmpegVideoService implements VideoService {
     const seekPts = index.keyframePts.filter(pts => pts <= ptsValues[0]).at(-1);
     const seekSeconds = Math.max(0, (seekPts ?? 0) * index.secondsPerTick);
     const filters = [
-      `select='${buildSelectExpression(ptsValues)}'`,
+      `select='gte(${buildIndexExpression('pts', ptsValues)},0)'`,
+      // Files are named by timestamp, so an undecodable frame leaves a gap instead of shifting the rest.
+      `setpts='${buildIndexExpression('PTS', ptsValues)}/TB'`,
       ...buildCropFilters(request.crop, index.metadata),
       `scale=${request.outputWidth}:${request.outputHeight}:flags=bicubic`,
       // JPEG's colour space, converted after scaling because that is faster.
@@ -118,15 +135,15 @@ export class FfmpegVideoService implements VideoService {
         // Rounding up keeps the seek from landing on the previous keyframe.
         ...['-seek_timestamp', '1', '-ss', (seekSeconds + 1e-4).toFixed(6)],
         ...['-i', `file:${videoPath}`, '-map', '0:V:0'],
-        ...['-vf', filters.join(','), '-vsync', 'passthrough'],
-        ...['-enc_time_base', '1/60000', '-frames:v', String(timesMs.length)],
+        ...['-vf', filters.join(','), '-fps_mode', 'passthrough'],
+        ...['-enc_time_base', '1', '-frames:v', String(timesMs.length)],
         ...['-qmin', '1', '-q:v', String(convertToQscale(request.jpegQuality))],
-        ...['-threads', '1', '-start_number', '0', '-atomic_writing', '1'],
+        ...['-threads', '1', '-frame_pts', '1', '-atomic_writing', '1'],
         path.join(outputDirectory.replaceAll('%', '%%'), '%d.jpg'),
       ],
       signal,
     ).finally(() => watcher?.close());
-    if (!fs.existsSync(framePaths[framePaths.length - 1])) {
+    if (!framePaths.every(framePath => fs.existsSync(framePath))) {
       throw new VideoError('unreadable', `${videoPath} has undecodable frames`);
     }
     return framePaths;

@@ -29,7 +29,7 @@ async function transcodeVideo(
   outputPath: string,
 ): Promise<void> {
   const encoderArgs =
-    '-an -c:v libx264 -preset ultrafast -crf 16 -pix_fmt yuv420p -vsync vfr -g 30'.split(
+    '-an -c:v libx264 -preset ultrafast -crf 16 -pix_fmt yuv420p -fps_mode vfr -g 30'.split(
       ' ',
     );
   await runFfmpeg('ffmpeg', [

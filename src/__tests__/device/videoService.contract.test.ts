@@ -13,6 +13,7 @@ const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'video-contract-'));
 const uprightPath = path.join(directory, 'upright.mp4');
 const rotatedPath = path.join(directory, 'rotated.mp4');
 const delayedPath = path.join(directory, 'delayed.mp4');
+const damagedPath = path.join(directory, 'damaged.mp4');
 const textPath = path.join(directory, 'text.mp4');
 const missingPath = path.join(directory, 'missing.mp4');
 
@@ -27,6 +28,23 @@ function readLevel(framePath, x, y) {
   const { data, width, height } = decode(fs.readFileSync(framePath));
   const pixelIndex = Math.floor(y * height) * width + Math.floor(x * width);
   return Math.round((data[pixelIndex * 4] / 255) * WHITE_LEVEL);
+}
+
+/** Writes a copy of the video in which only the frame at 200 ms cannot be decoded. */
+function writeDamagedVideo() {
+  runFfmpeg('-i', uprightPath, '-crf', '5', '-g', '1', damagedPath);
+  const { packets } = JSON.parse(
+    execFileSync('ffprobe', [
+      ...['-v', 'error', '-show_entries', 'packet=pos,size'],
+      ...['-of', 'json', damagedPath],
+    ]),
+  );
+  const start = Number(packets[5].pos);
+  const bytes = fs.readFileSync(damagedPath);
+  fs.writeFileSync(
+    damagedPath,
+    bytes.fill(0, start, start + Number(packets[5].size)),
+  );
 }
 
 function createRequest(overrides = {}) {
@@ -70,6 +88,7 @@ beforeAll(() => {
     '2',
     delayedPath,
   );
+  writeDamagedVideo();
   fs.writeFileSync(textPath, 'This is not a video.');
   mockAppState();
 });
@@ -148,6 +167,20 @@ describe.each([
     );
 
     expect(levels).toEqual([1, 6, 7, 14].slice(0, levels.length));
+  });
+
+  it('reports no later frame instead of an undecodable one', async () => {
+    const onFrameReady = jest.fn();
+
+    await expect(
+      video.extractFrames(
+        createRequest({ videoPath: damagedPath, timesMs: [200, 240, 280] }),
+        undefined,
+        onFrameReady,
+      ),
+    ).rejects.toMatchObject({ code: 'unreadable' });
+
+    expect(onFrameReady).not.toHaveBeenCalled();
   });
 
   it('extracts nothing for no timestamps', async () => {
