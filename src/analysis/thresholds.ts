@@ -170,7 +170,7 @@ export const MIN_OBSERVED_BACKSWING_MS = 500;
 export const MAX_BACKSWING_DEPTH_ARMS = 0.4;
 
 /** Head drift is not measured when the nose lies further than this from its curve, on average. */
-export const MAX_NOSE_SCATTER_ARMS = 0.01;
+export const MAX_NOSE_SCATTER_ARMS = 0.008;
 
 /** A round whose wrist positions scatter more than this around their paths gets a second, mirrored pass. */
 export const MAX_SINGLE_PASS_NOISE_ARMS = 0.015;

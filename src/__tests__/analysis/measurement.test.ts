@@ -158,14 +158,13 @@ describe('measurement', () => {
     expect(metrics.headDrift).toBeNull();
   });
 
-  it('leaves head drift unmeasured when the nose is mostly noise', async () => {
+  it('leaves head drift unmeasured when the nose and eyes are mostly noise', async () => {
     const { metrics } = await measureScene(UNEVEN_SCENE, {
       editFrame: frame => ({
         ...frame,
-        keypoints: [
-          addNoise(frame, 8).keypoints[0],
-          ...frame.keypoints.slice(1),
-        ],
+        keypoints: addNoise(frame, 8).keypoints.map((point, index) =>
+          /nose|Eye/.test(point.name) ? point : frame.keypoints[index],
+        ),
       }),
     });
 

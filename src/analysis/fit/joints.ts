@@ -20,7 +20,7 @@ const SMOOTHING: Record<JointName, Smoothing> = {
   wrist: { timeScaleMs: 700, strokeSpan: 0.8, noiseRatio: 0.035 },
   elbow: { timeScaleMs: 700, strokeSpan: 0.8, noiseRatio: 0.045 },
   shoulder: { timeScaleMs: 2500, strokeSpan: 0.1, noiseRatio: 0.4 },
-  nose: { timeScaleMs: 450, strokeSpan: 0.5, noiseRatio: 0.09 },
+  nose: { timeScaleMs: 450, strokeSpan: 0.5, noiseRatio: 0.06 },
   hip: { timeScaleMs: 2000, strokeSpan: 0, noiseRatio: 0.5 },
 };
 

@@ -13,6 +13,7 @@ import {
   MAX_LIMB_LENGTH_ERROR,
 } from '../thresholds';
 import type { Hand, Point, PoseFrame } from '../types';
+import { stabilizeNose } from './stabilizeNose';
 
 /** An elbow this far below the shoulder hangs at the side. */
 const HANGING_ELBOW_ARMS = 0.45;
@@ -100,7 +101,7 @@ function removeIdleWrist(
 
 export function trackArm(frames: PoseFrame[], candidate: Candidate): ArmTrack {
   const { direction, hand, stance } = candidate;
-  const sortedFrames = [...frames].sort((a, b) => a.t - b.t);
+  const sortedFrames = stabilizeNose(frames).sort((a, b) => a.t - b.t);
   const selectSides = (expectedHand: Hand): SideSample[] =>
     sortedFrames.map(frame =>
       selectThrowingSide(frame, direction, expectedHand, stance.armLength),
