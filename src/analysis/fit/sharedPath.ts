@@ -1,5 +1,9 @@
 import { getRelativeError } from '../pose/estimatePose';
-import { computeMean, computeMedian } from '../statistics';
+import {
+  computeMean,
+  computeMedian,
+  computeStandardDeviation,
+} from '../statistics';
 import { OUTLIER_SCALE_ARMS } from '../thresholds';
 import type { Point } from '../types';
 import {
@@ -21,13 +25,22 @@ const WINDOW_OFFSET_MS = 40;
 const SHARED_TIME_SCALE_MS = 300;
 const SHARED_STROKE_SPAN = 1.2;
 
-/** One dart's deviation from the shared path is smaller and smoother than that path. */
-const DEVIATION_VARIANCE = 0.25;
+/** One dart's deviation from the shared path is smoother than that path. */
 const DEVIATION_TIME_SCALES_MS: Record<ArmJointName, number> = {
   wrist: 1000,
   elbow: 400,
 };
 const DEVIATION_STROKE_SPAN = 0.33;
+
+/** The deviation's variance, relative to the shared path's: for a player as yet unknown, and for the steadiest. */
+const INITIAL_DEVIATION_VARIANCE = 0.25;
+const MIN_DEVIATION_VARIANCE = 0.005;
+
+/** Three darts can understate how much a player varies, so their variance is multiplied by this. */
+const DEVIATION_VARIANCE_MARGIN = 3;
+
+/** The darts are compared at these times from their releases. */
+const COMPARISON_OFFSETS_MS = [-120, 0, 120];
 
 /** The extent of the shared path, in arm lengths. */
 const PATH_EXTENT_ARMS = 0.3;
@@ -64,11 +77,15 @@ function createInput(
   };
 }
 
-function computeCovariance(a: PathInput, b: PathInput): number {
+function computeCovariance(
+  a: PathInput,
+  b: PathInput,
+  deviationVariance: number,
+): number {
   const shared = computeMaternCovariance(a.sharedTime - b.sharedTime);
   return a.dartIndex === b.dartIndex
     ? shared +
-        DEVIATION_VARIANCE *
+        deviationVariance *
           computeMaternCovariance(a.deviationTime - b.deviationTime)
     : shared;
 }
@@ -86,6 +103,7 @@ function fitSharedPath(
   strokes: TrackedStroke[],
   jointName: ArmJointName,
   noiseArms: number,
+  deviationVariance = INITIAL_DEVIATION_VARIANCE,
 ): ProcessFit<PathInput> {
   const measurements = strokes.flatMap(({ track, stroke }, dartIndex) => {
     const keypoints = track.samples.flatMap(sample => {
@@ -105,7 +123,7 @@ function fitSharedPath(
   });
   return fitGaussianProcess(
     measurements,
-    computeCovariance,
+    (a, b) => computeCovariance(a, b, deviationVariance),
     OUTLIER_SCALE_ARMS * computeMedianArmLength(strokes),
   );
 }
@@ -120,14 +138,48 @@ export function measureWristNoise(strokes: TrackedStroke[]): number {
   return Math.max(MIN_NOISE_ARMS, Math.sqrt(computeMean(squares)));
 }
 
-/** Returns the joint's position at each stroke's release. */
+function predictPoints(
+  strokes: TrackedStroke[],
+  jointName: ArmJointName,
+  { predictPoint }: ProcessFit<PathInput>,
+  offsetMs: number,
+): Point[] {
+  return strokes.map(({ stroke }, dartIndex) =>
+    predictPoint(
+      createInput(strokes, dartIndex, jointName, stroke.centerMs + offsetMs),
+    ),
+  );
+}
+
+/** Estimates from a first fit how much this round's darts deviate from their shared path. */
+function estimateDeviationVariance(
+  strokes: TrackedStroke[],
+  jointName: ArmJointName,
+  noiseArms: number,
+): number {
+  const fit = fitSharedPath(strokes, jointName, noiseArms);
+  const extent = PATH_EXTENT_ARMS * computeMedianArmLength(strokes);
+  const variances = COMPARISON_OFFSETS_MS.flatMap(offsetMs => {
+    const points = predictPoints(strokes, jointName, fit, offsetMs);
+    return [points.map(({ x }) => x), points.map(({ y }) => y)].map(
+      values => (computeStandardDeviation(values) / extent) ** 2,
+    );
+  });
+  return (
+    MIN_DEVIATION_VARIANCE + DEVIATION_VARIANCE_MARGIN * computeMean(variances)
+  );
+}
+
+/**
+ * Returns the joint's position at each stroke's release. The more alike the
+ * darts' paths are, the more of a difference in a few frames counts as noise.
+ */
 export function fitReleasePoints(
   strokes: TrackedStroke[],
   jointName: ArmJointName,
   noiseArms: number,
 ): Point[] {
-  const { predictPoint } = fitSharedPath(strokes, jointName, noiseArms);
-  return strokes.map(({ stroke }, dartIndex) =>
-    predictPoint(createInput(strokes, dartIndex, jointName, stroke.centerMs)),
-  );
+  const variance = estimateDeviationVariance(strokes, jointName, noiseArms);
+  const fit = fitSharedPath(strokes, jointName, noiseArms, variance);
+  return predictPoints(strokes, jointName, fit, 0);
 }
