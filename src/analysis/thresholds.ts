@@ -107,10 +107,8 @@ export const SEARCH_INTERVAL_MS = 700;
 /** The time between upper-body crops while the player stands still. */
 export const SCAN_INTERVAL_MS = 1000 / 6;
 
-/** The scan runs at half its rate while both elbows and wrists are this far below the shoulders... */
+/** The scan runs at half its rate while both elbows and wrists are this far below the shoulders. */
 export const MIN_RESTING_DROP_ARMS = 0.35;
-/** ...or a raised wrist moves less than this. A larger limit loses throws that snap back. */
-export const MAX_STILL_WRIST_SHIFT_ARMS = 0.05;
 
 /** A hint from the live counter is at most this far from the release. */
 export const HINT_TOLERANCE_MS = 1000;

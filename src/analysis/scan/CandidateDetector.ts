@@ -73,7 +73,7 @@ function computeReach(
   return direction * (wrist.x - shoulder.x);
 }
 
-export function isExtended(
+function isExtended(
   arm: Arm,
   direction: ThrowDirection,
   armLength: number,

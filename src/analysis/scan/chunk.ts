@@ -1,10 +1,9 @@
 import type { FrameBatch, FrameSource } from '../frames/FrameSource';
 import { visitPoses, type PoseVisitor } from '../frames/visitPoses';
-import { getScanCrop, type Stance } from '../pose/body';
+import { getScanCrop, isResting, type Stance } from '../pose/body';
 import { createSequence } from '../statistics';
 import { SCAN_INTERVAL_MS } from '../thresholds';
 import type { PoseFrame, TimeRange } from '../types';
-import { canHideStroke } from './canHideStroke';
 
 const SCAN_RESOLUTION = 192;
 
@@ -36,7 +35,8 @@ export function openChunk(
 
 /**
  * Passes a chunk's poses to `visit` in order until it stops, and closes the
- * chunk. Every second frame is left out when its neighbours rule out a stroke.
+ * chunk. Every second frame is left out when both of its neighbours show the
+ * arms down.
  */
 export async function visitChunk(
   { batch, timesMs }: ScanChunk,
@@ -56,7 +56,7 @@ export async function visitChunk(
   const isStopped = await visitPoses(batch, requiredTimesMs, async frame => {
     if (
       previous &&
-      (await visitOptionalFrame(canHideStroke(previous, frame)))
+      (await visitOptionalFrame(!isResting(previous) || !isResting(frame)))
     ) {
       return true;
     }
