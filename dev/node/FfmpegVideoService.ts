@@ -65,17 +65,25 @@ function findFramePts({ frames }: VideoIndex, timeMs: number): number {
   return frame.pts;
 }
 
-/** Passes each of `filePaths`, which share a directory, to `onFile` in order as it appears. */
+/**
+ * Passes each of `filePaths`, which share a directory, to `onFile` in order as
+ * it appears. Returns a function that checks once more and stops watching.
+ */
 function watchFiles(
   filePaths: string[],
   onFile: (filePath: string) => void,
-): fs.FSWatcher {
+): () => void {
   let index = 0;
-  return fs.watch(path.dirname(filePaths[0]), () => {
+  const reportFiles = (): void => {
     while (index < filePaths.length && fs.existsSync(filePaths[index])) {
       onFile(filePaths[index++]);
     }
-  });
+  };
+  const watcher = fs.watch(path.dirname(filePaths[0]), reportFiles);
+  return () => {
+    watcher.close();
+    reportFiles();
+  };
 }
 
 /** A `VideoService` that runs one ffmpeg process for each request. */
@@ -126,7 +134,7 @@ export class FfmpegVideoService implements VideoService {
     const framePaths = timesMs.map((_, frameIndex) =>
       path.join(outputDirectory, `${frameIndex}.jpg`),
     );
-    const watcher = onFrameReady && watchFiles(framePaths, onFrameReady);
+    const stopWatching = onFrameReady && watchFiles(framePaths, onFrameReady);
     await runFfmpeg(
       'ffmpeg',
       [
@@ -142,7 +150,7 @@ export class FfmpegVideoService implements VideoService {
         path.join(outputDirectory.replaceAll('%', '%%'), '%d.jpg'),
       ],
       signal,
-    ).finally(() => watcher?.close());
+    ).finally(stopWatching);
     if (!framePaths.every(framePath => fs.existsSync(framePath))) {
       throw new VideoError('unreadable', `${videoPath} has undecodable frames`);
     }
